@@ -1,0 +1,12 @@
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+/** Matches every path under `directoryName` in the project root. */
+function createDirectoryPattern(directoryName) {
+  const directory = path.join(__dirname, directoryName, path.sep);
+  return new RegExp(`^${directory.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')}`);
+}
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList: ['server', 'build'].map(createDirectoryPattern) },
+});
