@@ -24,7 +24,7 @@ export function readSources(): { sources: ChatSources; problems: string[] } {
       problems.push(...document.errors.map(({ message }) => `${filePath}: ${message}`));
       return undefined;
     }
-    const result = schema.safeParse(document.toJS());
+    const result = schema.safeParse(document.toJS({ maxAliasCount: -1 }));
     for (const issue of result.error?.issues ?? []) {
       problems.push(`${filePath} at ${issue.path.join('.')}: ${issue.message}`);
     }
