@@ -8,5 +8,7 @@ function createDirectoryPattern(directoryName) {
 }
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines this setting, and Metro's cache key ignores the environment.
+  cacheVersion: `MYNAH_API_URL=${process.env.MYNAH_API_URL ?? ''}`,
   resolver: { blockList: ['server', 'build'].map(createDirectoryPattern) },
 });
