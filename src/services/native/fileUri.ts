@@ -1,0 +1,13 @@
+const FILE_SCHEME = 'file://';
+
+export function convertPathToUri(path: string): string {
+  // encodeURI would leave "#" and "?", which end the path of a URI.
+  return FILE_SCHEME + path.split('/').map(encodeURIComponent).join('/');
+}
+
+export function convertUriToPath(uri: string): string {
+  if (!uri.startsWith(FILE_SCHEME)) {
+    throw new Error(`Expected a ${FILE_SCHEME} URI, received "${uri}"`);
+  }
+  return decodeURIComponent(uri.slice(FILE_SCHEME.length));
+}

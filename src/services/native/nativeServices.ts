@@ -1,0 +1,46 @@
+import {
+  createAxiosApiClient,
+  createNativeFilePart,
+} from '../../api/axiosApiClient';
+import { getServerAddress } from '../../api/serverAddress';
+import type { Services } from '../types';
+import { createArchives } from './archives';
+import { createClipboard } from './clipboard';
+import { createConnectivity } from './connectivity';
+import { DatePicker } from './DatePicker';
+import { createDocumentPicker } from './documentPicker';
+import { createFileSystem } from './files';
+import { createHaptics } from './haptics';
+import { createImagePicker } from './imagePicker';
+import { LayoutDirectionView } from './LayoutDirectionView';
+import { createLinks } from './links';
+import { createDeviceLocale } from './locale';
+import { createSecretStorage } from './secrets';
+import { createSharing } from './sharing';
+import { createStorage } from './storage';
+import { WebView } from './WebView';
+
+export function createNativeServices(): Services {
+  const files = createFileSystem();
+  return {
+    api: createAxiosApiClient({
+      baseUrl: getServerAddress(),
+      createFilePart: createNativeFilePart,
+    }),
+    archives: createArchives(),
+    clipboard: createClipboard(),
+    connectivity: createConnectivity(),
+    documentPicker: createDocumentPicker(files),
+    files,
+    haptics: createHaptics(),
+    imagePicker: createImagePicker(),
+    links: createLinks(),
+    locale: createDeviceLocale(),
+    secrets: createSecretStorage(),
+    sharing: createSharing(files),
+    storage: createStorage(),
+    DatePicker,
+    LayoutDirectionView,
+    WebView,
+  };
+}
