@@ -54,7 +54,7 @@ test('keeps a copy readable after a later share', async () => {
 });
 
 test('deletes the copies of an earlier launch', async () => {
-  const oldCopyPath = await shareCsv(createSharing(files));
+  const oldCopyPath = await shareCsv(createSharing(files), 'Old.csv');
 
   await shareCsv(createSharing(files));
 

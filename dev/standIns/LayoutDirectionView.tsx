@@ -1,0 +1,29 @@
+import { useEffect, type ComponentType, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import type {
+  LayoutDirection,
+  LayoutDirectionViewProps,
+} from '../../src/services/types';
+
+// react-native-web resolves start and end from `dir`, a prop that React Native's types lack.
+const DirectionalView = View as ComponentType<
+  ViewProps & { dir?: LayoutDirection }
+>;
+
+export function LayoutDirectionView({
+  direction,
+  children,
+}: LayoutDirectionViewProps): ReactElement {
+  // Modals render into document.body, outside this view's element.
+  useEffect(() => {
+    document.body.dir = direction;
+  }, [direction]);
+
+  return (
+    <DirectionalView dir={direction} style={styles.container}>
+      {children}
+    </DirectionalView>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1 } });

@@ -1,0 +1,46 @@
+import { createAxiosApiClient } from '../../src/api/axiosApiClient';
+import { createClipboard } from '../../src/services/native/clipboard';
+import { createConnectivity } from '../../src/services/native/connectivity';
+import { createLinks } from '../../src/services/native/links';
+import { createDeviceLocale } from '../../src/services/native/locale';
+import { createStorage } from '../../src/services/native/storage';
+import type { Services } from '../../src/services/types';
+import { createArchives } from './archives';
+import { DatePicker } from './DatePicker';
+import { createDocumentPicker } from './documentPicker';
+import { createFileSystem } from './files';
+import { createImagePicker } from './imagePicker';
+import { LayoutDirectionView } from './LayoutDirectionView';
+import { createSecretStorage } from './secrets';
+import { createSharing, readBrowserFile } from './sharing';
+import { WebView } from './WebView';
+
+const LIGHT_IMPACT_DURATION_MS = 10;
+
+/** Uses the phone's adapter wherever its library has a browser build. */
+export function createPreviewServices(apiUrl: string): Services {
+  const files = createFileSystem();
+  return {
+    api: createAxiosApiClient({
+      baseUrl: apiUrl,
+      createFilePart: file => readBrowserFile(files, file),
+    }),
+    archives: createArchives(files),
+    clipboard: createClipboard(),
+    connectivity: createConnectivity(),
+    documentPicker: createDocumentPicker(files),
+    files,
+    haptics: {
+      triggerLightImpact: () => navigator.vibrate?.(LIGHT_IMPACT_DURATION_MS),
+    },
+    imagePicker: createImagePicker(files),
+    links: createLinks(),
+    locale: createDeviceLocale(),
+    secrets: createSecretStorage(),
+    sharing: createSharing(files),
+    storage: createStorage(),
+    DatePicker,
+    LayoutDirectionView,
+    WebView,
+  };
+}

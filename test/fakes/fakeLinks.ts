@@ -1,0 +1,10 @@
+export function createFakeLinks() {
+  const openedUrls: string[] = [];
+
+  return {
+    openedUrls,
+    async openUrl(url: string) {
+      openedUrls.push(url);
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import { createArchives } from '../../dev/standIns/archives';
+import type { Services } from '../../src/services/types';
+import { createFakeApiClient } from './fakeApiClient';
+import { createFakeClipboard } from './fakeClipboard';
+import { createFakeConnectivity } from './fakeConnectivity';
+import { FakeDatePicker } from './FakeDatePicker';
+import { createFakeDeviceLocale } from './fakeDeviceLocale';
+import { createFakeDocumentPicker } from './fakeDocumentPicker';
+import { createFakeFileSystem } from './fakeFileSystem';
+import { createFakeHaptics } from './fakeHaptics';
+import { createFakeImagePicker } from './fakeImagePicker';
+import { FakeLayoutDirectionView } from './FakeLayoutDirectionView';
+import { createFakeLinks } from './fakeLinks';
+import { createFakeSecretStorage } from './fakeSecretStorage';
+import { createFakeSharing } from './fakeSharing';
+import { createFakeStorage } from './fakeStorage';
+import { FakeWebView } from './FakeWebView';
+
+/** The components import React Native. Under plain Node, import the other fakes directly. */
+export function createFakeServices() {
+  const files = createFakeFileSystem();
+  return {
+    api: createFakeApiClient(),
+    archives: createArchives(files),
+    clipboard: createFakeClipboard(),
+    connectivity: createFakeConnectivity(),
+    documentPicker: createFakeDocumentPicker(files),
+    files,
+    haptics: createFakeHaptics(),
+    imagePicker: createFakeImagePicker(files),
+    links: createFakeLinks(),
+    locale: createFakeDeviceLocale(),
+    secrets: createFakeSecretStorage(),
+    sharing: createFakeSharing(files),
+    storage: createFakeStorage(),
+    DatePicker: FakeDatePicker,
+    LayoutDirectionView: FakeLayoutDirectionView,
+    WebView: FakeWebView,
+  } satisfies Services;
+}
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
