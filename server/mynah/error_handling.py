@@ -62,8 +62,9 @@ async def handle_database_error(_request: Request, error: Exception) -> JSONResp
 
 
 async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
-    # Starlette re-raises the exception after this response, and uvicorn logs it.
-    return create_error_response(InternalError())
+    # Starlette re-raises the exception after this response. uvicorn then logs it and closes
+    # the connection, so the client must not reuse it.
+    return create_error_response(InternalError(headers={"Connection": "close"}))
 
 
 def register_error_handlers(api: FastAPI) -> None:

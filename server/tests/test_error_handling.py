@@ -84,14 +84,20 @@ async def test_surrogate_pair_is_accepted(client):
     assert response.status_code == 204
 
 
-async def test_unexpected_error_reveals_no_detail(api):
+@pytest.fixture
+async def failure_response(api):
     transport = ASGITransport(wrap_in_middleware(api), raise_app_exceptions=False)
-
     async with AsyncClient(transport=transport) as client:
-        response = await client.get("http://api.test/failure")
+        return await client.get("http://api.test/failure")
 
-    assert response.status_code == 500
-    assert response.json() == {
+
+def test_unexpected_error_reveals_no_detail(failure_response):
+    assert failure_response.status_code == 500
+    assert failure_response.json() == {
         "code": "internal_error",
         "message": "Something went wrong on our side. Try again.",
     }
+
+
+def test_unexpected_error_announces_connection_close(failure_response):
+    assert failure_response.headers["Connection"] == "close"
