@@ -51,6 +51,7 @@
     - Any time, {name}.
 
 - id: courtesy.thanksForHelp
+  negatedIntent: rudeness.useless
   patterns:
     - thanks for your help
     - thank you for helping me

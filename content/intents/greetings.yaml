@@ -417,7 +417,7 @@
           - Good. Everything is easier after a proper rest.
 
 - id: greetings.fineAndYou
-  negatedIntent: greetings.notFine
+  negatedIntent: feelings.notHappy
   patterns:
     - i'm fine and you
     - fine and you
@@ -448,7 +448,7 @@
   followUp: *dayAnswers
 
 - id: greetings.fine
-  negatedIntent: greetings.notFine
+  negatedIntent: feelings.notHappy
   patterns:
     - i'm fine
     - i am good
@@ -814,22 +814,27 @@
     no:
       - Then do get something when you can. Everything looks better after food.
 
-- id: greetings.notFine
+- id: greetings.notFineAndYou
   patterns:
-    - not fine
     - not great and you
-    - not very good to be honest
     - not so great how about you
-    - bad thanks for asking
-    - things are not going well
-    - i no dey fine
-    - not the best
-    - not really fine
-    - pretty bad actually
+    - not good how are you
+    - bad thanks for asking and you
+    - could be better what about you
+    - i've been better how about yourself
+    - not too well and yourself
+    - terrible how are you
+    - pretty bad actually and you
+    - rough day how about you
+    - a bit tired and you
+    - stressed how about you
+    - not the best how are you doing
+    - i no dey fine you nko
+    - awful what about you
   replies:
-    - I'm sorry to hear that. Do you want to tell me about it?
-    - Thanks for giving me the honest answer. Would it help to talk it through?
-    - That's a shame. Do you feel like saying what's wrong?
+    - I'm fine, thanks, but I'm sorry you're not. Do you want to tell me about it?
+    - All well here, so let's spend the time on you. Would it help to talk it through?
+    - Kind of you to ask when you're not at your best. I'm all right. Do you feel like saying what's wrong?
   followUp:
     yes:
       - Take your time. Start wherever it's easiest.
