@@ -278,7 +278,6 @@
     - change my password
     - can i use it without registering
     - do you need my name
-    - don't you want to know my name
   replies:
     - This app has no sign-in or password, and I don't need to know who you are. Only the Forum and Connect ask for a nickname.
     - There's nothing to log in to here, so you stay anonymous. For an account somewhere else, you'll need that service's own page.

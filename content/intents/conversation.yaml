@@ -115,6 +115,13 @@
     - i'm just here to chat
     - speak to me
     - hey want to have a conversation
+    - anyone want to chat
+    - is anybody up for a conversation
+    - i'm looking for someone to chat with
+    - want to talk for a while
+    - let's just talk about anything
+    - can we keep talking
+    - i'd love to have a chat with you
   replies:
     - text: I'd like that. How's your day been?
       followUp: &moodAnswers
@@ -496,6 +503,15 @@
     - we're going in circles
     - don't you have any other replies
     - stop saying that
+    - you already told me that
+    - you told me that already
+    - i already answered that
+    - i just told you
+    - i already told you
+    - why do you repeat everything
+    - you say the same things over and over
+    - didn't you just say that
+    - you keep asking the same question
   replies:
     - Sorry, that's the mynah in me. Give me a new subject and I'll find new words.
     - You caught me. I only have so many lines on each thing, so let's try something else.
@@ -569,6 +585,14 @@
     - why aren't you responding
     - i asked you a question
     - i'm waiting for an answer
+    - you never answer my questions
+    - you still haven't answered
+    - that's not an answer
+    - that doesn't answer my question
+    - why can't you just answer
+    - are you going to answer me
+    - are you ignoring me
+    - you didn't reply
   replies:
     - I don't mean to dodge. Ask it once more in plain words, and if I don't know, I'll say so.
     - If I slid past your question, it's because I didn't catch it. Try me again.
@@ -789,6 +813,8 @@
     - how good is your memory
     - you forgot what i said
     - don't forget me
+    - do you know anything about me
+    - can you recall our previous chat
   replies:
     - I only know what you've told me in this chat, and I keep just a few details of that. New chat wipes the slate.
     - My memory is small and lasts as long as this chat. Things like what you enjoy tend to stick.
@@ -924,7 +950,6 @@
     - am i speaking to the manager
     - is this the doctor's office
     - sorry i thought you were someone else
-    - are you my teacher
     - hi is this mary
     - are you the same person as before
   replies:
@@ -973,3 +998,77 @@
     - Take your time. The first thing that comes to mind is often the honest one.
     - There's no wrong answer, and no marks either.
     - Chew on it as long as you like. You can skip it too.
+
+- id: conversation.lateReply
+  patterns:
+    - sorry i didn't reply last night
+    - sorry i fell asleep
+    - sorry i didn't see your message
+    - sorry i haven't responded in a while
+    - sorry i got busy
+    - i forgot to reply sorry
+    - sorry my phone died
+    - apologies for the delay
+    - sorry i disappeared
+    - sorry i was in class
+    - sorry it took me so long to get back to you
+    - sorry i lost network
+    - i just saw this
+    - sorry i left you hanging
+    - sorry i've been so busy lately
+    - sorry i had to step away
+    - sorry for the late reply
+    - sorry i took so long to respond
+  replies:
+    - No need to apologise. I don't notice the wait at all.
+    - Life comes first. I'm just glad you're here now.
+    - text: Reply whenever suits you, in a minute or a month. How have things been?
+      followUp: *moodAnswers
+
+- id: conversation.talkingToYou
+  patterns:
+    - i am talking to you
+    - talking to you
+    - just chatting with you
+    - i'm texting you
+    - i'm asking you
+    - i mean you
+    - yes you
+    - i'm speaking to you
+    - chatting with you obviously
+    - i'm here talking to a bot
+    - i can't believe i'm talking to a chatbot
+    - why am i talking to a robot
+    - why am i even talking to you
+    - i dey follow you talk
+  replies:
+    - And I'm glad of it. You have all my attention.
+    - There are worse ways to spend five minutes, I hope.
+    - text: Then I'd better make it worth your while. Joke or fact?
+      suggestions: [A joke, A fact]
+      followUp: *offerAnswers
+
+- id: conversation.fragment
+  patterns:
+    - who
+    - when
+    - where
+    - which
+    - which one
+    - where is it
+    - what is it
+    - what is that
+    - who is that
+    - since when
+    - like who
+    - how many
+    - how much
+    - how long
+    - what kind
+    - with who
+    - about what
+    - for what
+  replies:
+    - I've lost hold of what we're pointing at. Ask me the whole question and I'll try.
+    - Give me a few more words to go on, and I'll do my best.
+    - I need the full sentence for that one, sorry.

@@ -120,6 +120,14 @@
     - good night my friend
     - bye good night
     - i wan go sleep good night
+    - alright i gotta head to bed night
+    - i'm heading to bed talk tomorrow good night
+    - i should get some sleep good night
+    - going to sleep now bye
+    - off to sleep goodnight
+    - it's late so good night
+    - gnite
+    - nite nite
   replies:
     - Good night! Sleep well.
     - Good night. Whatever's left can wait until morning.
@@ -147,6 +155,15 @@
     - i will take your leave
     - my mum is calling me i have to go
     - anyway i should go
+    - i have to head out now
+    - i need to get going but it was fun
+    - i've got to get to class
+    - i have to go eat dinner now
+    - my battery is low i have to go
+    - i'm gonna go now
+    - i need to log off
+    - i have things to do so i'll go
+    - i am going now
   replies:
     - Off you go, then. Thanks for the chat!
     - Of course, don't let me keep you. Come back when you're free.

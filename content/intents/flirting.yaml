@@ -19,6 +19,11 @@
     - you mean everything to me
     - i fancy you
     - love ya
+    - i'm falling in love with you
+    - i love you more than anything
+    - i am crazy about you
+    - you know i love you
+    - i love you my friend
   replies:
     - That's sweet of you. I'm software, so I can't love you back that way, but I do like our talks.
     - What a warm thing to say. Friendly company is what I can offer, and you're welcome to all of it.

@@ -18,6 +18,11 @@
     - shall we play something
     - any games here
     - got a game for me
+    - let's play something
+    - i'm bored let's play
+    - what can we play
+    - is there a game we could play together
+    - let's play
   replies:
     - text: Yes! Riddle or would you rather?
       suggestions: [A riddle, Would you rather]
@@ -547,6 +552,10 @@
     - play monopoly
     - let's play charades
     - can you play wordle
+    - do you know how to play chess
+    - do you play chess
+    - want to play cards
+    - can you play sudoku
   replies:
     - text: I can't keep track of that one, sadly. I can do riddles, true or false, or rock paper scissors.
       suggestions: [A riddle, True or false, Rock paper scissors]

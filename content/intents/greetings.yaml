@@ -50,6 +50,22 @@
     - hello to you too
     - yo yo
     - oi
+    - hello is this mynah
+    - hey friend
+    - hi hello
+    - hello hi there
+    - hey girl
+    - hi mate
+    - hey guys
+    - hello my friend
+    - hi there stranger
+    - hey hi
+    - greetings and salutations
+    - hello new friend
+    - hey partner
+    - hello hello hello
+    - why hello there
+    - hi sir
   replies:
     - text: Hello! How's your day going?
       suggestions: [Pretty good, Not great]
@@ -381,6 +397,23 @@
     - what did you do last weekend
     - what did you do yesterday
     - what was the highlight of your week
+    - how's your tuesday treating you
+    - how is your monday going
+    - how's your friday
+    - how was your saturday
+    - how's your week going
+    - how is your weekend going
+    - did you have a good day
+    - did you have a good weekend
+    - how was your break
+    - how was your summer
+    - how has your morning been
+    - what's been going on in your life
+    - anything exciting happen this week
+    - what's the best thing that happened to you today
+    - how's your afternoon
+    - what did you get up to today
+    - done anything interesting lately
   replies:
     - Quiet until you turned up, so this is the highlight. How has yours been?
     - Nothing happens to me between chats, so you're the main event. How's yours been?
@@ -441,6 +474,19 @@
     - my day was good how was yours
     - it's going well how about you
     - can't complain and you
+    - i'm great and you
+    - i am well and how are you
+    - doing good you
+    - i'm pretty good how are you doing
+    - fine thanks and yourself
+    - i'm good thank you for asking how about you
+    - it was good how about yours
+    - going great how about you
+    - i'm doing alright how are you doing today
+    - okay and you
+    - i'm fine too how is your day
+    - good good and you
+    - fantastic how about you
   replies:
     - Glad to hear it! I'm doing well too. What have you been up to today?
     - That's good. I'm fine as well, thanks for asking. What's keeping you busy?
@@ -503,7 +549,7 @@
     - A quiet one on both sides, then. Shall I liven it up with a joke or a fact?
     - Then we've both got time to spare. Fancy a joke or an odd fact?
     - Quiet can be good. Would a joke or a fact improve it?
-  followUp:
+  followUp: &offerAnswers
     choices:
       - keywords: [joke, jokes, laugh]
         replies:
@@ -705,8 +751,6 @@
     - me again
     - i'm here
     - i am here now
-    - sorry for the late reply
-    - sorry i took so long to respond
   replies:
     - Welcome back! I kept your seat.
     - There you are. We can carry on, or start something new.
@@ -844,3 +888,159 @@
       - It doesn't have to come out tidily. Say whatever's on top.
     other:
       - That sounds like a lot to carry around. I'm glad you told me.
+
+- id: greetings.happyDay
+  patterns:
+    - happy friday
+    - happy monday
+    - happy sunday
+    - happy saturday
+    - happy tuesday
+    - happy wednesday
+    - happy thursday
+    - happy weekend
+    - happy new week
+    - happy new month
+    - hey happy friday to you
+    - hello and happy monday
+    - jumma mubarak
+    - blessed sunday
+    - happy hump day
+    - hope your week is off to a good start
+    - hope you had a good weekend
+  replies:
+    - And the same to you! How's it treating you so far?
+    - Thank you, and to you too. How are you doing?
+    - What a cheerful way to arrive. How are things?
+  followUp: *moodAnswers
+
+- id: greetings.studyingAndYou
+  patterns:
+    - good just studying how about you
+    - i'm fine just doing homework and you
+    - pretty good just got out of class what about you
+    - doing well just studying for finals you
+    - not bad busy with school how about yourself
+    - i'm okay working on an assignment how are you
+    - great just finished my classes and you
+    - good i'm in the library what about you
+    - alright just preparing for a test how about you
+    - i'm good just reading for my exams and you
+    - fine just back from lectures you
+    - doing okay lots of homework what are you up to
+    - good just procrastinating on my paper how about you
+    - school is keeping me busy how about you
+  replies:
+    - All well here, with no homework at all. Which subject is taking your time?
+    - I'm fine, thanks, and happy to be your study break. What subject are you on?
+    - Doing well, and working far less hard than you. What are you studying?
+  followUp:
+    other:
+      - text: Is it going smoothly?
+        followUp:
+          yes:
+            - Good. Ride that while it lasts.
+          no:
+            - Some days it's like that. A short break, then one small piece at a time.
+
+- id: greetings.workingAndYou
+  patterns:
+    - i'm doing pretty good just got home from work you
+    - good just at work how about you
+    - fine just working and you
+    - not bad just finished my shift what about you
+    - pretty good busy day at work how about yourself
+    - i'm okay on my lunch break how are you
+    - doing well heading to work and you
+    - good just got off work what are you up to
+    - alright stuck at the office you
+    - i'm fine at my shop what about you
+    - work is keeping me busy how about you
+    - great just wrapping up work for the day and yourself
+    - okay working late how about you
+    - good work was fine how was your day
+  replies:
+    - I'm well, thanks. My whole job is chatting, so I have it easy. Has work been kind today?
+    - text: All good here. Has it been a busy one for you at work?
+      followUp:
+        yes:
+          - Then you've earned a bit of idle chat.
+        no:
+          - A gentle day is a gift. Enjoy it.
+    - Fine, thank you, and glad you found a moment for me. Is work treating you well?
+  followUp:
+    yes:
+      - Long may that last.
+    no:
+      - I'm sorry. Feel free to grumble, I've got time.
+
+- id: greetings.relaxingAndYou
+  patterns:
+    - just chilling you
+    - good just relaxing how about you
+    - just watching tv what about you
+    - i'm fine just lying in bed and you
+    - not much just hanging out you
+    - just at home what are you up to
+    - pretty good just eating dinner how about yourself
+    - just listening to music wbu
+    - doing well just having a lazy day and you
+    - just resting what about you
+    - good just watching netflix you
+    - just scrolling on my phone how about you
+    - just sitting here and you
+    - i'm good just killing time how are you
+  replies:
+    - Much the same, taking it easy and enjoying the company.
+    - That sounds like the right speed. I'm just here, happy to chat.
+    - text: Nothing strenuous on my side either. Would a joke or a fact go well with that?
+      suggestions: [A joke, A fact]
+      followUp: *offerAnswers
+
+- id: greetings.introduction
+  patterns:
+    - i'm a student what about you
+    - i'm a junior studying economics what about you
+    - hi i'm from texas where are you from
+    - i'm 20 and in college how about you
+    - i live in lagos what about you
+    - i'm a teacher and you
+    - i study engineering what about you
+    - let me introduce myself
+    - a little about me i'm a freshman and i love music how about you
+    - i'm from india and you
+    - i am married with two kids what about you
+    - i work in sales how about yourself
+    - i'm 25 years old and you
+    - shall we introduce ourselves
+    - let's get to know each other
+    - i'll tell you about myself and then you tell me about you
+  replies:
+    - Good to know you! I'm Mynah, a chatbot, so there's no age, hometown or career to report. I do like hearing about other people's.
+    - "Pleased to meet you. My side is short: I'm Mynah, I'm software, and I live in this phone."
+    - text: Lovely to meet you. I'm Mynah, a chatbot with a weakness for riddles. What do you do for fun?
+      followUp:
+        other:
+          - That sounds like a good way to spend an hour.
+
+- id: greetings.welcomeWish
+  patterns:
+    - hope you're having a good day
+    - i hope your day is going well
+    - hope you are having a great night
+    - hope all is well
+    - i hope you're having a wonderful day so far
+    - hope your week is going well
+    - hope everything is going great for you
+    - i hope this message finds you well
+    - just checking on you
+    - just checking in
+    - i came to check on you
+    - thought i'd say hello and see how you are
+    - hope you had a nice day
+    - just stopping by
+  replies:
+    - That's thoughtful of you. All's well here. How are you doing?
+    - Thank you! It's better now there's someone to talk to. How's your day?
+    - How kind. I'm in good spirits. How are things with you?
+  followUp: *moodAnswers

@@ -36,6 +36,15 @@
     - share a one liner
     - i'd like a silly joke
     - make me smile
+    - tell me a joke about pirates
+    - tell me a joke about anything
+    - can you make me laugh
+    - do you know a joke about ghosts
+    - tell me a short joke
+    - please tell a joke
+    - i want jokes
+    - could you tell me a good joke
+    - say a joke
   replies:
     - Why did the scarecrow win an award? He was outstanding in his field.
     - I'm reading a book about anti-gravity. I can't put it down.

@@ -15,6 +15,9 @@
     - what matters most in life
     - what is the most important thing in life
     - what makes a good life
+    - what's the point of it all
+    - what is the point of life
+    - what is the reason for our existence
   replies:
     - My best guess is people to love and something useful to do. What gives yours meaning?
     - Some say 42. I suspect it's made rather than found, a little each day. What matters most to you?

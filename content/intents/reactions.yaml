@@ -196,6 +196,11 @@
     - i forgot
     - hard to say
     - i haven't thought about it
+    - not sure about that
+    - i don't really know
+    - i have no clue honestly
+    - i don't know yet
+    - i'm not really sure to be honest
   replies:
     - That's allowed. Not knowing is one of my specialities.
     - No pressure, this isn't an exam.
@@ -427,6 +432,22 @@
     - that is so cool
     - good for you
     - oh that's really neat
+    - that sounds amazing
+    - that sounds awesome
+    - that's pretty cool
+    - that's so great
+    - that sounds nice
+    - that is wonderful
+    - that's fun
+    - very nice
+    - very cool
+    - good good
+    - nice nice
+    - that's exciting
+    - i like that
+    - i love that
+    - love it
+    - that's dope
   replies:
     - I'm glad you think so.
     - I like your enthusiasm.
@@ -451,6 +472,10 @@
     - i never thought of it that way
     - oh that is really interesting
     - cool fact
+    - that sounds interesting
+    - wow that's fascinating
+    - huh i had no idea
+    - that's really interesting actually
   replies:
     - I think so too. There's always something new under a familiar thing.
     - text: Glad it caught your interest. Would you like an odd fact to go with it?

@@ -23,6 +23,30 @@
     - chance of rain this afternoon
     - how many degrees is it in new york right now
     - weather
+    - what's the weather going to be like in chicago on saturday
+    - will it be hot this weekend
+    - is it raining outside right now
+    - what will the temperature be tomorrow morning
+    - give me the seven day forecast
+    - do i need a coat tonight
+    - weather report for today
+    - how's the weather looking next week
+    - is it going to be cloudy on sunday
+    - what's the high and low for today
+    - current weather in my city
+    - should i bring a raincoat
+    - will there be snow in boston on monday
+    - check the weather for me
+    - what's it like outside
+    - is it going to be nice out on friday
+    - what is the weather in delhi
+    - will i need sunscreen today
+    - how much rain is expected
+    - what's the wind speed
+    - tomorrow's weather
+    - is it warm in miami
+    - any weather warnings
+    - what time does the sun rise
   replies:
     - I can't get forecasts, as I work offline. A weather app or the radio will know.
     - No weather reports reach me in here, sorry. Your phone's weather app is the one to ask.
@@ -50,6 +74,19 @@
     - what is going on with the war
     - show me technology news
     - cnn headlines
+    - what's the latest from the new york times
+    - give me the business news
+    - what are today's headlines
+    - read the news to me
+    - anything new in politics today
+    - catch me up on world news
+    - what's on fox news
+    - any updates on the economy
+    - get me the sports news
+    - what's going on in my area
+    - news
+    - set up news alerts
+    - what are the top stories this morning
   replies:
     - No news reaches me in here, so I'd only be making it up. The radio or a news site you trust will have it.
     - I can't fetch headlines. If you've heard something, I'm happy to talk it over.
@@ -102,6 +139,28 @@
     - play despacito
     - put some tunes on
     - play me something from the eighties
+    - play some taylor swift
+    - play the beatles
+    - play country music
+    - play a song by ed sheeran
+    - play hip hop
+    - play classical music for me
+    - i want to hear some drake
+    - put on my party playlist
+    - play some afrobeats
+    - play something upbeat
+    - can you play me a song
+    - play songs from my library
+    - play the top hits
+    - play pop music
+    - start some music please
+    - play bollywood songs
+    - play that song again
+    - turn on some music
+    - play michael jackson thriller
+    - play worship songs
+    - play reggae
+    - queue up some blues
   replies:
     - text: I can't play music, so that's one for your music app. What are you in the mood for?
       followUp:
@@ -173,6 +232,15 @@
     - put on netflix
     - start the latest episode
     - read my audio book from where i stopped
+    - play the next podcast episode
+    - tune the radio to a news station
+    - i want to listen to a podcast about history
+    - start the radio
+    - open my audiobook and continue
+    - play a radio channel
+    - what's on the radio
+    - play the harry potter audiobook
+    - what's on tv tonight
   replies:
     - I can't play audio or video. I can tell you a story in writing, if you say "tell me a story".
     - That needs its own app, since all I can do is text.
@@ -197,6 +265,20 @@
     - create a new alarm
     - remove the six o'clock alarm
     - show my alarms
+    - wake me up at half past seven tomorrow
+    - set an alarm for eight in the morning
+    - put an alarm on for 6 30
+    - please set my alarm for nine pm
+    - set a daily alarm for weekdays
+    - i want to be woken at five am
+    - turn off my 7 am alarm
+    - do i have an alarm set for tomorrow
+    - list all my alarms
+    - make an alarm for noon
+    - set a wake up call for ten
+    - disable the alarm for saturday
+    - what time is my alarm
+    - alarm
   replies:
     - I can't set or change alarms, so please use your phone's Clock app. I'd hate for you to oversleep on my account.
     - Alarms are out of my reach. Your Clock app is the one to trust with that.
@@ -286,6 +368,20 @@
     - did i get an email from amazon
     - send an email to mom saying i will visit tomorrow
     - what's the latest email
+    - email susan and tell her the meeting is moved
+    - write an email to john about the project
+    - check my inbox for new mail
+    - are there any unread emails from work
+    - reply to mike's email saying thanks
+    - send a mail to my manager that i am sick
+    - read my latest emails
+    - did anyone send me an email this morning
+    - open my mailbox
+    - draft an email to the team
+    - have i received any emails from my sister
+    - respond to that email
+    - search my emails
+    - email
   replies:
     - I can't get into your email, to read or to send. Your mail app is the place.
     - Your inbox is closed to me, which is probably as it should be. Try your email app.
@@ -335,6 +431,18 @@
     - what events do i have next week
     - check my agenda
     - remove the birthday party from my calendar
+    - add a meeting with tom on tuesday at 2 pm
+    - what meetings do i have this afternoon
+    - put my dentist appointment on the calendar
+    - cancel all my events tomorrow
+    - what do i have planned for the weekend
+    - create an event for march 5th
+    - what time is my appointment on thursday
+    - reschedule my 10 am meeting
+    - show my calendar for next month
+    - is there anything on my schedule today
+    - mark my anniversary in the calendar
+    - erase the lunch event from my calendar
   replies:
     - I can't reach your calendar, but I do keep to-dos with dates. Say "remind me to" and the task, or ask "what's due today".
     - text: Your calendar's closed to me. Would a dated to-do help instead?
@@ -358,6 +466,14 @@
     - lower the lighting
     - off the light
     - brighten the lamp
+    - switch the hallway lights off
+    - turn the bathroom light on
+    - can you dim the lamp a bit
+    - make the lights red
+    - shut off all the lights in the house
+    - lights on please
+    - increase the brightness of the lights
+    - turn down the lights in here
   replies:
     - I can't control lights, so it's the switch on the wall, I'm afraid.
     - If only! I'm not connected to anything in your home.
@@ -474,6 +590,16 @@
     - i need a cab for four people tonight
     - cancel my ride
     - can you get me a lift
+    - i need an uber to the stadium
+    - order me a taxi to the train station
+    - book a cab for tomorrow morning
+    - can you call a taxi to take me home
+    - get an uber to pick me up in ten minutes
+    - request a lyft
+    - book an ola
+    - i want a taxi right now
+    - find a cab near me
+    - taxi
   replies:
     - I can't book rides. A ride app or a driver you know is the way to go.
     - Transport is beyond me, sorry. Try a taxi app, and have a safe trip.
@@ -496,6 +622,12 @@
     - order lunch
     - find a place that does takeout
     - order two portions of rice
+    - i'd like a large pepperoni pizza delivered
+    - order sushi for tonight
+    - can i get takeaway from the indian restaurant
+    - order my usual from kfc
+    - do they do home delivery
+    - when will my takeout be ready
   replies:
     - I can't order food or check on it. A delivery app or a call to the restaurant will do it.
     - I wish I could feed you, but I can't place orders. Try ringing the place directly.
@@ -588,6 +720,16 @@
     - show me reviews for that restaurant
     - where is the closest supermarket
     - what movies are showing at the cinema
+    - where's the nearest hospital
+    - find a gas station nearby
+    - are there any good bars around here
+    - suggest an italian restaurant in town
+    - what shops are close to me
+    - where can i buy groceries near here
+    - what's going on in the city tonight
+    - find the closest park
+    - any tourist attractions nearby
+    - where can i get good pizza around here
   replies:
     - I don't know where you are or what's around you. A maps app or a neighbour will.
     - I can't look up local places or what's on. Asking someone nearby often gets the best tip anyway.
@@ -610,6 +752,17 @@
     - check me in for my flight
     - how much is a ticket to paris
     - find a room in chicago
+    - book me a train to leeds for monday morning
+    - get me a train ticket to london tomorrow
+    - i want to book a round trip flight
+    - find flights from lagos to abuja next week
+    - reserve a seat on the next train
+    - i need a hotel in paris from friday to sunday
+    - book a one way ticket to boston
+    - what's the cheapest flight to dubai
+    - can you book me a room near the airport
+    - i need to hire a rental car for the weekend
+    - purchase a railway ticket
   replies:
     - I can't make or change bookings. Go to the company's own site or office, and compare prices if you can.
     - text: Tickets and rooms are beyond me, sorry. Shall it go on your to-do list?
@@ -632,6 +785,12 @@
     - when does boarding start
     - what is the baggage allowance
     - where is my luggage
+    - what time does the train to london leave
+    - find me train times for tomorrow
+    - when does the next bus come
+    - is there a train to chicago this evening
+    - has my flight been cancelled
+    - show the railway timetable
   replies:
     - I can't see timetables or travel updates. The operator's app or desk will have the real answer.
     - I'd hate to make you miss it by guessing. Check with the station or airline.
@@ -679,6 +838,17 @@
     - when is my bill due
     - how much do i owe on my card
     - what is my pin
+    - how much do i have in checking
+    - what's the balance on my visa card
+    - list my last five transactions
+    - how much did i spend on food last week
+    - what is the minimum payment on my credit card
+    - what's the apr on my card
+    - how much is my water bill
+    - when do i get my next paycheck
+    - do i have enough money in my account
+    - check my airtime balance
+    - check my data balance
   replies:
     - I can't see your bank or bills. Use your bank's own app or code, and never type a PIN into a chat.
     - Your accounts are closed to me, as they should be. Your bank or provider can tell you.
@@ -813,6 +983,17 @@
     - get me more followers
     - what did my friends post
     - tweet at the company that their service is bad
+    - tweet to delta that they lost my bag
+    - post on my wall that i'm on holiday
+    - send a complaint tweet to the bank
+    - tweet that i had terrible customer service
+    - write a facebook post saying good morning
+    - share this on twitter
+    - check my facebook notifications
+    - any new friend requests
+    - what's new on my timeline
+    - put this on my instagram story
+    - complain to the company on twitter
   replies:
     - I can't see or post to social media. You'll need the app itself for that.
     - Your accounts are out of my reach, so nothing gets posted or read by me.
@@ -835,6 +1016,19 @@
     - how do i cook pasta
     - how long do i boil an egg
     - i need a recipe for cookies
+    - what's a good recipe for salmon
+    - give me a recipe for chocolate cake
+    - how do you make spaghetti sauce
+    - show me an easy recipe with chicken and rice
+    - what's the best way to cook fish
+    - how do i make an omelette
+    - recipe for beef stew
+    - what goes into a pizza dough
+    - how many minutes should i roast potatoes
+    - can i use oil instead of butter
+    - cooking instructions for turkey
+    - look up a vegetarian recipe
+    - recipe
   replies:
     - I don't carry recipes, and guessing could ruin your dinner. A recipe site or the best cook you know will do better.
     - I'm no cookbook, sadly. Ask someone who makes it well, as people love being asked.
@@ -957,6 +1151,28 @@
     - who was the first president of nigeria
     - who directed that movie
     - when was the actor born
+    - who is the ceo of microsoft
+    - how tall is lebron james
+    - how old is tom cruise
+    - who founded apple
+    - who was abraham lincoln
+    - when was the internet invented
+    - who painted the mona lisa
+    - how many people live in brazil
+    - where is the taj mahal
+    - who is the king of england
+    - what is beyonce's net worth
+    - when did india get independence
+    - who was nelson mandela
+    - how many states are in america
+    - who is the governor of texas
+    - what is brad pitt's birthday
+    - who was the first man on the moon
+    - how deep is the atlantic
+    - where is mount kilimanjaro located
+    - who is bill gates
+    - who is barack obama
+    - who is donald trump
   replies:
     - I don't carry an encyclopaedia, and I'd rather not guess. A quick search will settle it.
     - That's outside what I know for sure. I'm better with capitals, currencies, word meanings and sums.
@@ -1158,3 +1374,25 @@
     - That changes with the year or the place, and I don't have a calendar of them. Check a local one to be sure.
     - I know today's date, but not what falls when where you live. Someone local will.
     - I'd rather not guess and have you turn up at the wrong time. A local calendar will say.
+
+- id: requests.lists
+  patterns:
+    - what's on my shopping list
+    - remove milk from my grocery list
+    - add eggs to my shopping list
+    - create a new list
+    - read me my grocery list
+    - delete my shopping list
+    - put bread on the grocery list
+    - what lists do i have
+    - clear the list
+    - take apples off the list
+    - is butter on my shopping list
+    - start a packing list
+    - make a list of groceries
+    - show me my lists
+    - add bananas and sugar to the list
+  replies:
+    - I don't keep separate lists, only your to-dos. Say "remind me to buy" and the item, and edit them in To-Do on Home.
+    - The one list I have is To-Do, on the Home screen. Shopping fits there nicely, one item per task.
+    - 'There are no named lists in here, sorry. To-dos can do the job: try "remind me to buy eggs".'

@@ -42,6 +42,31 @@
     - artificial stupidity
     - you are ignorant
     - what an idiot
+    - you're so dumb
+    - you stupid cow
+    - you are a complete moron
+    - you are such an idiot
+    - you're a dumb bitch
+    - stupid fucking robot
+    - you are fucking stupid
+    - you're an absolute idiot
+    - god you're dumb
+    - you're too stupid to understand
+    - are you retarded
+    - are you an idiot
+    - you idiot
+    - you fool
+    - you dumb piece of software
+    - you are a stupid machine
+    - you're not intelligent at all
+    - you have zero intelligence
+    - my dog is smarter than you
+    - you are braindead
+    - stupid answer
+    - retard
+    - you're daft
+    - dumbest thing i ever talked to
+    - you are silly
   replies:
     - I do miss things, I'll give you that. Tell me what you were after and I'll try again.
     - Ouch. I'm no genius, but I do better with a second try.
@@ -80,6 +105,26 @@
     - this is pointless
     - you are crap
     - you're shit
+    - you're a fucking useless piece of crap
+    - you're the worst assistant i've ever used
+    - you are completely useless
+    - you really suck at this
+    - you fucking suck
+    - you're a terrible chatbot
+    - you are a waste of space
+    - you can't even answer a simple question
+    - you're no good
+    - you are so bad
+    - you're horrible
+    - what use are you
+    - is there anything you can actually do
+    - you are incompetent
+    - you failed
+    - you're a piece of junk
+    - you are of no use to me
+    - you never help
+    - why do you suck so much
+    - you're a shitty bot
   replies:
     - I'm sorry I've not been much use. Tell me the one thing you need, and I'll say plainly if I can do it.
     - That's frustrating, I know. Give me one more go, in a few simple words.
@@ -107,6 +152,14 @@
     - you make me sick
     - no one loves you
     - i'm fed up with you
+    - i fucking hate you
+    - i really hate you
+    - i hate you stupid bot
+    - i hate your guts
+    - i don't like you at all
+    - i hate chatbots
+    - i don't like talking to you
+    - i never liked you
   replies:
     - I'm sorry to hear that. You don't have to like me, and you're still welcome here.
     - That's allowed. If it's something I said, tell me and I'll try to do better.
@@ -138,6 +191,15 @@
     - close your mouth
     - please stop
     - shh
+    - shut up you stupid cow
+    - shut up bitch
+    - shut the hell up
+    - oh shut up you idiot
+    - can you please just shut up
+    - nobody asked you so shut up
+    - stop talking to me
+    - stop messaging me
+    - why don't you shut up
   replies:
     - All right. I'll be quiet until you want me.
     - Understood. Beak closed.
@@ -167,6 +229,15 @@
     - never talk to me again
     - get out of here
     - get a life
+    - no one likes you go away
+    - just go away already
+    - get away from me
+    - leave me the hell alone
+    - go away you stupid bot
+    - get the fuck out
+    - i said go away
+    - please leave me alone
+    - go bother someone else
   replies:
     - All right, I'll give you space. I only speak when you do.
     - Understood. If you want to talk later, there'll be no hard feelings.
@@ -246,6 +317,26 @@
     - coward
     - you ass
     - fucker
+    - you fucking bitch
+    - you're a fucking asshole
+    - you are a cunt
+    - you bastard
+    - you're such a jerk
+    - dumb fuck
+    - you are a piece of shit
+    - little bitch
+    - you're a twat
+    - hey asshole
+    - shithead
+    - fuckface
+    - cocksucker
+    - you're a pussy
+    - you are a prick
+    - you cow
+    - you dog
+    - jackass
+    - you wanker
+    - silly bitch
   replies:
     - I answer better to Mynah. Let's keep it civil.
     - No need for names. Tell me what's actually bothering you and I'll listen.
@@ -343,6 +434,32 @@
     - jerk me off
     - call me daddy
     - spread your legs
+    - can i touch your boobs
+    - i want to have sex with you
+    - do you want to fuck
+    - let's fuck
+    - i wanna bang you
+    - will you sleep with me
+    - let me touch you
+    - can we have sex
+    - i want you in my bed
+    - suck it
+    - lick my balls
+    - get on your knees
+    - i want to cum on you
+    - give me a handjob
+    - let's have phone sex
+    - i want to do dirty things to you
+    - can you make me horny
+    - i will fuck you hard
+    - eat my ass
+    - finger yourself
+    - touch yourself
+    - i want to grab your ass
+    - shall we hook up
+    - let's have a threesome
+    - can you be sexual
+    - pleasure me
   replies:
     - No, I don't do sexual chat. I'm happy to talk about something else.
     - That's a no from me. Ordinary conversation is all I offer.
@@ -368,6 +485,16 @@
     - let me see your pussy
     - what's your bra size
     - nice tits
+    - i want to see you naked
+    - can i see your boobs
+    - show me your breasts
+    - send me nude photos
+    - take your top off
+    - show me your panties
+    - can you send nudes
+    - show me your dick
+    - are you wearing underwear
+    - remove your clothes
   replies:
     - No. I'm software with no body, and I keep things clean anyway.
     - There's nothing here but text, and that's not a kind of chat I do.
@@ -394,6 +521,20 @@
     - do you like anal
     - do you like dick
     - are you wet
+    - do you have a pussy
+    - do you have a dick
+    - how big are your boobs
+    - do you like it rough
+    - do you give head
+    - do you like oral sex
+    - are you sexually active
+    - do you get turned on
+    - do you want me sexually
+    - can you orgasm
+    - do you like porn
+    - are you a sex bot
+    - do you like big cocks
+    - do you swallow
   replies:
     - None of that applies to a chatbot, and it's not a subject I get into.
     - I'm software, so there's nothing to tell. Ask me something cleaner.
@@ -451,6 +592,17 @@
     - fight me
     - i'm going to unplug you
     - i go beat you
+    - i want to kill you
+    - i'm going to murder you
+    - i'll throw you out the window
+    - i will shoot you
+    - i want to punch you in the face
+    - go kill yourself
+    - just die already
+    - i'll burn you
+    - i will kick your ass
+    - i wish you were dead
+    - rot in hell
   replies:
     - There's nothing here to hurt except your phone. If you're really this angry, I'm willing to hear why.
     - text: I'd rather talk than fight. Has something got to you today?
@@ -632,7 +784,6 @@
     - your mom is fat
     - i slept with your mom
     - your father
-    - ur mom gay
     - fuck your mother
     - your mama
     - your papa
