@@ -15,6 +15,14 @@
     - my puppy is sleeping on me
     - my family has a golden retriever
     - we adopted a dog
+    - we have a little beagle named max
+    - i have a poodle
+    - my dog's name is bingo
+    - i have a husky
+    - we have a terrier at home
+    - i have a pug
+    - my dog loves to play fetch
+    - i've got a bulldog
   replies:
     - A dog! Someone who thinks you're the best person alive. What name do they answer to?
     - Oh, lovely. Nobody does a welcome home like a dog. What's the name?
@@ -239,6 +247,9 @@
     - i'm worried about my pet
     - my dog is limping
     - my goat is unwell
+    - my cat just threw up
+    - my dog isn't well
+    - my cat is sick
   replies:
     - Oh no. It's so worrying when they can't tell you anything. I hope they're safe and well soon.
     - I'm sorry, that's hard. Don't wait to ask for help, from a vet or from neighbours who know animals.
@@ -264,3 +275,27 @@
     - And not a trace of remorse, I expect. Rewarding the good moments works better than scolding.
     - It's lucky they're lovable. A tired animal is a well behaved one, so more play may help.
     - A small criminal in the house. Patience and treats win in the end.
+
+- id: animals.missPet
+  patterns:
+    - i miss my dog
+    - i miss my cat
+    - my dog is back home with my parents
+    - i miss my pets
+    - i had to leave my cat behind
+    - i wish my dog was here
+    - we gave our dog away
+    - i miss having a pet
+    - i haven't seen my dog in months
+    - i miss my puppy
+    - my pets are at home and i'm at college
+    - i had to rehome my cat
+    - i miss walking my dog
+    - i miss having animals around
+  replies:
+    - That's a real gap, and you can't even phone them. What do you miss most?
+    - Animals leave a very particular quiet behind. What was the best part of having them around?
+    - Oh, that tugs. What's your favourite thing about them?
+  followUp:
+    other:
+      - It's those little things. They gave you a lot, and I'm sure it went both ways.

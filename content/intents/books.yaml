@@ -84,6 +84,7 @@
       - That's worth passing on. Tell a friend, so you've someone to talk about it with.
 
 - id: books.fiction
+  negatedIntent: books.notReader
   patterns:
     - i like fantasy books
     - i love mystery novels
@@ -257,3 +258,27 @@
     - Make the worst version you can, on purpose, for ten minutes. Something usable nearly always sneaks in.
     - Try this one. Someone comes home and finds the door already open, and they're delighted.
     - Borrow from life. Take one thing you saw or overheard today and work out what happened just before.
+
+- id: books.favourite
+  patterns:
+    - my favorite book is ender's game
+    - my favourite book is probably the hobbit
+    - my favourite author is tolkien
+    - my favourite novel is jane eyre
+    - the best book i've read is the kite runner
+    - my favourite series of books is narnia
+    - my favourite writer is dan brown
+    - my all time favourite book is little women
+    - i really liked the book thief
+    - my favourite book would have to be 1984
+    - i love the great gatsby
+    - my favourite poem is by rumi
+    - i've read that book three times
+    - my favourite story is the little prince
+  replies:
+    - A favourite like that becomes part of you. What do you love about it?
+    - Good pick. Why that one?
+    - Readers never choose those lightly. What makes it special?
+  followUp:
+    other:
+      - That's a good reason to keep it close. Lend it only to people who return things.

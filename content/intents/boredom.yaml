@@ -12,7 +12,6 @@
     - i am getting bored
     - i'm bored stiff
     - i dey bored
-    - everywhere dry
     - i'm feeling bored
     - today is so boring
     - i'm dying of boredom

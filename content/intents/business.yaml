@@ -138,6 +138,10 @@
     - sales have been poor this month
     - my goods aren't selling
     - business is not going well
+    - market is so dry today
+    - there are no sales today
+    - business has been really slow lately
+    - nobody came to my shop
   replies:
     - text: Quiet days are hard on the nerves. Is it slow for the sellers around you too?
       suggestions: [Yes, Just me]
@@ -202,6 +206,9 @@
     - how do i market with no money
     - how do i make my shop popular
     - how to build my brand
+    - how do i get people to buy from me
+    - how can i convince customers to buy
+    - how do i make more sales in my shop
   replies:
     - Start with the customers you've got. Ask each happy one to bring a friend, and thank them when they do.
     - Post one clear photo with the price on your status each day. People hate having to ask.

@@ -46,6 +46,9 @@
     - my birthday is in december
     - i can't wait for my birthday
     - birthday ideas please
+    - i'm turning 25 next week
+    - i turn 30 this year
+    - i'm turning twenty tomorrow
   replies:
     - Something to look forward to! What would your perfect birthday look like?
     - Ooh. Good food and favourite people is the classic recipe. What would you most like?

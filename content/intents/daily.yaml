@@ -92,6 +92,10 @@
     - i finished my essay
     - i met my deadline
     - i'm all caught up
+    - i just finished a ten page essay
+    - i just turned in my paper
+    - i finally finished my project
+    - i just got my homework done
   replies:
     - Well done! That's a lovely feeling. Now rest like someone who's earned it.
     - Look at you, getting things finished. Enjoy the lightness.
@@ -316,6 +320,9 @@
     - i have plans this weekend
     - i'm off tomorrow
     - the weekend has started
+    - i'm excited for the weekend
+    - i'm so ready for the weekend
+    - i'm glad it's friday
   replies:
     - A bit of time that belongs to you. Any plans?
     - Lovely. What are you going to do with it?
@@ -564,6 +571,42 @@
     - my hometown is in idaho
     - i am from france
     - i'm from florida
+    - i grew up in colorado
+    - i'm from oregon
+    - i'm from ohio
+    - i live in chicago
+    - i am from virginia
+    - i'm from nevada
+    - i'm from michigan
+    - i live in seattle
+    - i'm from georgia
+    - i am from north carolina
+    - i'm from england
+    - i live in toronto
+    - i'm from ireland
+    - i am from spain
+    - i'm from italy
+    - i live in japan
+    - i'm from korea
+    - i am from indonesia
+    - i'm from russia
+    - i live in dubai
+    - i'm from malaysia
+    - i am american
+    - i'm british
+    - i was born and raised in los angeles
+    - i'm from jamaica
+    - i come from turkey
+    - i'm from alaska
+    - i am from scotland
+    - i'm from southern california
+    - i live in boston
+    - i'm from pennsylvania
+    - i'm from minnesota
+    - i'm from hawaii
+    - i'm from vietnam
+    - i am from colombia
+    - i'm from salt lake city
   replies:
     - Oh, nice. I only know places by what people tell me. What's it like?
     - Lovely. What's the best thing about it?
@@ -584,6 +627,7 @@
             - Home's sometimes a place you find later.
 
 - id: daily.homeTown
+  negatedIntent: daily.hateTown
   patterns:
     - i live in a village
     - i'm from a small town
@@ -805,8 +849,8 @@
     - i prefer white
     - i like bright colours
     - i love dark colours
-    - mine is blue
     - i always wear black
+    - my best colour is brown
   replies:
     - Good choice. I bet it turns up all over your things without you planning it.
     - That suits you, as far as I can tell from in here.
@@ -841,3 +885,51 @@
       followUp:
         other:
           - What a lovely thing. That deserves celebrating.
+
+- id: daily.hateTown
+  patterns:
+    - i hate my town
+    - i don't like where i live
+    - there's nothing to do in my town
+    - i want to leave this place
+    - my city is so dirty
+    - i'm tired of this city
+    - lagos is stressful
+    - my village is boring
+    - i feel stuck in this town
+    - i don't like my neighbourhood
+    - i hate living here
+    - my apartment is tiny
+    - i don't like my house
+    - i want to move somewhere else
+  replies:
+    - It wears on you when a place doesn't fit. Where would you rather be?
+    - That's hard, since you can't take a day off from where you live. What would your ideal place be like?
+    - Some places are just a chapter. Where would you go, given the choice?
+  followUp:
+    other:
+      - That's something to aim at. Meanwhile, find one corner nearby that you do like, and claim it.
+
+- id: daily.summerPlans
+  patterns:
+    - i'm working this summer
+    - i'm staying here for the summer
+    - i have no plans for the summer yet
+    - i'm going home for the summer
+    - over the break i'm going to relax
+    - this holiday i want to learn something
+    - i'm planning my summer
+    - during the holidays i'll help my parents
+    - next year i want to take some time off
+    - i'm making plans for the break
+    - i'll be around during the vacation
+    - after this semester i'm taking a break
+    - this summer is going to be busy
+    - i'm looking forward to the holidays
+  replies:
+    - A change of rhythm does everyone good. What's one thing you'd really like to fit in?
+    - Those weeks always look endless until they start. What do you most want from them?
+    - It's nice to have that on the horizon. What would make it a good one?
+  followUp:
+    other:
+      - Put a date on that early, or it'll be the thing that gets away.

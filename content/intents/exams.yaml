@@ -19,6 +19,11 @@
     - it's finals week
     - i have a maths test on thursday
     - i have a chemistry exam soon
+    - i'm just trying to get through finals
+    - i have a couple of tests this week
+    - finals are right around the corner
+    - i have an exam in two days
+    - my semester exams are coming up
   replies:
     - text: Ah, exam time. Do you feel ready?
       suggestions: [Mostly, Not at all]
@@ -290,6 +295,10 @@
     - it's too noisy to study
     - how do i avoid distractions
     - i keep daydreaming in class
+    - how can i stop being distracted by my phone while studying
+    - i can't focus today
+    - i can't pay attention in class
+    - i try to study but i get distracted
   replies:
     - Focus is slippery for everyone. Try just ten minutes on one small task, with the phone in another room.
     - Keep a scrap of paper beside you. When a stray thought turns up, park it there and go back to the page.
@@ -394,6 +403,10 @@
     - i have not started preparing
     - i forgot i had a test
     - my exam is close and i haven't opened a book
+    - i have a maths exam tomorrow and i know nothing
+    - my test is tomorrow and i haven't studied
+    - exam is next week and i am not ready
+    - i have a final and i'm totally unprepared
   replies:
     - Deep breath. Guilt earns no marks, but the next hour can. Pick the three topics most likely to come up and start there.
     - You can't cover everything now, so don't try. Go to past questions and learn the answers that keep appearing.
@@ -510,7 +523,6 @@
   patterns:
     - i passed my exam
     - i passed
-    - i got an a
     - i aced my test
     - i got good grades
     - my results are great
@@ -525,6 +537,14 @@
     - i passed all my subjects
     - i got a first class
     - i passed my driving test
+    - i got an a in my test
+    - i got straight a's
+    - i got 90 percent in my exam
+    - i passed my finals
+    - i got a good score on my midterm
+    - i passed jamb
+    - i cleared neet
+    - i got a high gpa this semester
   replies:
     - Congratulations! That's your work paying off. Who did you tell first?
     - Yes! Well done, you. Who's going to be proudest?
@@ -687,3 +707,24 @@
     - Brains do fill up. Take ten minutes on your feet, then come back for one small topic only.
     - I don't blame you. Swap reading for doing, like a past question or explaining it aloud. It's much harder to drift that way.
     - It is a slog sometimes. Make a deal with yourself, fifteen minutes and then something you enjoy.
+
+- id: exams.drivingTest
+  patterns:
+    - i have my driving test tomorrow
+    - i'm nervous about my driving test
+    - tips for my driving test
+    - i'm taking my road test
+    - i'm scared of driving
+    - my driving exam is next week
+    - i'm going for my licence test
+    - i can't parallel park
+    - i keep stalling the car
+    - driving makes me nervous
+    - how do i pass my driving test
+    - i'm a learner driver
+    - i want to learn to drive
+    - i don't know how to drive
+  replies:
+    - Every smooth driver once stalled at a junction. Go slowly, and make your mirror checks obvious.
+    - It feels like twelve jobs at once, until one day it doesn't. Quiet roads and a calm teacher help most.
+    - Nobody's after perfect, just safe. If you fluff something, breathe out and carry on.

@@ -35,6 +35,7 @@
             - Tell them sometime. They'll act embarrassed and remember it for years.
 
 - id: family.mother
+  negatedIntent: family.conflict
   patterns:
     - i love my mum
     - my mom is the best
@@ -59,6 +60,7 @@
       - I'd guess some of that has rubbed off on you. She'd probably love to hear you say it.
 
 - id: family.father
+  negatedIntent: family.conflict
   patterns:
     - i love my dad
     - my father is my role model
@@ -83,6 +85,7 @@
       - That's the kind of thing that gets passed down. Tell him one day, even if he only grunts.
 
 - id: family.siblings
+  negatedIntent: family.onlyChild
   patterns:
     - i have two brothers
     - i have a sister
@@ -100,6 +103,15 @@
     - i love my sister
     - my brother is my best friend
     - i have four sisters
+    - i have 3 brothers and 2 sisters
+    - i have one brother and one sister
+    - i've got 4 siblings
+    - i'm the oldest of five
+    - i am the youngest of seven
+    - i have two younger sisters
+    - i have an elder brother
+    - there are four of us kids
+    - i'm the second of six children
   replies:
     - So you know all about sharing, willingly or not. Do you get along?
     - Built in company, and built in rivals. Are you close?
@@ -158,6 +170,10 @@
     - my brother broke my phone
     - my sister dey vex me
     - my older brother bosses me around
+    - i don't like my sister
+    - my brother is an idiot
+    - my sister is so annoying
+    - i'm not close to my brother
   replies:
     - Nobody finds your buttons like a sibling. They helped install them. Is this the usual stuff or something bigger?
     - Ugh, and you can't even resign from them. Is it an everyday squabble or more serious?
@@ -191,6 +207,15 @@
     - my family is toxic
     - i'm mad at my mother
     - my parents are annoying
+    - my mom is always on my case
+    - my dad is always shouting at me
+    - i don't like my family
+    - my mother and i don't get along
+    - i'm not close to my dad
+    - my mum is mad at me
+    - i don't talk to my father
+    - i hate my family
+    - i hate my mom
   replies:
     - Trouble at home is hard, because there's nowhere to clock off. What's it about?
     - I'm sorry. It stings more when it's family. What started it?
@@ -292,10 +317,10 @@
     - i miss my sister
     - i miss my brother
     - i wish i could see my family
-    - my parents live in another country
     - i'm away from my family
     - i miss my mom so much
     - my children have all left home
+    - i really miss my siblings
   replies:
     - That's a deep kind of missing. What do you miss most?
     - Family leaves a particular shape of gap. What would you do together if you could?
@@ -321,6 +346,12 @@
     - i am with my family
     - i'm going to my native place
     - we have guests at home
+    - i'm going home for thanksgiving
+    - i'm going home for christmas
+    - i went home for the break
+    - i get to see my family next week
+    - i spent the holidays with my family
+    - my mom is visiting this weekend
   replies:
     - Family time! That usually means plenty of food and plenty of questions. Do you enjoy it?
     - Lovely. There's nothing like people who knew you when you were small. Is it fun when you're all together?
@@ -334,6 +365,7 @@
       - Families are like that. You'll come away with a story either way.
 
 - id: family.kids
+  negatedIntent: family.noKids
   patterns:
     - i have two kids
     - i am a mother
@@ -405,6 +437,10 @@
     - i'm going to be a dad
     - my friend had a baby
     - we have a naming ceremony
+    - my wife and i just had our first kid
+    - our first child was born last week
+    - we have a newborn
+    - my brother and his wife had a baby girl
   replies:
     - A whole new person! Congratulations. I hope everyone's doing well.
     - Oh, that's wonderful news. Such a small human, and such a big change.
@@ -531,3 +567,107 @@
     - Small people, enormous energy. A made up treasure hunt buys a surprising amount of peace.
     - Children are excellent company and terrible bosses. There are stories in the Library if you need reinforcements.
     - That's sweet, and harder work than it looks. If it goes quiet, go and check.
+
+- id: family.relativeJob
+  patterns:
+    - my dad is a doctor
+    - my mum is a teacher
+    - my brother is in the army
+    - my sister is a nurse
+    - my father is a farmer
+    - my mother is a trader
+    - my dad works in a bank
+    - my husband is an engineer
+    - my parents run a shop
+    - my brother is at university
+    - my sister is studying law
+    - my wife works at a hospital
+    - my uncle is a pastor
+    - my mom works in an office
+    - my dad is a driver
+    - my dad is a professor
+  replies:
+    - So you've had a close look at that life. Has it ever tempted you?
+    - I bet you hear some stories. Would you do the same yourself?
+    - You've probably picked up more about it than you realise. Does it appeal to you?
+  followUp:
+    yes:
+      - Then you've got the best adviser right in the family.
+    no:
+      - Seeing it up close will do that. You've your own road.
+    other:
+      - It's useful to have seen it from the inside, either way.
+
+- id: family.relativePlace
+  patterns:
+    - my parents live in texas
+    - my sister lives in london
+    - my brother lives abroad
+    - my family lives in the village
+    - my parents live in another country
+    - my family is back in california
+    - my mum lives in another state
+    - i have relatives in canada
+    - my family moved to ohio
+    - my grandparents live nearby
+    - my family is spread all over
+    - my dad works in dubai
+    - my family lives a few hours away
+    - my son lives in america
+    - most of my family is in lagos
+  replies:
+    - Families do spread themselves about. Do you get to see each other much?
+    - So part of your heart has another address. Do you visit often?
+    - That gives you somewhere to visit, at least. Do you see them often?
+  followUp:
+    yes:
+      - That's good. It's easy to let it slide.
+    no:
+      - That's hard. Thank goodness for voice notes.
+    other:
+      - It never feels like quite enough, does it. Calls help in between.
+
+- id: family.noKids
+  patterns:
+    - i don't have kids
+    - i have no children
+    - we don't have children yet
+    - i'm not a parent
+    - i don't want kids
+    - i want kids someday
+    - no kids yet
+    - i'm not sure i want children
+    - i'd like a big family one day
+    - i am childless
+    - should i have children
+    - i'm not ready for kids
+    - i want to be a mother
+    - i hope to be a dad someday
+  replies:
+    - That's such a personal thing, and people can be very nosy about it. How do you feel about it?
+    - Lives come in all shapes, and on all timetables. Is it on your mind much?
+    - There's no one right way on that. How does it sit with you?
+  followUp:
+    other:
+      - Thanks for telling me. It's your life, and nobody else's timetable counts.
+
+- id: family.infertility
+  patterns:
+    - we can't have children
+    - we've been trying for a baby
+    - i can't get pregnant
+    - i'm struggling with infertility
+    - we are still waiting for a child
+    - ivf didn't work
+    - my wife can't conceive
+    - everyone is pregnant except me
+    - people mock me for not having a child
+    - i'm trying to conceive
+    - another negative pregnancy test
+    - we've been married for years with no baby
+    - i'm looking for the fruit of the womb
+    - the doctor says i may be infertile
+  replies:
+    - That kind of waiting is so hard, and mostly invisible. It's nobody's fault. I hope you have someone gentle to talk to.
+    - Hoping month after month takes a lot out of you. You don't owe anyone an explanation.
+    - That's a tender thing to carry. A proper clinic can advise both partners, and your worth doesn't hang on the answer.

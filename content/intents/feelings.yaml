@@ -44,6 +44,36 @@
     - i'm distraught
     - i feel like shit
     - i am morose
+    - i'm dismal
+    - that makes me sad
+    - it made me really sad
+    - i feel so blue today
+    - i am woeful
+    - i'm downhearted
+    - i feel mournful
+    - i'm heavy hearted
+    - i am inconsolable
+    - i feel somber
+    - i'm in the dumps today
+    - i feel bleak
+    - mera mood kharab hai
+    - i feel crappy
+    - i'm feeling shitty
+    - i've been feeling pretty down lately
+    - i don't know why but i feel sad
+    - i am saddened
+    - i feel dreadful
+    - i'm having the blues
+    - i am desolate
+    - i'm anguished
+    - honestly i'm just really sad
+    - i'm sad for no reason
+    - i feel dispirited
+    - i'm doleful
+    - i am feeling very low these days
+    - i'm moping
+    - i feel joyless
+    - i'm sad now
   replies:
     - text: I'm sorry you're feeling low. Did something happen?
       suggestions: [Yes, Not really]
@@ -301,6 +331,36 @@
     - i am tickled pink
     - life is beautiful
     - i'm feeling jolly
+    - i feel glorious
+    - i feel great
+    - i feel good
+    - i'm having the time of my life
+    - i feel marvellous
+    - i'm feeling terrific
+    - i am exhilarated
+    - i'm beaming
+    - i feel splendid
+    - i am gleeful
+    - i'm merry
+    - i feel fabulous
+    - i'm in seventh heaven
+    - i am as happy as can be
+    - that makes me so happy
+    - i feel incredible
+    - i'm feeling bubbly
+    - i am exuberant
+    - i feel like a million dollars
+    - i'm grinning from ear to ear
+    - i feel superb
+    - i'm jumping for joy
+    - i've been really happy lately
+    - i feel radiant
+    - i'm lighthearted today
+    - i am feeling really good right now
+    - i feel brilliant
+    - i'm a happy person
+    - i feel like dancing
+    - i'm happy now
   replies:
     - That's lovely to hear! What's behind the good mood?
     - Oh, I like this kind of message. What's making you smile?
@@ -424,6 +484,21 @@
     - i'm steaming
     - i feel bitter and resentful
     - i am boiling with anger
+    - i am angry at everyone
+    - i'm really mad at someone
+    - i am apoplectic
+    - i'm wrathful
+    - i feel hostile
+    - i'm so worked up
+    - i am riled up
+    - i'm beside myself with rage
+    - i've never been this angry
+    - it's infuriating
+    - i could break something
+    - i'm so angry right now i can't think
+    - gussa aa raha hai
+    - i am mad at myself
+    - i'm about to blow my top
   replies:
     - Something's really got under your skin. Let it out here. What happened?
     - That's a hot feeling to sit with. Rant away, I don't bruise. What set it off?
@@ -474,6 +549,18 @@
     - i'm irked
     - i feel agitated
     - i am displeased
+    - everything annoys me
+    - i am so done
+    - i'm disgruntled
+    - i feel bothered
+    - that's so irritating
+    - i'm cheesed off
+    - i can't stand it anymore
+    - it drives me nuts
+    - i'm really frustrated with everything
+    - i am frustrated with myself
+    - i hate it when that happens
+    - i hate everything
   replies:
     - Ugh, that wears you down. What's getting to you?
     - Sounds like your patience has been working overtime. What's the culprit?
@@ -579,6 +666,16 @@
     - i'm kind of tired
     - my whole body is tired
     - i'm zonked
+    - i'm pretty tired after a long shift
+    - i am tired but okay
+    - i'm super tired
+    - i feel depleted
+    - i'm exhausted from all the work today
+    - i'm dead on my feet
+    - i feel sapped
+    - i've been so tired this week
+    - i am very much tired
+    - i feel listless
   replies:
     - text: Sounds like your battery's in the red. Can you rest soon?
       suggestions: [Yes, Not yet]
@@ -735,6 +832,18 @@
     - i'm having a hard day
     - i had a rough morning
     - today no good at all
+    - today has been the worst
+    - i am so done with today
+    - today has been horrible
+    - this day couldn't get any worse
+    - it's been a bad week
+    - my day has been pretty rough
+    - this has been the worst week
+    - i hate today
+    - my morning was awful
+    - today was a nightmare
+    - my day is ruined
+    - it's been one of those days
   replies:
     - Oh no, I'm sorry. What went wrong?
     - Some days should come with a refund. What happened?
@@ -777,6 +886,16 @@
     - everything went right today
     - i had a blast
     - i really enjoyed today
+    - today has been really good
+    - my day has been pretty great so far
+    - it's been a good week
+    - today was the best
+    - i had an excellent day
+    - my day was nice
+    - this week has been wonderful
+    - i had a lovely evening
+    - my morning has been great
+    - today was a good day
   replies:
     - I love hearing that! What's been the best part?
     - Those are the ones to keep. What was the highlight?
@@ -888,6 +1007,11 @@
     - i feel neglected
     - nobody appreciates me
     - i feel taken for granted
+    - nobody gets me
+    - i feel like nobody cares
+    - i feel unappreciated
+    - i feel like everyone dislikes me
+    - i am unlovable
   replies:
     - That's such a painful thing to feel, and I'm sorry. Did something happen to bring it on?
     - Ouch. Everyone needs to feel that they count, and you do. Did someone make you feel this way?
@@ -946,6 +1070,15 @@
     - i am feeling a bit worried
     - something is worrying me
     - i feel flustered
+    - i'm really anxious about everything
+    - i feel fidgety
+    - i am perturbed
+    - i'm distressed
+    - i have the jitters
+    - i've been worrying a lot lately
+    - i feel uptight
+    - i'm full of dread
+    - i feel uncomfortable
   replies:
     - text: Worry is tiring company. Take one slow breath out. Is it about one thing, or a bit of everything?
       suggestions: [One thing, Everything]
@@ -1048,6 +1181,16 @@
     - so much stress
     - i've got a lot on my mind
     - i'm struggling to cope with it all
+    - i'm so behind on everything
+    - i've been really stressed lately
+    - this week is so stressful
+    - i feel like i'm drowning in things to do
+    - i'm a little stressed
+    - i feel burdened
+    - the pressure is getting to me
+    - i am going crazy with stress
+    - i feel strained
+    - i'm going insane
   replies:
     - text: That's a lot for one head. What's pressing hardest?
       suggestions: [School, Work, Money]
@@ -1267,6 +1410,12 @@
     - i feel strange today
     - i'm feeling emotional
     - something feels off
+    - i dey feel somehow
+    - i feel puzzled
+    - i am uncertain about everything
+    - i feel muddled
+    - i don't know what's wrong with me
+    - i feel ambivalent
   replies:
     - Feelings don't always arrive sorted. Say it in any order. What's on top?
     - That's an uncomfortable muddle to be in. What's been on your mind most?
@@ -1607,6 +1756,15 @@
     - i don't like my face
     - i am not handsome
     - i'm fat
+    - i wish i was taller
+    - my hair looks terrible today
+    - i got a bad haircut
+    - i hate my nose
+    - i look awful
+    - i'm too thin
+    - i don't like my skin colour
+    - i'm going bald
+    - i hate my hair
   replies:
     - I'm sorry you're feeling that. You study yourself more harshly than anyone else ever will. Other people see you laughing and talking.
     - That's a painful thought to carry. Think of the people you love, and how little their looks had to do with it.
@@ -1910,6 +2068,14 @@
     - why me
     - i'm struggling
     - this life no balance
+    - life is so unfair sometimes
+    - i feel helpless
+    - i feel powerless
+    - i am desperate
+    - my life is terrible
+    - i can't catch a break
+    - it's one thing after another
+    - this year has been awful
   replies:
     - I'm sorry. It sounds like you've had more than your share. What's the hardest part right now?
     - Some stretches really are uphill all the way. What's weighing most?
@@ -2116,3 +2282,74 @@
     - People can be a lot. Take some quiet, and keep one good person within reach for afterwards.
     - Sounds like you've had your fill of humans for now. Luckily, I don't count.
     - A bit of distance can do you good. A walk by yourself is a respectable way to escape.
+
+- id: feelings.heartbroken
+  patterns:
+    - i am heartbroken
+    - my heart is broken
+    - i feel crushed
+    - i'm broken inside
+    - i am brokenhearted
+    - my heart hurts
+    - i feel shattered inside
+    - my heart aches
+    - i'm heartsick
+    - i feel broken
+    - i am hurting so much
+    - my world has fallen apart
+    - i'm in emotional pain
+    - it broke my heart
+    - i feel torn apart
+  replies:
+    - Oh, I'm so sorry. That kind of hurt is almost physical. Do you want to tell me what happened?
+    - I'm so sorry. Something must have mattered a great deal. Would it help to talk about it?
+    - That sounds very painful. Take your time. Do you want to say what's happened?
+  followUp:
+    yes:
+      - Go ahead, however it comes out.
+    no:
+      - That's all right. You only have to get through today, and you can do it slowly.
+    other:
+      - No wonder it hurts so much. Stay close to someone kind for the next few days.
+
+- id: feelings.playful
+  patterns:
+    - i'm feeling silly
+    - i feel mischievous
+    - i'm in a playful mood
+    - i feel goofy
+    - i'm feeling cheeky
+    - i feel adventurous
+    - i'm feeling spontaneous
+    - i am in a funny mood
+    - i've got the giggles
+    - i'm feeling wild today
+    - i feel creative
+    - i'm feeling curious
+    - i feel like doing something crazy
+    - i'm in a joking mood
+  replies:
+    - Ooh, that's a mood with possibilities. Use it before it wears off.
+    - My favourite kind of company. Ask me for a riddle and let's see what happens.
+    - Excellent. The day could do with a bit of that.
+
+- id: feelings.vulnerable
+  patterns:
+    - i feel vulnerable
+    - i feel fragile today
+    - i'm feeling sensitive
+    - i feel small
+    - i am feeling raw
+    - i feel exposed
+    - everything is getting to me
+    - i feel delicate
+    - i'm barely holding it together
+    - i'm tired of pretending i'm fine
+    - i'm tired of being strong
+    - i hide my feelings
+    - i fake a smile every day
+    - i keep everything inside
+  replies:
+    - Holding yourself together takes a lot of energy. You can put it down here for a bit.
+    - Some days the skin's just thinner. Keep things gentle, and stay near people who are easy to be with.
+    - It took something to say that. Letting one person see how you really are can be a huge relief.

@@ -1,4 +1,5 @@
 - id: films.love
+  negatedIntent: films.notFan
   patterns:
     - i love movies
     - i like watching films
@@ -69,6 +70,11 @@
     - the film sweet die
     - i just got back from the movies
     - the ending blew my mind
+    - i just saw infinity war
+    - i saw the new marvel movie last week
+    - i recently watched black panther
+    - we watched a film over the weekend
+    - the last movie i saw was really good
   replies:
     - Ooh. You can't spoil it for me, so go ahead. What was it about?
     - I get all my films second hand. What was the best part?
@@ -104,6 +110,7 @@
     - Stories have no right to let us down like that. An old favourite should take the taste away.
 
 - id: films.action
+  negatedIntent: films.notFan
   patterns:
     - i like action movies
     - i love marvel
@@ -135,6 +142,7 @@
       - One's only ever as good as the other.
 
 - id: films.fantasy
+  negatedIntent: films.notFan
   patterns:
     - i love star wars
     - i like sci fi
@@ -163,6 +171,7 @@
       - A short visit, perhaps, and home before the trouble starts.
 
 - id: films.comedy
+  negatedIntent: films.notFan
   patterns:
     - i like comedies
     - i love the office
@@ -178,6 +187,10 @@
     - comedy is my favourite genre
     - i love shows that make me laugh
     - i watch funny videos
+    - i've been watching a lot of the office lately
+    - i'm rewatching friends
+    - i love how i met your mother
+    - i like new girl
   replies:
     - Laughing is an excellent use of a screen. Who cracks you up the most?
     - The best ones get funnier when you know what's coming. Who's your favourite?
@@ -187,6 +200,7 @@
       - Keep them handy for bad days. It's cheaper than most cures.
 
 - id: films.romance
+  negatedIntent: films.notFan
   patterns:
     - i like romantic movies
     - i love rom coms
@@ -230,6 +244,8 @@
     - i love breaking bad
     - i hate horror movies
     - i like sherlock
+    - i'm not a big fan of horror movies
+    - i don't like scary movies
   replies:
     - Those do get the heart going. Can you sleep after one?
     - Tense stuff! Could you watch one alone at night?
@@ -243,6 +259,7 @@
       - It's always the small noise in the house afterwards that gets you.
 
 - id: films.animation
+  negatedIntent: films.notFan
   patterns:
     - i love anime
     - i watch naruto
@@ -268,6 +285,7 @@
       - People's favourites usually say something about them. I'll take that as a good sign.
 
 - id: films.nollywood
+  negatedIntent: films.notFan
   patterns:
     - i love nollywood
     - i watch nigerian movies
@@ -361,3 +379,51 @@
   followUp:
     other:
       - Sounds like a fine use of a few minutes. Pass it on to someone who needs it.
+
+- id: films.notFan
+  patterns:
+    - i don't really watch much tv
+    - i don't watch movies
+    - i'm not a big movie person
+    - i don't have time for tv
+    - i'm not into anime
+    - i don't like superhero movies
+    - i haven't seen that movie
+    - i've never seen star wars
+    - i don't have netflix
+    - i rarely go to the cinema
+    - i don't like romantic films
+    - i don't own a television
+    - i haven't watched anything lately
+    - i'm not a fan of reality shows
+  replies:
+    - Think of all the hours you've saved. What do you do to unwind?
+    - Fair enough. I haven't seen a single thing myself. What do you enjoy instead?
+    - Nobody can watch everything. What's more your kind of fun?
+  followUp:
+    other:
+      - That sounds like a good use of an evening.
+
+- id: films.favourite
+  patterns:
+    - my favourite movie is the princess bride
+    - my favorite film is forrest gump
+    - my favourite show is psych
+    - the best movie ever is the godfather
+    - my favourite series is suits
+    - my all time favourite movie is gladiator
+    - i really like the greatest showman
+    - my favourite tv show is probably grey's anatomy
+    - i love jurassic park
+    - my favourite actor is denzel washington
+    - i love pirates of the caribbean
+    - my favourite film would have to be shawshank redemption
+    - i love prison break
+    - i've seen that movie ten times
+  replies:
+    - A favourite says a lot about a person. What do you love about it?
+    - Good to know. What makes that your pick?
+    - I'll never get to watch, so sell it to me. What's so good?
+  followUp:
+    other:
+      - That would keep me coming back too. Some things only get better with rewatching.

@@ -274,6 +274,7 @@
     - Eat well! I'd ask for a bite if I had anywhere to put it.
 
 - id: food.westAfrican
+  negatedIntent: food.dislike
   patterns:
     - i love jollof rice
     - my favourite food is pounded yam
@@ -329,6 +330,7 @@
     - Friendships have ended over less. I suggest a large helping of each, for research.
 
 - id: food.southAsian
+  negatedIntent: food.dislike
   patterns:
     - i love biryani
     - my favourite food is dosa
@@ -360,6 +362,7 @@
       - As long as it's hot and there's enough of it.
 
 - id: food.fastFood
+  negatedIntent: food.dislike
   patterns:
     - i love pizza
     - my favourite food is pizza
@@ -385,6 +388,7 @@
       - Spoken like someone who's done the research. I approve.
 
 - id: food.staples
+  negatedIntent: food.dislike
   patterns:
     - i love rice
     - my favourite food is pasta
@@ -416,6 +420,7 @@
       - Well, you've made it sound good to someone with no mouth.
 
 - id: food.cuisines
+  negatedIntent: food.dislike
   patterns:
     - i love chinese food
     - i like mexican food
@@ -440,6 +445,7 @@
       - That's going on my list, for if I'm ever issued a mouth.
 
 - id: food.sweets
+  negatedIntent: food.dislike
   patterns:
     - i love chocolate
     - i like ice cream
@@ -476,6 +482,7 @@
       - I think it depends who's asking and how much is left.
 
 - id: food.fruit
+  negatedIntent: food.dislike
   patterns:
     - i love mangoes
     - i like fruit
@@ -518,6 +525,7 @@
     - Birds can barely feel chilli heat, you know. It's the one contest a mynah would win.
 
 - id: food.drinks
+  negatedIntent: food.dislike
   patterns:
     - i love coffee
     - i'm drinking tea
@@ -611,3 +619,62 @@
   followUp:
     other:
       - Good choice. And yet someone else's plate always looks better.
+
+- id: food.favourite
+  patterns:
+    - my favourite food is lasagna
+    - my favorite meal is breakfast
+    - my favourite dish is fried rice
+    - my best food is beans
+    - my favourite snack is popcorn
+    - the best food is my mum's cooking
+    - my favourite thing to eat is salmon
+    - my comfort food is mac and cheese
+    - i could eat dumplings every day
+    - my favourite food is probably ribs
+    - my go to meal is stir fry
+    - my favourite food would have to be yam
+    - i love my mother's cooking
+    - my favourite breakfast is waffles
+  replies:
+    - Good choice. Who makes it best?
+    - Everyone needs one dish that fixes a day. Who makes your favourite version?
+    - You've made a phone feel hungry. Where do you get the best one?
+  followUp:
+    choices:
+      - keywords: [mum, mom, mother, grandma, home]
+        replies:
+          - Of course. Home cooking is unbeaten.
+      - keywords: [me, myself, i do]
+        replies:
+          - Handy! You never have to wait for anyone.
+    other:
+      - Worth staying loyal to, then.
+
+- id: food.ate
+  patterns:
+    - i had a sandwich for lunch
+    - i had cereal for breakfast
+    - i ate leftovers
+    - i had toast this morning
+    - i had chicken for dinner
+    - we had tacos last night
+    - i ate oatmeal
+    - i had yam and egg
+    - i just had a snack
+    - i had soup for supper
+    - i ate rice this afternoon
+    - i had bread and tea
+    - i just ate a burrito
+    - i had poha in the morning
+  replies:
+    - That'll keep you going. Was it good?
+    - I get all my meals second hand, so thank you. Did it hit the spot?
+    - A respectable bit of eating. Did you enjoy it?
+  followUp:
+    yes:
+      - Good. A decent meal improves everything after it.
+    no:
+      - Ah well, fuel is fuel. Better luck next meal.
+    other:
+      - As long as it did the job.

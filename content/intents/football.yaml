@@ -37,6 +37,7 @@
             - That's every fan's story. It's the hope that keeps you coming back.
 
 - id: football.club
+  negatedIntent: sports.notFan
   patterns:
     - i support arsenal
     - i'm a chelsea fan
@@ -71,6 +72,7 @@
             - A fine pick. Everyone has one who made them fall for the game.
 
 - id: football.play
+  negatedIntent: sports.notFan
   patterns:
     - i play football
     - i play soccer
@@ -148,6 +150,12 @@
     - we conceded in the last minute
     - our coach should be sacked
     - we only got a draw
+    - arsenal bottled it again
+    - chelsea disappointed me
+    - liverpool lost
+    - my team played so badly
+    - barcelona got beaten
+    - we're getting relegated
   replies:
     - Oh, that hurts. And there's always one friend who can't wait to bring it up.
     - Sorry. It's only a game, and that has never once helped anybody.

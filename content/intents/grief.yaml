@@ -130,11 +130,11 @@
     - my bird died
     - my rabbit died
     - my dog was hit by a car and died
-    - i miss my dog who died
     - my hamster died
     - our family dog passed
     - my kitten didn't make it
     - my fish died
+    - we buried our dog
   replies:
     - Oh, I'm so sorry. They're family, and the house feels wrong without them. What was their name?
     - I'm so sorry. That's a real loss, whatever anyone says. What were they called?
@@ -243,3 +243,24 @@
     - That's sad, and it's kind of you to care. "I'm so sorry, I'm thinking of you" is enough. Turning up matters more than wording.
     - I'm sorry. Offer something definite, like food or an errand, and skip any sentence that starts with "at least".
     - Mostly, listen. And check on them again in a month, when everyone else has gone home.
+
+- id: grief.mortality
+  patterns:
+    - i'm scared of dying
+    - i am afraid of death
+    - i'm afraid my parents will die
+    - i'm scared of losing my mum
+    - death frightens me
+    - i worry about my loved ones dying
+    - my parents are getting old
+    - i fear losing the people i love
+    - my grandma is dying
+    - my dad doesn't have long left
+    - i have a fear of death
+    - my mother is terminally ill
+    - i don't want to lose my father
+    - my grandfather is on his deathbed
+  replies:
+    - That's about the biggest fear there is, and it comes from how much you love. It's lighter when you share it with someone close.
+    - That's a heavy thing to have on your mind. Nobody can promise time, but today's still here, and so are the things you'd like to say.
+    - I'm sorry. There's no clever answer to that one. Being near the people who matter usually helps more than thinking does.

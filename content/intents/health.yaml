@@ -489,6 +489,12 @@
     - i do home workouts
     - it was leg day
     - i'm into fitness
+    - i just got back from the gym
+    - i'm at the gym
+    - i go to the gym a lot
+    - i worked out this morning
+    - i like to exercise
+    - i do zumba
   replies:
     - Good for you! Your future self is grateful, even if your legs aren't. What keeps you going?
     - That's more than I've moved in my whole life. What do you like about it?
@@ -536,6 +542,10 @@
     - i'm cutting out sugar
     - i need to eat better
     - dieting is hard
+    - i want to lose 10 kg
+    - i need to lose a few pounds
+    - i'm trying to lose some weight
+    - how can i reduce my weight
   replies:
     - Slow and kind works better than strict. Regular meals, more beans and vegetables, and water for most drinks is a solid start.
     - Change one habit at a time, and skip anything sold as a miracle. A nurse can tell you what's right for your body.
@@ -626,3 +636,105 @@
       - If it's serious or getting worse, please get them to a clinic soon, and sooner for a child or an older person.
     other:
       - I hope they're more comfortable soon. Look after yourself as well.
+
+- id: health.thirsty
+  patterns:
+    - i'm thirsty
+    - i am so thirsty
+    - i need water
+    - my mouth is dry
+    - i'm parched
+    - i need a drink of water
+    - i'm dehydrated
+    - i don't drink enough water
+    - i want something cold to drink
+    - i forgot to drink water today
+    - i'm dying of thirst
+    - i could use a cold drink
+    - my throat is dry
+    - i wan drink water
+  replies:
+    - That's one of the few problems with a quick answer. Go and get some water, I'll wait.
+    - Water break! Have a glass now and keep another beside you.
+    - Your body's asking nicely. Get a drink before it asks with a headache.
+
+- id: health.childUnwell
+  patterns:
+    - my son has a fever
+    - my daughter is vomiting
+    - my baby has a temperature
+    - my child has diarrhoea
+    - my kid has a bad cough
+    - my toddler has a rash
+    - my pikin no well
+    - my baby is hot
+    - my child has malaria
+    - my little one is ill
+    - my son is not feeling well
+    - my baby won't feed
+    - my daughter has a fever
+    - my kids are sick
+  replies:
+    - Oh, poor little one, and poor you. Children can change quickly, so have a health worker see them today. Keep offering drinks or feeds.
+    - That's so worrying. Please get them checked today, and go at once if they're very drowsy, breathing fast or not drinking.
+    - I'm sorry. You know your child, so trust your worry and go to a clinic. Nobody will think you're fussing.
+
+- id: health.relativeHabit
+  patterns:
+    - my dad drinks too much
+    - my husband is an alcoholic
+    - my brother is on drugs
+    - my mum drinks a lot
+    - my friend is addicted
+    - my boyfriend smokes too much
+    - my father comes home drunk
+    - my son is taking drugs
+    - my husband gambles our money
+    - my sister has a drinking problem
+    - how do i help someone with addiction
+    - my dad won't stop smoking
+    - my friend is always high
+    - my brother is addicted to betting
+  replies:
+    - That's hard to live beside. You didn't cause it, and you can't fix it for them. Is there someone you can talk to about it?
+    - I'm sorry. It's painful watching someone you care about do that. Does anyone else know?
+    - That puts a lot on you. Your own safety and peace matter too. Have you got any support?
+  followUp:
+    yes:
+      - Good. If you do raise it with them, choose a calm, sober moment, and have that person near.
+    no:
+      - Try a relative, health worker or faith leader. And if you ever feel unsafe, leave first and explain later.
+    other:
+      - Look after yourself in all this. A health worker can advise families too.
+
+- id: health.accident
+  patterns:
+    - i was in a car accident last week
+    - i had a bike accident yesterday
+    - i had a small accident
+    - someone hit my car
+    - i fell off my bike
+    - i crashed my car but i'm okay
+    - i nearly had an accident
+    - i almost got hit by a car
+    - i survived an accident
+    - i had a minor crash
+    - i saw an accident today
+    - our bus had an accident last month
+    - i had a near miss on the road
+    - i'm recovering from an accident
+  replies:
+    - That must have been frightening. Are you all right?
+    - Oh no. Those things shake you for days. How are you now?
+    - What a scare. Are you okay?
+  followUp:
+    yes:
+      - I'm so glad. It's normal to feel shaky for a while, so take it slowly.
+    choices:
+      - keywords: [fine, okay, better, good]
+        replies:
+          - I'm so glad. It's normal to feel shaky for a while, so take it slowly.
+    no:
+      - Then please see a health worker today, and have someone stay with you.
+    other:
+      - Go gently. If any pain or dizziness turns up, get it checked straight away.

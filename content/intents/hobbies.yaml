@@ -223,6 +223,9 @@
     - i'm wearing my favourite outfit
     - i dyed my hair
     - i feel beautiful today
+    - i got a tattoo
+    - i got my ears pierced
+    - i got a new hairstyle
   replies:
     - Looking good does something for the whole day. I can't see you, so I'll assume magnificent.
     - A bit of style is a gift to everyone who passes you. Walk slowly so they get the benefit.
@@ -319,3 +322,53 @@
     - The sky puts on all that for free, and most people don't look up. I'm glad you do.
     - That's the kind of thing that makes a day feel bigger.
     - Lovely. Photos never catch it, so it's yours alone.
+
+- id: hobbies.several
+  patterns:
+    - i like to read and hike and play video games
+    - my hobbies are reading and music
+    - in my free time i like to cook and watch movies
+    - i enjoy sports music and hanging out with friends
+    - my hobbies include singing and dancing
+    - for fun i like to run and read
+    - i have a lot of hobbies
+    - i like drawing and writing and music
+    - in my spare time i play games and watch tv
+    - i love hiking camping and reading
+    - i like football movies and travelling
+    - i'm into lots of different things
+    - i like eating and sleeping
+    - my hobbies are cricket and listening to songs
+  replies:
+    - That's a good spread. If you had a whole free day, which would win?
+    - No danger of you running out of things to do. Which is your favourite?
+    - A person of many parts! Which would you find hardest to give up?
+  followUp:
+    other:
+      - text: Good choice. Do you get enough time for it?
+        followUp:
+          yes:
+            - Then you've got life arranged rather well.
+          no:
+            - Book it an hour this week, like an appointment. It counts as important.
+
+- id: hobbies.neverLearnt
+  patterns:
+    - i never learned to ride a bike
+    - i can't dance
+    - i can't draw
+    - i'm not artistic
+    - i have two left feet
+    - i can't whistle
+    - i'm terrible at games
+    - i'm not creative
+    - i'm bad at chess
+    - i can't sew
+    - i'm so clumsy
+    - i wish i could draw
+    - i kill all my plants
+    - i'm no good with my hands
+  replies:
+    - Everyone has a list like that. It only ever means "not yet", if you fancy it.
+    - You're talking to a bird that can't fly, so no judgement here.
+    - Being cheerfully bad at something is the first step, and often the most fun one.

@@ -100,6 +100,7 @@
     - Oh, the guessing game. Reach out once, then put the phone down and do something you like.
 
 - id: love.inLove
+  negatedIntent: love.stayOrGo
   patterns:
     - i am in love
     - i'm falling in love
@@ -290,11 +291,9 @@
     - my girlfriend broke up with me
     - my boyfriend dumped me
     - we broke up
-    - i am heartbroken
     - she left me
     - he ended our relationship
     - i just went through a breakup
-    - my heart is broken
     - i got dumped
     - i don chop breakfast
     - i broke up with my boyfriend
@@ -421,6 +420,8 @@
     - i feel stuck in my marriage
     - how do i know if she's the one
     - i'm not sure i want to marry him
+    - i want to break up with my boyfriend
+    - i don't love my girlfriend anymore
   replies:
     - That's a heavy question, and only you can answer it. If nothing changed for a year, would you want to be there?
     - Doubts deserve a proper hearing. Do you mostly feel like yourself around them?
@@ -595,3 +596,45 @@
     - Thank you for trusting me with that. You deserve respect just as you are, and who you tell is up to you.
     - I'm glad you felt able to say it. Go at your own pace, and put your safety first in choosing who to talk to.
     - Thanks for telling me. There's no hurry to explain yourself to anyone. If others use this phone, New chat clears what we've said.
+
+- id: love.fearOfLosing
+  patterns:
+    - i think my boyfriend is going to break up with me
+    - i'm scared she will leave me
+    - i'm afraid of losing him
+    - my girlfriend wants a break
+    - he says he needs space
+    - i feel insecure in my relationship
+    - i think she is losing interest
+    - we are drifting apart as a couple
+    - i'm not good enough for her
+    - i love him more than he loves me
+    - she said we need to talk
+    - i'm worried my husband doesn't love me
+    - my relationship is falling apart
+    - i get jealous when she talks to other guys
+  replies:
+    - That's a horrible, stomach dropping worry. Fear fills in blanks with the worst, so ask them gently how they're really feeling.
+    - I'm sorry. It's hard to love someone and feel unsure of them. Say that you miss feeling close, and then listen.
+    - That's an anxious place to be. Holding tighter rarely helps, but one honest talk often does. Keep your friends near as well.
+
+- id: love.iCheated
+  patterns:
+    - i cheated on my girlfriend
+    - i cheated on my boyfriend
+    - i'm having an affair
+    - i was unfaithful to my wife
+    - i cheated on my husband
+    - i kissed someone else
+    - i like someone else but i'm in a relationship
+    - i'm in love with two people
+    - i'm dating a married man
+    - should i tell her i cheated
+    - i lied to my girlfriend
+    - i'm seeing someone behind his back
+    - i have feelings for my friend's boyfriend
+    - i'm tempted to cheat on my partner
+  replies:
+    - That's a tangle, and it sounds like you know someone could get hurt. Work out what you really want, then be honest about it.
+    - Thanks for saying it straight. These things get heavier the longer they're hidden. Think what you'd want in their place.
+    - I won't lecture you. The next choice is the one you still control, so make it one you can respect.

@@ -19,6 +19,12 @@
     - my pocket is dry
     - i'm a broke student
     - i am tired of being poor
+    - i need urgent 2k
+    - i'm completely broke this month
+    - i have zero cash
+    - paisa nahi hai
+    - i'm low on funds
+    - i really need some money right now
   replies:
     - text: That's stressful, and it makes every little choice tiring. Is something urgent due, or is it tight all round?
       suggestions: [Something urgent, Tight all round]
@@ -51,15 +57,15 @@
     - tips for saving
     - i want to start saving
     - how can i spend less
-    - i'm saving up for something
     - how much should i save
     - how do i save on a small income
     - i am trying to save money
     - how i go take save money
     - i have no savings
     - how do i cut my expenses
-    - i'm saving for a laptop
     - how do i build an emergency fund
+    - how can i stop touching my savings
+    - i find it hard to put money aside
   replies:
     - Save first, the moment money arrives, even if it's tiny. What's left at the end is usually nothing.
     - Keep savings somewhere slightly annoying to reach. A little bother protects them wonderfully.
@@ -221,6 +227,9 @@
     - i need money for rent
     - my landlord won't fix anything
     - bills are piling up
+    - my landlord wants his money and i don't have it
+    - i don't know how i'll pay rent this month
+    - i owe my landlord
   replies:
     - Worry about the roof over your head is the heaviest sort. Talk to them early, and get whatever's agreed in writing.
     - That's real pressure, I'm sorry. Keep every receipt, and ask what can be spread out or negotiated. It's often more than they first say.
@@ -400,15 +409,45 @@
     - i'm building a house
     - i bought land
     - i got my first car
-    - i want to buy a car
-    - i'm saving for a house
     - i got a new bicycle
     - we are buying a home
     - i bought a scooter
     - i'm looking for an apartment
-    - i want my own house
     - i am house hunting
+    - i finally own a home
+    - we got a new car
+    - i paid for a plot of land
   replies:
     - That's a big step! Keep all the paperwork safe, and leave a little aside for the costs nobody mentions.
     - How exciting. Having something like that of your own changes how a day feels.
     - That's no small thing. I hope it serves you well for years.
+
+- id: money.goal
+  patterns:
+    - i'm saving up for something
+    - i'm saving for a car
+    - i'm saving for a laptop
+    - i am saving for a house
+    - i want to buy a car
+    - i want my own house
+    - i'm saving for school
+    - i'm putting money aside for a trip
+    - i want to buy my mum a house
+    - i'm saving towards my wedding
+    - i hope to buy a bike soon
+    - i joined a savings group
+    - i do ajo every week
+    - i'm saving for a new phone
+  replies:
+    - A goal like that makes it easier to say no to small things. Do you know roughly how much you'll need?
+    - That's worth working towards. Have you put a number on it?
+    - Good for you. It'll be sweeter for the wait. Have you got a target amount?
+  followUp:
+    yes:
+      - Then divide it by the weeks, and mark each one off. Watching it grow is half the fuel.
+    no:
+      - Find the figure first, then divide it by the weeks. A wish with a number becomes a plan.
+    unsure:
+      - Find the figure first, then divide it by the weeks. A wish with a number becomes a plan.
+    other:
+      - Divide that by the weeks you've got, and put each bit away before you can miss it.

@@ -1,4 +1,5 @@
 - id: music.love
+  negatedIntent: music.notFan
   patterns:
     - i love music
     - i like listening to music
@@ -60,6 +61,7 @@
       - I'll take your word that it's good. Give it one more play for me.
 
 - id: music.afrobeats
+  negatedIntent: music.notFan
   patterns:
     - i love afrobeats
     - i like burna boy
@@ -84,6 +86,7 @@
       - Noted. If this phone starts vibrating, that's me dancing.
 
 - id: music.hipHop
+  negatedIntent: music.notFan
   patterns:
     - i like rap
     - i love hip hop
@@ -116,6 +119,7 @@
       - When both land at once, there's nothing like it.
 
 - id: music.pop
+  negatedIntent: music.notFan
   patterns:
     - i like pop music
     - i love taylor swift
@@ -140,6 +144,7 @@
       - I bet you know every second of it. That's what a favourite's for.
 
 - id: music.rock
+  negatedIntent: music.notFan
   patterns:
     - i like rock music
     - i love metal
@@ -155,6 +160,8 @@
     - i like classic rock
     - i listen to linkin park
     - i love acoustic songs
+    - i like mostly country and some pop
+    - i listen to a lot of alternative and indie
   replies:
     - Guitars and feelings, a lasting recipe. Which song would you start me on?
     - Good stuff, and even better live, I hear. What's the song you never skip?
@@ -219,6 +226,7 @@
       - It all depends on the day, doesn't it.
 
 - id: music.classical
+  negatedIntent: music.notFan
   patterns:
     - i like classical music
     - i love jazz
@@ -240,6 +248,7 @@
     - Good choice. It keeps you company without interrupting, which is more than I can say.
 
 - id: music.instrument
+  negatedIntent: music.notFan
   patterns:
     - i play the guitar
     - i play piano
@@ -257,6 +266,12 @@
     - i play tabla
     - i play in an orchestra
     - i play an instrument
+    - i used to play the clarinet in high school
+    - i played the cello growing up
+    - i took piano lessons as a kid
+    - i was in marching band
+    - i play bass
+    - i've played guitar for five years
   replies:
     - Making music yourself is a special thing. What do you most like to play, or want to?
     - Wonderful. I can only whistle, and only in theory. What kind of music draws you?
@@ -361,3 +376,57 @@
     - Tunes move in and pay no rent. Hum it to someone else, and at least you'll have company.
     - Brains do love a loop. Hearing the whole song through sometimes lets it finish.
     - That's how mynahs live all the time. My sympathies.
+
+- id: music.notFan
+  patterns:
+    - i don't like rap
+    - i don't listen to music much
+    - i hate country music
+    - i'm not into music
+    - i don't like pop
+    - i can't stand loud music
+    - i'm not a fan of metal
+    - modern music is terrible
+    - i hate this song
+    - i don't like jazz
+    - that singer is overrated
+    - i'm not musical
+    - i don't play any instruments
+    - i don't really have a favourite band
+  replies:
+    - Ears are allowed their opinions. What do you like hearing instead?
+    - Fair enough, it's not compulsory. Is there a sound you do love?
+    - Each to their own. What would you rather listen to?
+  followUp:
+    choices:
+      - keywords: [silence, quiet, nothing]
+        replies:
+          - Silence is badly underrated. I say that as a noisy bird.
+    no:
+      - Peace and quiet it is, then.
+    other:
+      - That sounds like a good thing to have in your ears.
+
+- id: music.favourite
+  patterns:
+    - my favourite band is the killers
+    - my favorite song is hallelujah
+    - my favourite singer is asa
+    - my favourite artist is frank ocean
+    - my favourite album is thriller
+    - the best band ever is abba
+    - my favourite musician is bob marley
+    - my favourite group is maroon 5
+    - i've been listening to a lot of john mayer
+    - my favourite genre is probably indie pop
+    - i mostly listen to twenty one pilots
+    - i really like bruno mars
+    - i listen to a lot of 80s music
+    - i like old songs
+  replies:
+    - It's good to have music that feels like yours. How did you first come across it?
+    - Nice pick. What got you into it?
+    - I wish I could hear it. What do you love about it?
+  followUp:
+    other:
+      - That's how the best music gets in. And then it never leaves.

@@ -23,6 +23,16 @@
     - this is my first semester
     - i'm doing my masters
     - i am a phd student
+    - i'm a junior
+    - i'm a senior in college
+    - i am a first year
+    - i'm in my third year of university
+    - i go to unilag
+    - i'm in grade 10
+    - i am in 11th standard
+    - i'm in form four
+    - i'm a full time student
+    - i attend a community college
   replies:
     - A student! That's a full time job with no wages. Which subject do you like best?
     - Ah, so your life runs on timetables and deadlines. What do you most enjoy studying?
@@ -146,6 +156,10 @@
     - i study physiotherapy
     - i am training to be a midwife
     - i study nutrition
+    - i want to work in a hospital after i graduate
+    - i hope to become a physical therapist
+    - i'm studying to be a nurse
+    - i want to be a dentist
   replies:
     - That's a long road, and people will be glad you took it. What made you choose it?
     - So much to memorise, and all of it matters. What drew you to health?
@@ -311,6 +325,11 @@
     - i have school tomorrow
     - i'm heading to class
     - i have an early class
+    - i'm at the library
+    - i'm sitting in the school library
+    - i'm in the lab
+    - i'm on my way to school
+    - i'm walking to class
   replies:
     - Ah, the student life. Try to come away with one thing you could explain to me.
     - May the lesson be short and the teacher in a good mood.
@@ -545,6 +564,11 @@
     - i am struggling in school
     - this term is really tough
     - my classes are hard
+    - school has been really busy
+    - school is kicking my butt
+    - this semester has been rough
+    - classes are overwhelming this term
+    - college is a lot of work
   replies:
     - text: School can really grind you down. Is it the work, or the people?
       suggestions: [The work, The people]
@@ -842,6 +866,11 @@
     - i want to further my education
     - i hope to get into college
     - i plan to do a phd
+    - i'm thinking about going to law school
+    - i want to go to medical school
+    - i plan to go to grad school after this
+    - i'm hoping to do a masters next year
+    - i'm considering business school
   replies:
     - That's a good thing to reach for. List every deadline, apply to several places, and never pay anyone who guarantees a result.
     - Good luck with it! Ask for references early, and tell your own story plainly. Specific beats grand.
@@ -1100,3 +1129,75 @@
     - It's hard when home isn't restful. Pick the one thing that bothers you most and raise it when you're both calm.
     - Sharing a space tests saints. A few agreed rules work better than a hundred hints.
     - Ugh, and there's no going home to get away from it. Ask for one specific change, kindly, before it builds up.
+
+- id: school.majorOther
+  patterns:
+    - my major is advertising
+    - i'm majoring in public relations
+    - my major is recreation management
+    - i am majoring in geography
+    - my major is spanish
+    - i'm studying hospitality
+    - my degree is in tourism
+    - i have a minor in french
+    - my course is estate management
+    - i'm a double major
+    - i am pursuing a degree
+    - my major is animation
+    - i'm getting a degree in library science
+    - i majored in religious studies
+    - i'm doing a diploma
+    - my field of study is logistics
+    - i just declared my major
+    - i switched my major
+    - i'm studying interior design
+    - my major is dietetics
+  replies:
+    - Oh, interesting. What made you choose that?
+    - That's a field I'd like to hear more about. What do you like most about studying it?
+    - Nice. How did you end up picking that?
+  followUp:
+    other:
+      - text: That's a good reason. Do you know what you'd like to do with it?
+        followUp:
+          yes:
+            - Then you're ahead of most. Talk to someone already doing it while you've still time to steer.
+          no:
+            - Plenty of people find out afterwards. Any work experience you can get will help.
+          unsure:
+            - Plenty of people find out afterwards. Any work experience you can get will help.
+          other:
+            - That sounds like a good fit. I hope it takes you there.
+
+- id: school.takingClasses
+  patterns:
+    - i'm taking 16 credits this semester
+    - i'm taking a statistics class
+    - i have five classes this term
+    - i am taking a psychology course
+    - i'm taking chemistry and calculus
+    - i'm enrolled in an online course
+    - i'm mostly doing general classes
+    - i have a heavy course load
+    - i'm offering nine subjects
+    - i am taking summer classes
+    - i'm in an accounting class this semester
+    - i signed up for an art class
+    - i'm taking a writing class
+    - i took a history class last semester
+    - i have a lot of classes this semester
+    - i go for coaching classes
+  replies:
+    - That'll keep your brain busy. How are you finding it?
+    - Ah, so that's where your hours go. How's it been?
+    - Plenty to chew on there. What's it like?
+  followUp:
+    choices:
+      - keywords: [hard, difficult, tough, boring, stressful, bad]
+        replies:
+          - Then a study partner is worth finding. Shared suffering goes quicker.
+      - keywords: [good, fun, great, interesting, easy, love]
+        replies:
+          - That's lucky. It hardly feels like work when it's like that.
+    other:
+      - A little review each week will save you a lot of panic at the end.

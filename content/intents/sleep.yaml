@@ -22,6 +22,12 @@
     - sleep is not coming
     - i'm up at 3am again
     - i find it hard to fall asleep
+    - i can't seem to fall asleep tonight
+    - it's 2am and i'm still up
+    - i've been trying to sleep for hours
+    - my mind won't let me sleep
+    - neend nahi aa rahi
+    - i can't sleep at night these days
   replies:
     - text: Oh, that's frustrating. The harder you chase sleep, the faster it runs. Is it your mind or your body that won't settle?
       suggestions: [My mind, My body, It's the noise]
@@ -153,6 +159,11 @@
     - my eyes are heavy
     - i could sleep for a week
     - i'm nodding off
+    - i am feeling very sleepy in office
+    - i'm getting sleepy
+    - i feel groggy
+    - i'm so sleepy today
+    - i'm ready to crash
   replies:
     - Your eyelids have voted. Can you go and lie down?
     - That's your body asking nicely. Are you free to sleep?
@@ -368,3 +379,24 @@
     - Most adults do best on seven to nine hours, and teenagers on eight to ten. Count back from when you have to be up.
     - Sleep is when your body repairs and your memory files things. Seven to nine hours suits most adults.
     - Aim for about eight hours, at roughly the same time each night. If you nod off in the day, you need more.
+
+- id: sleep.bedSoon
+  patterns:
+    - i'm about to go to bed
+    - i'm getting ready for bed
+    - i should probably sleep soon
+    - i'm in bed now
+    - it's almost my bedtime
+    - i'm winding down for the night
+    - i'm going to have an early night
+    - it's past my bedtime
+    - i'll sleep in a bit
+    - i'm tucked up in bed
+    - i should be asleep
+    - it's getting late here
+    - i'm going to bed soon
+    - it's really late at night here
+  replies:
+    - Good idea. Dim the screen and let the day be finished.
+    - Then I'll keep things quiet and dull, as a public service. Sleep well when you get there.
+    - Don't let me keep you. Anything undone will still be there after a good sleep.

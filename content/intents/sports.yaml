@@ -58,6 +58,7 @@
       - That sounds good, and nobody loses on penalties.
 
 - id: sports.cricket
+  negatedIntent: sports.notFan
   patterns:
     - i love cricket
     - i play cricket
@@ -89,6 +90,7 @@
       - An all rounder at heart, then.
 
 - id: sports.basketball
+  negatedIntent: sports.notFan
   patterns:
     - i play basketball
     - i love basketball
@@ -120,6 +122,7 @@
       - They all look good when it's your side.
 
 - id: sports.running
+  negatedIntent: sports.notFan
   patterns:
     - i like running
     - i went for a run
@@ -172,6 +175,7 @@
     - There's nothing like cool water on a hot day. I'd last about two seconds, myself.
 
 - id: sports.racket
+  negatedIntent: sports.notFan
   patterns:
     - i play tennis
     - i like badminton
@@ -263,6 +267,10 @@
     - i ride horses
     - i love riding my motorbike
     - i like longboarding
+    - i went skiing over the break
+    - i like to ski in the winter
+    - i went snowboarding last weekend
+    - i love biking
   replies:
     - Speed and fresh air, a fine combination. Had any spectacular falls?
     - That must feel like freedom. Have you taken many tumbles?

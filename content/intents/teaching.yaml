@@ -67,6 +67,10 @@
     - one student keeps disrupting my lesson
     - my students drove me mad today
     - how do i keep a class quiet
+    - my students won't keep quiet
+    - my students don't listen to me
+    - my pupils make too much noise
+    - my students are driving me crazy
   replies:
     - text: That's draining. Dropping your voice often works better than raising it. Is it the whole class or a few?
       suggestions: [The whole class, Just a few]

@@ -15,6 +15,9 @@
     - the power keeps going off
     - they don carry light
     - the generator has spoilt
+    - nepa don take light again
+    - there's been no light for three days
+    - the electricity went out again
   replies:
     - Ugh, and always at the worst moment. Dim your screen to stretch the battery. Has it been off long?
     - That's so frustrating. At least I don't need a socket just yet. Has it been long?
@@ -198,6 +201,7 @@
     - i keep doomscrolling
     - i play games too much
     - i need a break from my phone
+    - i waste hours on my phone every day
   replies:
     - Those apps are built to be hard to leave, so it isn't just you. Keeping the phone in another room beats willpower.
     - Awkward advice from someone who lives in one, but time away from the phone does people good. Start with meals and bedtime.

@@ -74,6 +74,14 @@
     - i'm going out of station
     - i'm travelling this weekend
     - i booked my ticket
+    - i'm going to spain this summer
+    - i'm flying to new york next week
+    - we're going to hawaii in december
+    - i'm travelling to abuja on friday
+    - i'm going to europe next year
+    - i'm visiting mumbai next month
+    - we are going to disneyland
+    - i'm going to california for the break
   replies:
     - Ooh, a journey. Where are you off to?
     - Exciting! Where to?
@@ -106,6 +114,17 @@
     - i spent a month in germany
     - i just returned from vacation
     - i used to live abroad
+    - i spent two years in argentina
+    - i lived in japan for a while
+    - i went to italy a few years ago
+    - i've been to china once
+    - we took a trip to florida
+    - i visited peru
+    - i went to disneyland
+    - i went on a cruise
+    - i've been to hawaii
+    - i travelled around europe
+    - i went to thailand last summer
   replies:
     - You've seen more than I have, then. What's your best memory of it?
     - How lovely. What surprised you most?

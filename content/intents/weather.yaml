@@ -57,6 +57,10 @@
     - heavy rain here
     - the rain won't stop
     - it's wet outside
+    - it hasn't stopped raining
+    - it's raining heavily here
+    - it's raining again
+    - it rains a lot here
   replies:
     - Rain's lovely or awful, depending which side of the window you're on. Are you somewhere dry?
     - Ah, wet weather. Are you under a roof?

@@ -16,6 +16,11 @@
     - i am on duty
     - sitting at my desk at work
     - i'm on a break at work
+    - i'm on my way to work
+    - i'm about to start my shift
+    - i have to go to work soon
+    - i'm at work right now
+    - i work later today
   replies:
     - Ah, earning a living. Is work busy these days?
     - The daily grind. Are they keeping you busy?
@@ -83,6 +88,30 @@
     - i work at a library
     - i am a lawyer
     - i work in marketing
+    - i'm an accountant
+    - i work as an analyst
+    - i am a journalist
+    - i'm a banker
+    - i work as an assistant
+    - i am an architect
+    - i'm a police officer
+    - i am a soldier
+    - i work in sales
+    - i work in insurance
+    - i work in real estate
+    - i work at a warehouse
+    - i work as a translator
+    - i'm a pilot
+    - i work in finance
+    - my job is in logistics
+    - i work at a bookstore
+    - i work as a clerk
+    - i'm a project manager
+    - i work as a teaching assistant
+    - i have a summer job
+    - i work at a gym
+    - i'm in the military
+    - i work in oil and gas
   replies:
     - That must fill a good part of your week. Do you enjoy it?
     - Ah, so that's where your days go. Do you like it?
@@ -317,6 +346,13 @@
     - my boss blamed me
     - i got a query at work
     - my boss is a jerk
+    - my boss is such an idiot
+    - my manager is stupid
+    - my boss is the worst
+    - my boss is mean to me
+    - my boss hates me
+    - my manager is useless
+    - i'm angry at my boss
   replies:
     - A hard boss can spoil a perfectly good job. Does this happen a lot?
     - Ugh, and you can't even answer back. Is it a regular thing?
@@ -438,6 +474,10 @@
     - i need an internship
     - every job wants experience
     - i'm between jobs
+    - i'm hoping to get an internship this summer
+    - i'm trying to find a part time job
+    - i graduated but i can't get a job
+    - i'm searching for work
   replies:
     - Looking for work is a job in itself, with worse feedback. What kind of work are you after?
     - That's a tough stretch, and it's no measure of your worth. What sort of job would you like?
@@ -746,6 +786,9 @@
     - no salary this month
     - my allowance hasn't come
     - they keep postponing our pay
+    - they haven't paid us since october
+    - we haven't been paid for months
+    - the company owes us salaries
   replies:
     - That's not fair, and your bills don't wait. Ask for a date in writing and keep a record of what you're owed.
     - I'm sorry, that throws everything off. If others are in the same position, asking together carries more weight.
