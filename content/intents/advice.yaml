@@ -60,6 +60,9 @@
     - i keep changing my mind
     - should i take the risk
     - should i follow my heart or my head
+    - i can't decide between two jobs
+    - i don't know which one to pick
+    - i have to choose between two things
   replies:
     - text: Try this. Imagine it's been decided for you and you can't change it. Do you feel relieved or disappointed?
       suggestions: [Relieved, Disappointed]
@@ -213,6 +216,8 @@
     - how do i turn my life around
     - i want to do something with my life
     - self improvement tips
+    - i need to get my life together
+    - i want to improve my life
   replies:
     - Decide what it would look like a year from now, then find the piece you can do this week.
     - Be the person who does what they said they'd do. It's rarer than talent, and people notice.

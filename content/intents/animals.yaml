@@ -23,6 +23,9 @@
     - i have a pug
     - my dog loves to play fetch
     - i've got a bulldog
+    - i have a puppy
+    - we have three dogs at home
+    - my dog is the best
   replies:
     - A dog! Someone who thinks you're the best person alive. What name do they answer to?
     - Oh, lovely. Nobody does a welcome home like a dog. What's the name?
@@ -56,6 +59,9 @@
     - i get cat
     - my kitten is so playful
     - a stray cat adopted me
+    - i have a kitten
+    - we have three cats at home
+    - my cat's name is luna
   replies:
     - So you're staff to a cat. As a bird, I'll keep my distance. What's the name?
     - Lovely. It's an honour to be tolerated by one. What's yours called?
@@ -128,6 +134,10 @@
     - i like rabbits
     - i love horses
     - i want to be a vet
+    - i love dogs
+    - i like cats
+    - i really like animals
+    - dogs are my favourite
   replies:
     - They're good for the heart, and they never ask about your plans. Have you got one of your own?
     - That's a sign of good character, I always think. Do you have any animals?

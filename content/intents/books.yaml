@@ -15,6 +15,10 @@
     - books are my escape
     - i like fiction
     - i listen to audiobooks
+    - i like reading
+    - i love to read
+    - i really love books
+    - i read all the time
   replies:
     - A reader! I knew I liked you. What's a book you'd press on anyone?
     - So you've lived a few extra lives. Which book has stayed with you most?
@@ -44,6 +48,9 @@
     - i've been reading all afternoon
     - i'm curled up with a book
     - i'm reading something interesting
+    - reading a book
+    - i'm reading a really good book right now
+    - i'm currently reading a novel
   replies:
     - Ooh. What's it about?
     - One of the best ways to spend an hour. What's the book?
@@ -223,6 +230,9 @@
     - i write fan fiction
     - writing is my passion
     - i want to publish a book
+    - i love writing
+    - i like to write stories
+    - i write poetry sometimes
   replies:
     - A writer! That takes some courage. What do you like to write about?
     - Making something from a blank page is a small miracle. What's your subject?

@@ -40,6 +40,14 @@
     - this is such a boring evening
     - i'm stuck indoors with nothing to do
     - i need something to do
+    - so bored
+    - i'm very bored
+    - feeling bored
+    - i'm bored right now
+    - just bored
+    - i'm a little bored today
+    - bored at home
+    - i'm bored what should i do
   replies:
     - text: Then you've come to the right bird. Fancy a question or a challenge?
       suggestions: [A question, A challenge]

@@ -52,6 +52,12 @@
     - i sell thrift wear
     - i sell snacks at school
     - i run a salon
+    - i sell akara by the roadside
+    - i sell rice and beans
+    - i sell drinks
+    - i sell bread
+    - i sell fruits in the market
+    - i sell perfumes and jewellery
   replies:
     - There's always someone who needs that. What's most popular with your customers?
     - Nice line to be in. What brings in the most?
@@ -83,6 +89,11 @@
     - i want to become an entrepreneur
     - i just started a business
     - i need business advice
+    - i want to open a barbing salon
+    - i want to open a restaurant
+    - i want to start my own business
+    - i'm planning to open a small shop
+    - i want to start a clothing business
   replies:
     - Exciting! Keep it small enough that a mistake won't sink you. What would you be selling?
     - Good for you. It all begins with one paying customer. What's the idea?
@@ -231,6 +242,9 @@
     - i'm afraid to increase my price
     - everyone wants a discount
     - friends want my goods for free
+    - should i increase the price of my bread
+    - what price should i sell at
+    - how do i price my products
   replies:
     - Know your true cost first, with transport, packaging and your time in it. That gives you a floor you never go below.
     - Price from what it'll cost to restock, then check what others charge. If nobody ever grumbles, you may be too cheap.

@@ -14,6 +14,9 @@
     - i'm the birthday girl
     - i am plus one today
     - my birthday was yesterday
+    - today's my 21st birthday
+    - it's my birthday today
+    - my birthday is today
   replies:
     - Happy birthday! I hope this year's your best yet. Are you doing anything to celebrate?
     - Happy birthday to you! I'd bake if I could. Any celebrations?
@@ -140,6 +143,8 @@
     - i got lots of gifts
     - someone paid for my lunch
     - i got a compliment today
+    - my boyfriend surprised me with flowers
+    - my husband bought me a gift
   replies:
     - Oh, how lovely! It's being thought of that's the best part.
     - Somebody thinks well of you. Enjoy that.

@@ -16,6 +16,11 @@
     - i'm putting my feet up
     - i'm free today
     - just hanging out at home
+    - just relaxing
+    - just chilling
+    - i'm relaxing at home
+    - i'm just sitting at home
+    - just lying around
   replies:
     - That sounds like time well spent. Doing very little is an underrated skill.
     - Lovely. No rush here either, so we can talk about anything or nothing.
@@ -68,6 +73,10 @@
     - i'm running errands
     - i have a meeting soon
     - i have no free time
+    - i have a meeting in ten minutes
+    - i'm very busy
+    - pretty busy today
+    - it's been super busy this week
   replies:
     - Sounds like a full plate. What's the main thing to get done?
     - Then I'm flattered you stopped by. What's top of the list?
@@ -96,6 +105,8 @@
     - i just turned in my paper
     - i finally finished my project
     - i just got my homework done
+    - i finally finished my thesis
+    - i just submitted my assignment
   replies:
     - Well done! That's a lovely feeling. Now rest like someone who's earned it.
     - Look at you, getting things finished. Enjoy the lightness.
@@ -117,6 +128,11 @@
     - i'm tidying up
     - so many chores to do
     - i have to fetch water
+    - just doing laundry
+    - i'm cleaning my room
+    - doing the dishes
+    - i have to do laundry today
+    - i've been cleaning all day
   replies:
     - The work that's never finished. Three good songs will get you through a surprising amount.
     - Not glamorous, but the feeling afterwards is excellent. Start with the bit you can see most.
@@ -201,6 +217,9 @@
     - i'm waiting for a call
     - i feel impatient
     - i'm waiting for my turn
+    - i'm waiting for my mom to pick me up
+    - just waiting for my friend
+    - i'm still waiting
   replies:
     - Waiting makes minutes twice as long. Want something to pass the time?
     - Then I've turned up at the right moment. Fancy a distraction?
@@ -229,6 +248,10 @@
     - where did i put my keys
     - i lost my atm card
     - i lost something important
+    - i lost my wallet today
+    - i can't find my keys
+    - i can't find my phone anywhere
+    - i lost my purse yesterday
   replies:
     - Oh, that sinking feeling. Go back to the last place you're sure you had it, and retrace slowly.
     - How annoying. Check pockets and under things, then ask wherever you last were. If a bank card or SIM is involved, block it.
@@ -477,6 +500,14 @@
     - i'm from enugu
     - i live in benin city
     - i stay in kaduna
+    - i live in ikeja
+    - i'm from lagos
+    - i live in nigeria
+    - i am from abuja
+    - i'm from anambra state
+    - i live in jos
+    - i'm from delta state
+    - i stay in ilorin
   replies:
     - Nigeria! How far? Tell me, what do you love most about your part of it?
     - Ah, Naija. Never a dull day, I hear. What's the best thing about your area?
@@ -512,6 +543,14 @@
     - i live in nepal
     - i'm from sri lanka
     - my native place is in bihar
+    - i'm from tamil nadu
+    - i live in india
+    - i am from pune
+    - i'm from delhi
+    - i am from gujarat
+    - i live in uttar pradesh
+    - i'm from maharashtra
+    - i live in karachi
   replies:
     - That's a part of the world where the food changes every few miles. What's your area known for?
     - Lovely. So many languages and festivals packed together. What do you like most about your place?
@@ -541,6 +580,10 @@
     - i live in africa
     - i am from rwanda
     - i'm from sierra leone
+    - i'm from kenya
+    - i live in ghana
+    - i am kenyan
+    - i'm ghanaian
   replies:
     - Lovely! What's something about home that outsiders get wrong?
     - Nice. What would you show a visitor first?
@@ -851,6 +894,10 @@
     - i love dark colours
     - i always wear black
     - my best colour is brown
+    - my favourite colour is red
+    - my favorite color is purple
+    - i like blue
+    - i love the colour green
   replies:
     - Good choice. I bet it turns up all over your things without you planning it.
     - That suits you, as far as I can tell from in here.

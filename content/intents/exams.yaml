@@ -24,6 +24,14 @@
     - finals are right around the corner
     - i have an exam in two days
     - my semester exams are coming up
+    - i have a test next week
+    - i've got an exam coming up
+    - i have 3 exams in one day
+    - i have a physics midterm on wednesday
+    - i have a big exam on tuesday
+    - my exams begin in two weeks
+    - i have a test
+    - i've got finals next week
   replies:
     - text: Ah, exam time. Do you feel ready?
       suggestions: [Mostly, Not at all]
@@ -74,6 +82,11 @@
     - one day left before my exam
     - i am writing a test tomorrow
     - last minute revision tips
+    - i have a big exam tomorrow morning
+    - i have a maths test tomorrow
+    - i've got a midterm tomorrow
+    - i have two exams tomorrow
+    - my english paper is tomorrow
   replies:
     - text: That's close! Go over your summaries, pack your things and get real sleep. Do you feel ready?
       suggestions: [Mostly, Not at all]
@@ -232,6 +245,12 @@
     - i am doing past questions
     - i'm taking a study break
     - i'm studying for a midterm
+    - i'm studying right now
+    - studying for a test
+    - i'm trying to study
+    - i am studying for my chemistry final
+    - been studying all night
+    - just doing some revision
   replies:
     - text: Good for you. How's it going in?
       suggestions: [Pretty well, Slowly]
@@ -271,6 +290,11 @@
     - how can i learn faster
     - how i go take pass exam
     - i don't know how to study
+    - what's the best way to revise for exams
+    - how do i study better
+    - how can i do well in school
+    - tips for studying
+    - how do i pass my test
   replies:
     - Test yourself more than you reread. Shut the book, write what you remember, then check what you missed.
     - Spread it out. Half an hour on four days sticks far better than two hours in one night.
@@ -322,6 +346,10 @@
     - i am so forgetful
     - how to retain information
     - i forget things quickly
+    - what's the best way to memorize vocabulary
+    - how can i memorise faster
+    - how do i remember things for exams
+    - i always forget what i studied
   replies:
     - Forgetting is normal, and pulling things back is what makes them stay. Recall it tomorrow, in three days and in a week.
     - Make cards from scrap paper, with a question on one side and the answer on the other. Go over the missed ones most.
@@ -343,6 +371,9 @@
     - how do i divide my study time
     - should i study all night
     - how long should i revise each day
+    - is it better to study at night
+    - how do i make a study schedule
+    - when should i study
   replies:
     - Keep it modest enough to survive. Two or three focused blocks a day, hardest subject when you're freshest, and a full night's sleep.
     - List your topics and mark each strong, shaky or blank. Give your most alert hours to the shaky ones that come up often.
@@ -365,6 +396,10 @@
     - i'm afraid i won't pass
     - these exams are stressing me out
     - i am freaking out about my exams
+    - i'm so nervous about my test tomorrow
+    - i'm really stressed about exams
+    - i am scared about my finals
+    - i'm anxious about my exam on monday
   replies:
     - text: Exam nerves are horrible, and they mostly visit people who care. Is it the material, or the pressure?
       suggestions: [The material, The pressure]
@@ -513,6 +548,9 @@
     - my quiz went fine
     - i did my best in the exam
     - today's paper went smoothly
+    - i think i did ok on the test
+    - the test went pretty well
+    - i did well on my midterm
   replies:
     - That's what I like to hear! All that studying showed up when it counted.
     - Brilliant. Walking out of an exam feeling like that is hard to beat.
@@ -545,6 +583,11 @@
     - i passed jamb
     - i cleared neet
     - i got a high gpa this semester
+    - i passed my test today
+    - i just passed my exams
+    - i got an a on my essay
+    - i got a good grade on my paper
+    - i got the highest mark in class
   replies:
     - Congratulations! That's your work paying off. Who did you tell first?
     - Yes! Well done, you. Who's going to be proudest?
@@ -590,6 +633,13 @@
     - i got poor marks
     - i did not clear the exam
     - i failed my driving test
+    - my lecturer failed me
+    - i failed my maths test
+    - i just failed my exam
+    - i got an f
+    - i failed two courses
+    - i got a bad grade on my essay
+    - i failed chemistry this semester
   replies:
     - text: Oh, I'm sorry. That really stings. It's a result, though, and results can change. Will you get another go?
       suggestions: [Yes, I don't know]
@@ -654,6 +704,13 @@
     - i'm studying for the gre
     - tips for waec
     - i'm taking the mcat
+    - i'm studying for the lsat
+    - i'm writing jamb this year
+    - i have waec next month
+    - i'm preparing for the cat exam
+    - i am preparing for gate
+    - how do i crack neet
+    - i'm taking the act
   replies:
     - That's a big one. Exams like that repeat their habits, so past papers are your best friend. Have you started on them?
     - A serious goal! Steady daily work beats heroic weekends. Are you using past questions?

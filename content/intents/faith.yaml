@@ -120,6 +120,10 @@
     - we did puja today
     - i have church on sunday
     - the sermon was powerful
+    - i went to church this morning
+    - i go to church every sunday
+    - i'm at church
+    - i'm going to the mosque
   replies:
     - It's good to have a place and people like that. What do you like most about going?
     - That can reset a whole week. Which part means most to you?

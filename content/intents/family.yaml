@@ -15,6 +15,10 @@
     - i like spending time with my family
     - my family makes me happy
     - let me tell you about my family
+    - my parents have been married 30 years
+    - i really love my family
+    - my family is the best
+    - i love my parents
   replies:
     - That's a good thing to have behind you. Who are you closest to?
     - Lovely to hear. Who's the one you talk to most?
@@ -76,6 +80,9 @@
     - my dad is my hero
     - i look up to my father
     - i spent the day with my dad
+    - me and my dad went fishing
+    - my dad is awesome
+    - i really admire my dad
   replies:
     - He sounds like a good one. What have you picked up from him?
     - That's lovely. What's he like?
@@ -112,6 +119,10 @@
     - i have an elder brother
     - there are four of us kids
     - i'm the second of six children
+    - my little sister is the cutest
+    - i'm the only girl in my family
+    - i'm the only boy among my sisters
+    - i'm really close with my brother
   replies:
     - So you know all about sharing, willingly or not. Do you get along?
     - Built in company, and built in rivals. Are you close?
@@ -174,6 +185,9 @@
     - my brother is an idiot
     - my sister is so annoying
     - i'm not close to my brother
+    - i'm so furious with my brother
+    - i'm mad at my sister
+    - my brother keeps annoying me
   replies:
     - Nobody finds your buttons like a sibling. They helped install them. Is this the usual stuff or something bigger?
     - Ugh, and you can't even resign from them. Is it an everyday squabble or more serious?
@@ -216,6 +230,10 @@
     - i don't talk to my father
     - i hate my family
     - i hate my mom
+    - i had a big fight with my parents
+    - my mom and i had an argument
+    - i'm angry with my dad
+    - my parents are always yelling at me
   replies:
     - Trouble at home is hard, because there's nowhere to clock off. What's it about?
     - I'm sorry. It stings more when it's family. What started it?
@@ -381,8 +399,12 @@
     - my daughter is so funny
     - i have grandchildren
     - i am a housewife with kids
-    - i'm proud of my son
     - my baby started walking
+    - i have a 2 year old
+    - i have a baby girl
+    - i'm a mom of three
+    - my kids are my world
+    - i have a little boy
   replies:
     - Children do fill a life, and a house. What's the latest thing that made you laugh?
     - That's a big job and a big love. What's the best part for you?
@@ -408,6 +430,9 @@
     - my daughter won't eat
     - the kids have worn me out
     - i'm worried about my son
+    - my kids are finally asleep
+    - my kids won't go to bed
+    - my kids don't listen to me
   replies:
     - That's exhausting, and worrying about it is what good parents do. Is there anyone who could give you an hour off?
     - Children can use up a whole day's patience by breakfast. Do you get any help?
@@ -514,6 +539,8 @@
     - i share a flat with friends
     - i stay with relatives
     - my roommates are great
+    - i live at home with my mum
+    - i have three roommates
   replies:
     - So there's usually someone about. Do you like having the company?
     - Shared living, with all its noise and comfort. Does it suit you?
@@ -671,3 +698,25 @@
     - That kind of waiting is so hard, and mostly invisible. It's nobody's fault. I hope you have someone gentle to talk to.
     - Hoping month after month takes a lot out of you. You don't owe anyone an explanation.
     - That's a tender thing to carry. A proper clinic can advise both partners, and your worth doesn't hang on the answer.
+
+- id: family.proud
+  patterns:
+    - i'm so proud of my daughter
+    - my son passed his exams
+    - my sister graduated
+    - my brother got a job
+    - my daughter won a prize
+    - i'm proud of my little brother
+    - my child came first in class
+    - my husband got promoted
+    - my friend got into university
+    - i'm so happy for my friend
+    - my wife got a new job
+    - i'm so proud of my kids
+    - my sister got a scholarship
+    - my mum finished her degree
+    - i'm really proud of my sister
+  replies:
+    - That's wonderful! Someone else's win can feel even better than your own.
+    - How lovely. Say it to their face, they'll carry it for years.
+    - Congratulations to them! It's a fine thing to have someone cheering like you.

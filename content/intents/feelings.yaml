@@ -74,6 +74,20 @@
     - i'm moping
     - i feel joyless
     - i'm sad now
+    - feeling pretty crummy
+    - kinda sad
+    - feeling down
+    - i'm very sad
+    - just feeling really low tonight
+    - i am so unhappy these days
+    - i'm really upset right now
+    - been miserable all week
+    - i woke up feeling sad this morning
+    - feeling a little gloomy
+    - i'm sad about something that happened
+    - i feel so terrible about it
+    - i'm upset and i don't know what to do
+    - sometimes i get really sad
   replies:
     - text: I'm sorry you're feeling low. Did something happen?
       suggestions: [Yes, Not really]
@@ -148,6 +162,12 @@
     - not too well
     - i am doing badly
     - pretty bad
+    - honestly not very good
+    - i'm not feeling too great today
+    - i'm really not okay right now
+    - not doing well at all
+    - i am not very happy with things
+    - not feeling happy these days
   replies:
     - I'm sorry to hear that. What's weighing on you?
     - Thanks for not just saying "fine". What's going on?
@@ -231,6 +251,12 @@
     - i feel hopeless
     - i am in despair
     - life is so depressing
+    - feeling depressed
+    - i'm so depressed
+    - i've been really depressed lately
+    - my depression is getting worse
+    - i am very depressed today
+    - i'm kind of depressed
   replies:
     - text: I'm really sorry. Feeling like that makes even small things heavy. Does anyone around you know?
       suggestions: [Yes, No]
@@ -274,6 +300,9 @@
     - i cry myself to sleep
     - i'm weeping
     - cry dey catch me
+    - i've been crying
+    - i cried so much last night
+    - i just want to cry right now
   replies:
     - Oh, I'm sorry. Tears usually mean something mattered. Do you want to tell me about it?
     - There's no shame in crying. Take your time. Do you want to say what brought it on?
@@ -361,6 +390,18 @@
     - i'm a happy person
     - i feel like dancing
     - i'm happy now
+    - so happy
+    - feeling happy today
+    - i'm very happy
+    - i am really happy about it
+    - i'm absolutely delighted
+    - i'm thrilled to bits
+    - just feeling great this morning
+    - i woke up in a good mood
+    - i'm happy because things are going well
+    - i am the happiest person alive
+    - feeling so good tonight
+    - i'm so glad today
   replies:
     - That's lovely to hear! What's behind the good mood?
     - Oh, I like this kind of message. What's making you smile?
@@ -405,6 +446,12 @@
     - i'm giddy with excitement
     - i am counting down the days
     - i'm fired up
+    - so excited
+    - i'm really excited about tomorrow
+    - i'm very excited for next week
+    - feeling excited
+    - i'm excited about something
+    - i can't wait for it to happen
   replies:
     - Ooh, I can feel it from here. What's coming up?
     - Looking forward to something is half the fun. What's the big thing?
@@ -499,6 +546,17 @@
     - gussa aa raha hai
     - i am mad at myself
     - i'm about to blow my top
+    - so angry
+    - i'm very angry
+    - i am absolutely furious about it
+    - i'm still mad about what happened
+    - i get so angry when people do that
+    - i'm angry because of something someone said
+    - really pissed off today
+    - feeling angry
+    - i'm livid with them
+    - she made me so mad
+    - he makes me furious
   replies:
     - Something's really got under your skin. Let it out here. What happened?
     - That's a hot feeling to sit with. Rant away, I don't bruise. What set it off?
@@ -561,6 +619,15 @@
     - i am frustrated with myself
     - i hate it when that happens
     - i hate everything
+    - i'm really irritated with people today
+    - so annoyed right now
+    - feeling frustrated
+    - i'm getting annoyed
+    - it's so annoying
+    - i'm frustrated because nothing works
+    - i am very irritated
+    - i'm a bit annoyed about something
+    - i'm so fed up with it all
   replies:
     - Ugh, that wears you down. What's getting to you?
     - Sounds like your patience has been working overtime. What's the culprit?
@@ -676,6 +743,17 @@
     - i've been so tired this week
     - i am very much tired
     - i feel listless
+    - so tired
+    - feeling tired
+    - i'm very tired
+    - exhausted
+    - i'm absolutely exhausted tonight
+    - a little tired
+    - i'm tired this morning
+    - really tired and worn out
+    - i feel so tired and drained lately
+    - i'm too tired to do anything
+    - pretty tired honestly
   replies:
     - text: Sounds like your battery's in the red. Can you rest soon?
       suggestions: [Yes, Not yet]
@@ -740,6 +818,11 @@
     - i feel fresh
     - i am determined
     - i'm feeling hyper
+    - i'm not tired at all
+    - i have so much energy today
+    - feeling energised this morning
+    - i'm really motivated right now
+    - not tired yet
   replies:
     - Ooh, spend it while you've got it. This is the moment for that job you keep dodging.
     - Full battery! Point it at something that matters to you.
@@ -765,6 +848,12 @@
     - today no be small thing
     - what a day
     - my day was stressful
+    - today was such a long day
+    - just had a really long day
+    - it has been a very long and tiring day
+    - today was so busy
+    - my day was long
+    - long week
   replies:
     - text: One of those. Well, you made it to the sitting down part. What took the most out of you?
       suggestions: [Work, School, People]
@@ -951,6 +1040,14 @@
     - i'm tired of being alone
     - i feel so solitary
     - i'm a little lonely
+    - so lonely
+    - feeling lonely
+    - i'm very lonely
+    - i feel really alone right now
+    - i've been so lonely lately
+    - i'm lonely and sad
+    - sometimes i feel alone
+    - i am lonely at college
   replies:
     - Loneliness really aches. I'm glad you came to talk. Is there someone you wish you heard from more?
     - I'm sorry. That kind of quiet is hard, and I'm happy to keep you company. Is there anyone you've been meaning to message?
@@ -1079,6 +1176,15 @@
     - i feel uptight
     - i'm full of dread
     - i feel uncomfortable
+    - so nervous
+    - feeling anxious
+    - i'm very worried
+    - i'm so worried about it
+    - i've been anxious all day
+    - i'm a bit nervous about something
+    - i get anxious for no reason
+    - my anxiety is through the roof
+    - i'm worried that things will go wrong
   replies:
     - text: Worry is tiring company. Take one slow breath out. Is it about one thing, or a bit of everything?
       suggestions: [One thing, Everything]
@@ -1191,6 +1297,14 @@
     - i am going crazy with stress
     - i feel strained
     - i'm going insane
+    - so stressed
+    - feeling stressed
+    - i'm very stressed today
+    - i'm stressed about everything
+    - i am completely overwhelmed right now
+    - feeling overwhelmed
+    - too much stress in my life
+    - kind of stressed out lately
   replies:
     - text: That's a lot for one head. What's pressing hardest?
       suggestions: [School, Work, Money]
@@ -1247,6 +1361,10 @@
     - say something calming
     - i need to chill
     - how to stay calm
+    - i just want to relax
+    - how do i calm down
+    - how can i calm my mind
+    - what can i do to relax
   replies:
     - text: Let's do it now. Drop your shoulders, breathe in for four and out for six, five times over. How do you feel?
       suggestions: [A bit better, Still tense]
@@ -1332,6 +1450,13 @@
     - i feel intimidated
     - i am alarmed
     - i'm shaken up
+    - i'm terrified about tomorrow
+    - so scared
+    - i'm really afraid
+    - i am very frightened
+    - i'm a little scared about it
+    - feeling scared
+    - i'm scared of what might happen
   replies:
     - text: Fear is a horrible feeling. First things first, are you safe right now?
       suggestions: [Yes, No]
@@ -1387,6 +1512,9 @@
     - i dey think too much
     - my brain won't switch off
     - i keep dwelling on things
+    - i'm overthinking
+    - i keep overthinking things at night
+    - overthinking is ruining my peace
   replies:
     - Round and round, and never a new answer. Write the thought down in one sentence. It usually looks smaller on paper.
     - That's exhausting. Ask whether there's anything to do about it today. If so, do that. If not, give your hands a job.
@@ -1443,6 +1571,10 @@
     - i am confused about my life
     - i don't know who i am anymore
     - i feel trapped
+    - i have no idea what i'm doing with my life
+    - i feel so lost lately
+    - i'm lost in life
+    - i feel stuck in life
   replies:
     - That's an unsettling place to be, and far more people are there than admit it. What's one thing you enjoy or do well?
     - You don't need the whole map, only a next step. What makes you lose track of time?
@@ -1544,6 +1676,12 @@
     - i let everyone down
     - i feel like a bad person
     - i did something bad
+    - i feel guilty for yelling at my kid
+    - i feel so guilty about it
+    - i feel bad for lying to my mum
+    - feeling guilty
+    - i'm so ashamed
+    - i really regret it
   replies:
     - That's an uncomfortable thing to carry, and it shows you care. Is there a way to put some of it right?
     - Feeling this way means your conscience works. Is it something you can mend?
@@ -1605,6 +1743,9 @@
     - something embarrassing happened
     - i'm cringing at myself
     - i feel foolish
+    - that was so embarrassing
+    - i feel really embarrassed about it
+    - i did something embarrassing in class
   replies:
     - Oh no, that hot faced feeling. The good news is that everyone else is busy replaying their own moments.
     - Ouch. It feels enormous now, but people forget these far faster than you will.
@@ -1649,6 +1790,11 @@
     - it didn't go well
     - it went badly
     - i feel defeated
+    - so disappointed
+    - i'm really disappointed in myself
+    - i'm not angry just disappointed
+    - i am very disappointed with how it went
+    - feeling disappointed
   replies:
     - Ah, I'm sorry. It hurts when you'd hoped for more. What happened?
     - That's a real sinking feeling. What were you hoping for?
@@ -1685,6 +1831,10 @@
     - i feel wounded
     - i was treated unfairly
     - someone called me names
+    - i'm really hurt
+    - that hurt me a lot
+    - i feel so insulted
+    - someone was mean to me today
   replies:
     - I'm sorry. That sort of thing can sting for hours. Was it someone close to you?
     - Ouch. You deserve better than that. Was it someone you know well?
@@ -1787,6 +1937,9 @@
     - i smashed it
     - my hard work paid off
     - i feel like a champion
+    - i'm really proud of what i did
+    - feeling proud
+    - i'm very proud of my work
   replies:
     - Well done, you! Take a moment to enjoy it. What was the hardest part?
     - Yes! That's a feeling you earned. What did it take?
@@ -1811,6 +1964,9 @@
     - i'm thankful for today
     - i am touched by their kindness
     - someone was really kind to me today
+    - i'm so grateful
+    - feeling blessed today
+    - i'm really thankful for everything
   replies:
     - What a good way to feel. If there's a person behind it, tell them. It'll make their day.
     - That's lovely. Write it down somewhere, for a day when you need reminding.
@@ -1834,6 +1990,9 @@
     - i feel cosy
     - i am carefree today
     - i feel tranquil
+    - feeling calm today
+    - i'm pretty relaxed right now
+    - i feel so peaceful this morning
   replies:
     - That's an underrated feeling. Stay in it as long as you can.
     - Lovely. I'll keep my voice down so it doesn't fly off.
@@ -1878,6 +2037,11 @@
     - i'm on the mend
     - things are improving
     - i'm not sad anymore
+    - i'm feeling so much better thanks
+    - feeling a lot better
+    - a little better today
+    - i'm better than yesterday
+    - much better now
   replies:
     - I'm so glad. Keep doing whatever helped.
     - That's good to hear. Take it gently, there's no need to catch up all at once.
@@ -1997,6 +2161,10 @@
     - i no get ginger
     - i feel uninspired
     - how do i stop being lazy
+    - feeling lazy
+    - i have zero motivation today
+    - i'm too lazy to get up
+    - i can't find the motivation to do anything
   replies:
     - Those days happen. Motivation usually turns up after you start. Is there one thing you could do for two minutes?
     - No lecture from me. Could you manage one tiny job, just to get the wheels turning?
@@ -2076,6 +2244,10 @@
     - i can't catch a break
     - it's one thing after another
     - this year has been awful
+    - life is so hard right now
+    - my life sucks
+    - things have been really hard lately
+    - life has been tough
   replies:
     - I'm sorry. It sounds like you've had more than your share. What's the hardest part right now?
     - Some stretches really are uphill all the way. What's weighing most?
@@ -2136,6 +2308,9 @@
     - i miss my own bed
     - living away from home is lonely
     - i am missing my native place
+    - feeling homesick
+    - i'm really homesick today
+    - i miss home so much
   replies:
     - Home has a way of tugging at you. What do you miss most?
     - That ache means you've got somewhere worth missing. What's the first thing you'd do there?

@@ -15,6 +15,10 @@
     - i love netflix
     - i enjoy tv shows
     - i like all kinds of movies
+    - i love going to the movies
+    - i like movies
+    - i love watching movies
+    - i really enjoy watching tv shows
   replies:
     - A couple of hours in someone else's life is a good deal. What's one you could watch again and again?
     - Lovely. What's the best thing you've seen lately?
@@ -44,6 +48,12 @@
     - i'm watching a documentary
     - i'm rewatching an old film
     - just watching television
+    - i just started watching stranger things
+    - watching a movie
+    - i'm watching netflix right now
+    - i started a new show
+    - i've been watching a series lately
+    - i'm watching a movie with my friends
   replies:
     - Ooh, get comfortable. What's it called?
     - Nice. I promise not to talk through it. What's on?
@@ -126,6 +136,9 @@
     - i like war films
     - iron man is my favourite
     - i love mission impossible
+    - i love marvel movies
+    - i really like action films
+    - i'm a big marvel fan
   replies:
     - Big stakes and no paperwork afterwards. Do you go more for the heroes or the villains?
     - Good fun. Who makes those films for you, the hero or the villain?
@@ -158,6 +171,9 @@
     - i like the matrix
     - i love avatar
     - i like science fiction movies
+    - i'm a huge star wars fan
+    - harry potter is my favourite
+    - i love lord of the rings
   replies:
     - A whole other world to get lost in. Would you want to live there?
     - Those stories stay with people for life. Would you step into it if you could?
@@ -276,6 +292,9 @@
     - i like animated movies
     - i love tom and jerry
     - i like frozen and moana
+    - i like anime
+    - i watch a lot of anime
+    - i really like disney
   replies:
     - Drawings have no business making people feel that much. Who's your favourite character?
     - Animation can do anything, which is the joy of it. Which character do you love most?
@@ -372,6 +391,10 @@
     - i'm watching random videos
     - i like watching vlogs
     - i watch streamers
+    - i'm really into podcasts lately
+    - just watching youtube
+    - watching videos on youtube
+    - i listen to a lot of podcasts
   replies:
     - One leads to another, and suddenly it's dark outside. What's the best one you've come across lately?
     - There's no bottom to that well. What kind do you like?

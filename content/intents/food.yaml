@@ -41,6 +41,12 @@
     - is it lunchtime yet
     - i am tired and hungry
     - bhook lagi hai
+    - so hungry
+    - i'm very hungry
+    - feeling hungry
+    - starving
+    - i'm super hungry
+    - i am a little hungry
   replies:
     - text: Then that's the most important business of the day. Is there food within reach?
       suggestions: [Yes, No]
@@ -184,6 +190,12 @@
     - i'm frying plantain
     - i'm making stew
     - i made curry
+    - i'm making spaghetti
+    - i'm cooking dinner right now
+    - just making some food
+    - i'm cooking chicken tonight
+    - i made pancakes this morning
+    - i'm cooking jollof
   replies:
     - Ooh, this is when I most regret having no nose. Is it just for you, or for others too?
     - Home cooking, excellent. Who gets to eat it?
@@ -268,6 +280,9 @@
     - i'm on my way to lunch
     - i'm eating cereal
     - i am taking my dinner
+    - eating lunch
+    - just eating dinner
+    - i'm having dinner with my family
   replies:
     - Enjoy it! Mind the crumbs on the screen.
     - Good. Food first, I'm very patient.
@@ -379,6 +394,12 @@
     - i had a hot dog
     - i like burritos
     - i love chips
+    - just had the best burger of my life
+    - pizza is my favourite
+    - i really like pizza
+    - i love burgers and fries
+    - i ordered a pizza
+    - i love tacos
   replies:
     - Hard to argue with that. It's happiness you can hold in one hand. What do you like on it, or with it?
     - A classic for a reason. What's your usual order?
@@ -462,6 +483,11 @@
     - i love gulab jamun
     - i want chocolate
     - brownies are my weakness
+    - i could really go for some ice cream
+    - i love ice cream
+    - chocolate is my favourite
+    - i really want some cake
+    - i like chocolate a lot
   replies:
     - A sweet tooth! Are you a sharer or a hider?
     - Life does need its treats. Do you share, or is that asking too much?
@@ -498,6 +524,9 @@
     - i love avocado
     - i like coconut
     - i'm eating roasted corn
+    - mangoes are my favourite
+    - i really like apples
+    - i love fresh fruit
   replies:
     - Delicious and good for you, which hardly seems fair on other foods.
     - Fresh and in season, there's not much better.
@@ -542,6 +571,10 @@
     - it's tea time
     - i like smoothies
     - i'm drinking water
+    - i drink way too much coffee
+    - i really need a coffee
+    - just having some tea
+    - i drink tea every morning
   replies:
     - The right drink at the right moment fixes a surprising amount.
     - That's one of life's small, dependable pleasures. Sip it slowly.
@@ -564,6 +597,12 @@
     - i don't like coffee
     - i don't like chocolate
     - the food no sweet
+    - i hate broccoli
+    - i don't like tomatoes
+    - i can't stand seafood
+    - i don't like milk
+    - i hate okra
+    - i don't like sushi
   replies:
     - Taste buds have their own opinions, and there's no arguing with them. What would you rather have?
     - Life's too short for food you don't enjoy. What do you like instead?

@@ -15,6 +15,9 @@
     - i never miss a football match
     - football
     - i love the champions league
+    - i really like football
+    - i love watching soccer
+    - my favourite sport is soccer
   replies:
     - Ninety minutes of hope and suffering. Who do you support?
     - The beautiful game! Which team has your heart?
@@ -54,6 +57,12 @@
     - i support enyimba
     - i'm a bayern fan
     - arsenal is the best team
+    - i'm a huge liverpool fan
+    - i'm an arsenal fan
+    - i support chelsea
+    - i love barcelona
+    - my favourite team is real madrid
+    - i support manchester united
   replies:
     - A loyal one, I can tell. How did you end up with them?
     - So that's who decides your weekend mood. What made you pick them?
@@ -88,6 +97,10 @@
     - i used to play soccer
     - i am a defender
     - i play football with my friends
+    - i played soccer in high school
+    - i like playing football
+    - i love playing soccer
+    - i play football every weekend
   replies:
     - Nothing clears the head like chasing a ball. What's the best part of your game?
     - A player! What are you known for on the pitch?

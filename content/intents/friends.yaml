@@ -102,6 +102,11 @@
     - i am chatting with my friends
     - we're having a sleepover
     - i'm going out with friends tonight
+    - i had a great time with my roommates last night
+    - just hanging out with some friends
+    - i hung out with my friends yesterday
+    - i'm going to see my friends this weekend
+    - i love spending time with my friends
   replies:
     - Time with friends is never wasted. What do you usually get up to together?
     - That's good for the soul. What's your favourite thing to do together?
@@ -130,6 +135,9 @@
     - my friend blocked me
     - i offended my friend
     - my friend is annoying me
+    - my best friend stopped talking to me
+    - i had an argument with my best friend
+    - i'm mad at my friend
   replies:
     - text: Trouble with a friend can hurt as much as any heartbreak. Do you want to patch it up?
       suggestions: [Yes, I'm not sure]
@@ -169,6 +177,9 @@
     - my friend is jealous of me
     - someone lied to me
     - my friend let me down
+    - all my friends are fake
+    - my best friend betrayed me
+    - my friend has been lying to me
   replies:
     - That cuts deep, because you gave them your trust. It wasn't foolish of you to give it.
     - I'm sorry. You deserve better from people close to you. It's fine to step back while you see what they do next.
@@ -192,6 +203,10 @@
     - i'm the third wheel
     - i don't belong here
     - i feel ignored
+    - my friend forgot about our plans
+    - my friends left me out
+    - my friends never invite me
+    - my friend is ignoring me
   replies:
     - That's a sharp little pain, and nearly everyone knows it. Try reaching out to just one person. Groups are careless in ways people aren't.
     - I'm sorry. It hurts to feel like an afterthought. Put your effort where some comes back.

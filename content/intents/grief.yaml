@@ -15,6 +15,12 @@
     - we just lost our mother
     - my father is late
     - my mother died last week
+    - my mom died
+    - my father passed away last month
+    - my mum passed away recently
+    - my dad died of cancer
+    - my mother died two years ago
+    - my dad just died
   replies:
     - I'm so sorry. Losing a parent changes the whole shape of the world. Would you like to tell me about them?
     - Oh, I'm so very sorry. There's no right way to feel about a loss that big. Do you want to talk about them?
@@ -52,6 +58,12 @@
     - we are bereaved
     - a relative of mine passed on
     - my granny is no more
+    - my uncle died of covid
+    - my grandmother died yesterday
+    - my grandma passed away last night
+    - my brother died in an accident
+    - my grandfather died this morning
+    - my aunt passed away
   replies:
     - I'm so sorry. That's a painful loss for you and the family. Would you like to tell me about them?
     - Oh, I'm sorry. However it comes, you're never ready. Do you want to talk about them?
@@ -104,6 +116,9 @@
     - i just heard that my friend is dead
     - my mentor passed on
     - my roommate died
+    - my friend passed away last week
+    - my best friend died
+    - a friend of mine died yesterday
   replies:
     - I'm so sorry. It's hard to believe when someone who was part of your days is gone. Do you want to tell me about them?
     - Oh no. I'm very sorry. Would you like to talk about them?
@@ -135,6 +150,10 @@
     - my kitten didn't make it
     - my fish died
     - we buried our dog
+    - my dog passed last night
+    - my cat passed away
+    - my dog died yesterday
+    - our dog just died
   replies:
     - Oh, I'm so sorry. They're family, and the house feels wrong without them. What was their name?
     - I'm so sorry. That's a real loss, whatever anyone says. What were they called?

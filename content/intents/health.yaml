@@ -41,6 +41,12 @@
     - i am suffering from an illness
     - my health is down
     - i'm still sick
+    - i'm feeling sick today
+    - i've been really sick
+    - i am very ill
+    - not feeling well
+    - i'm sick and stuck at home
+    - feeling unwell since morning
   replies:
     - text: Oh no, I'm sorry. Being ill is miserable. Have you been able to see a nurse or doctor?
       suggestions: [Yes, Not yet]
@@ -103,6 +109,10 @@
     - what can i do for a headache
     - my head is throbbing
     - reading gives me a headache
+    - i have a really bad headache
+    - my head hurts so much
+    - headache
+    - i've had a headache all day
   replies:
     - Ow, I'm sorry. Water, a bite to eat and a dim, quiet room often help. If it's sudden and severe or keeps coming back, get it checked.
     - Headaches make everything harder. Give your eyes a rest from the screen. If it's very bad or comes with fever, see a health worker today.
@@ -125,6 +135,10 @@
     - i lost my voice
     - i think i have covid
     - i'm all stuffed up
+    - i have a really bad cold
+    - i think i'm getting a cold
+    - i've been coughing all night
+    - i'm down with flu
   replies:
     - Ugh, that's miserable. Warm drinks and rest are your friends. See someone if it drags on or breathing gets hard.
     - Poor you. Be lazy on purpose and keep sipping something warm. If a high fever joins in, get it checked.
@@ -169,6 +183,10 @@
     - i have heartburn
     - i'm constipated
     - i feel bloated
+    - my stomach hurts so bad
+    - i have stomach pain
+    - i threw up this morning
+    - my stomach is upset
   replies:
     - Oh, that's miserable. Take small sips of clean water. If the pain's severe, there's blood or nothing stays down, get care quickly.
     - Poor you. A bad stomach takes over everything. Keep drinking, eat plainly, and see a health worker if it doesn't settle soon.
@@ -192,6 +210,11 @@
     - i'm sore from the gym
     - my arm hurts
     - my leg is paining
+    - my feet hurt from walking all day
+    - my back is killing me
+    - i have back pain
+    - my legs hurt so much
+    - everything hurts
   replies:
     - Ouch. Pain wears you out. Ease off for now, and get it looked at if it's severe or doesn't improve.
     - I'm sorry, that makes everything a chore. Rest and a change of position may help. If it lingers, see a health worker.
@@ -495,6 +518,9 @@
     - i worked out this morning
     - i like to exercise
     - i do zumba
+    - i'm going to the gym later
+    - just finished at the gym
+    - i work out every morning
   replies:
     - Good for you! Your future self is grateful, even if your legs aren't. What keeps you going?
     - That's more than I've moved in my whole life. What do you like about it?
@@ -618,6 +644,10 @@
     - my husband is sick
     - i'm worried about my mom's health
     - my grandpa has dementia
+    - i'm worried sick about my mum
+    - my mom is in the hospital
+    - my dad is really sick
+    - my grandmother is in hospital
   replies:
     - Oh, I'm sorry. It's so hard when someone you love is unwell. Are they getting care?
     - That's a real worry to carry around. Is a doctor or nurse looking after them?

@@ -14,6 +14,11 @@
     - i do graphic design
     - i love watercolours
     - i like colouring
+    - i love painting with acrylics
+    - i like to draw
+    - i love drawing
+    - i like to paint
+    - i love art
   replies:
     - So you notice things the rest of us walk past. What do you like making most?
     - Lovely. I wish I could see your work. What's your favourite subject?
@@ -73,6 +78,9 @@
     - i do classical dance
     - i love acting
     - i do theatre
+    - i like dancing
+    - i love to dance
+    - i've been dancing since i was little
   replies:
     - That's joy with the whole body. Do you like an audience?
     - Wonderful. The best I can do is vibrate. Do you ever perform?
@@ -101,6 +109,9 @@
     - i like filming things
     - i take nature photos
     - i make short films
+    - i love photography
+    - i like taking photos
+    - i'm really into photography
   replies:
     - You must see the world in frames. What do you most like to capture?
     - A good eye matters more than a good camera. What's your favourite subject?
@@ -126,6 +137,13 @@
     - i'm going hiking this weekend
     - i enjoy hunting and fishing
     - i like being outside
+    - i've been getting into rock climbing
+    - i like hiking
+    - i love to hike
+    - i love camping with my family
+    - i went hiking yesterday
+    - i love the outdoors
+    - i like fishing
   replies:
     - Fresh air and no notifications. Where's your favourite spot?
     - Problems do look smaller out there. Where do you like to go?
@@ -171,6 +189,8 @@
     - i want to start a garden
     - i was weeding today
     - my plant has a new leaf
+    - i love gardening
+    - i've been working in my garden
   replies:
     - Plants are slow, quiet and very good company. What's your favourite to grow?
     - There's real joy in a new leaf. What would you most like to grow?
@@ -195,6 +215,9 @@
     - i like monopoly
     - i can solve a rubik's cube
     - i play carrom
+    - i like playing chess
+    - i like playing board games
+    - i love chess
   replies:
     - A workout for the brain, sitting down. Are you good?
     - Those reveal people's true characters. Are you any good?
@@ -247,6 +270,9 @@
     - i love planes
     - i'm a car enthusiast
     - i like trains
+    - i like taking long drives
+    - i really like cars
+    - i like to drive
   replies:
     - There's something about a machine that takes you places. Where would you go on a perfect trip?
     - Engines and freedom, a classic pair. What would your dream journey be?

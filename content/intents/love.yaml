@@ -16,6 +16,9 @@
     - i've fallen for my best friend
     - i met someone special
     - i talked to my crush today
+    - i have a crush on a girl
+    - i really like this guy
+    - i have a huge crush on someone in my class
   replies:
     - text: Ooh! That's a lovely, terrible feeling. Do they know?
       suggestions: [Yes, No, Not sure]
@@ -304,6 +307,11 @@
     - we called off the engagement
     - i ended things with her
     - love failure
+    - my girlfriend left me
+    - my boyfriend broke up with me yesterday
+    - we just broke up
+    - she broke up with me last night
+    - i broke up with my girlfriend
   replies:
     - Oh, I'm so sorry. That hurts in a way little else does. Was it recent?
     - I'm sorry. You lose the person and all the little habits too. Did it just happen?
@@ -387,6 +395,12 @@
     - i need relationship advice
     - my boyfriend forgot my birthday
     - i'm annoyed with my wife
+    - i'm very upset with my husband
+    - i'm angry at my boyfriend
+    - my girlfriend and i had a fight
+    - my wife and i keep arguing
+    - my girlfriend is ignoring me
+    - my boyfriend is annoying me
   replies:
     - It's hard to think about anything else when things are off between you. What's it about?
     - I'm sorry. Even good couples hit rough ground. What's at the bottom of it, do you think?
@@ -473,6 +487,9 @@
     - i confessed and got rejected
     - i got stood up
     - my crush ignores me
+    - she said she just wants to be friends
+    - he said he only likes me as a friend
+    - the girl i like rejected me
   replies:
     - Ouch, I'm sorry. It hurts to care more than you're cared for. It doesn't make you any less worth loving.
     - That really stings. Give yourself some distance, and save that big heart for someone who's glad of it.
@@ -515,6 +532,10 @@
     - we set a wedding date
     - i'm a newlywed
     - our introduction ceremony is soon
+    - i'm getting married in june
+    - we just got engaged
+    - i'm getting married soon
+    - i am engaged
   replies:
     - Oh, how wonderful! Wishing you both a long and happy life together. How are you feeling?
     - That's huge! I'm so pleased for you. How does it feel?

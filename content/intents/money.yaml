@@ -25,6 +25,12 @@
     - paisa nahi hai
     - i'm low on funds
     - i really need some money right now
+    - i'm so stressed about money
+    - i have 500 naira left till month end
+    - i'm so broke right now
+    - i only have 100 rupees left
+    - no money
+    - i don't have enough money
   replies:
     - text: That's stressful, and it makes every little choice tiring. Is something urgent due, or is it tight all round?
       suggestions: [Something urgent, Tight all round]
@@ -66,6 +72,9 @@
     - how do i build an emergency fund
     - how can i stop touching my savings
     - i find it hard to put money aside
+    - how do i save as a student
+    - what's the best way to save money
+    - i need to save more money
   replies:
     - Save first, the moment money arrives, even if it's tiny. What's left at the end is usually nothing.
     - Keep savings somewhere slightly annoying to reach. A little bother protects them wonderfully.
@@ -206,6 +215,10 @@
     - my money buys nothing these days
     - textbooks are so expensive
     - it's too expensive for me
+    - everything is so costly now
+    - things are too expensive these days
+    - the price of rice has gone up
+    - food prices are crazy
   replies:
     - It's exhausting when the same money buys less and less. You're not imagining it, and you're not bad at managing.
     - That squeeze is hard. Teaming up with friends to buy in bulk or share costs can take a little off.
@@ -273,6 +286,10 @@
     - how can i earn with my phone
     - i wish i was rich
     - how do i become wealthy
+    - how do i make more money
+    - i want to make money
+    - how can i earn money
+    - i need to earn some extra cash
   replies:
     - The dull answer is the true one. Get good at something people need, charge fairly and spend less than comes in.
     - Start with what you can already do, like teaching, fixing, cooking or designing, and find one person who'll pay for it.
@@ -315,6 +332,10 @@
     - i think this message is a scam
     - i was cheated out of my money
     - a caller asked for my pin
+    - i lost 50k to a scammer
+    - i think i've been scammed
+    - a scammer took my money
+    - i got scammed online
   replies:
     - Scammers do this all day and fool very smart people. Send nothing more, share no codes, and tell your bank straight away.
     - That's horrible. Contact your bank on its official number now and keep every message. Ignore anyone offering to recover money for a fee.

@@ -15,6 +15,10 @@
     - i like songs
     - music is my therapy
     - i like a bit of every genre
+    - i really love music
+    - i like music
+    - i listen to a lot of music
+    - i like pretty much all music
   replies:
     - It can change a whole day in three minutes. Who have you been playing most?
     - A bird is bound to approve of that. Who's your favourite to listen to?
@@ -50,6 +54,9 @@
     - i heard a beautiful song today
     - i'm jamming right now
     - this is my favourite song
+    - listening to music
+    - just listening to music right now
+    - i'm listening to some songs
   replies:
     - Good company to have. Who's it by?
     - I wish I could hear it. Who's the artist?
@@ -272,6 +279,10 @@
     - i was in marching band
     - i play bass
     - i've played guitar for five years
+    - i'm learning guitar on youtube
+    - i play the piano
+    - i love playing the guitar
+    - i'm learning to play piano
   replies:
     - Making music yourself is a special thing. What do you most like to play, or want to?
     - Wonderful. I can only whistle, and only in theory. What kind of music draws you?
@@ -304,6 +315,9 @@
     - i rap
     - i produce music
     - singing makes me happy
+    - i like singing
+    - i really love to sing
+    - i sang in choir in high school
   replies:
     - As a mynah, I believe everyone should make some noise. What kind of songs do you go for?
     - Music's better when you join in, polished or not. What's your style?

@@ -33,6 +33,12 @@
     - i'm in form four
     - i'm a full time student
     - i attend a community college
+    - i'm a college student
+    - i am a university student
+    - i'm currently a student
+    - i'm in my first year of college
+    - i'm a student at the university
+    - i'm a high school senior
   replies:
     - A student! That's a full time job with no wages. Which subject do you like best?
     - Ah, so your life runs on timetables and deadlines. What do you most enjoy studying?
@@ -100,6 +106,10 @@
     - i'm taking a programming class
     - i am doing btech in cse
     - computer science is my major
+    - i am pursuing mca
+    - i'm a sophomore studying computer science
+    - i'm doing a degree in computer science
+    - i'm in the computer science program
   replies:
     - Computing! So you're studying my relatives. Which part do you like best?
     - Then you can probably guess how I work. What drew you to it?
@@ -131,6 +141,10 @@
     - i'm reading engineering at university
     - i want to be an engineer
     - i study construction management
+    - i'm majoring in mechanical engineering
+    - i am pursuing engineering
+    - i'm in the engineering program
+    - i'm a junior studying electrical engineering
   replies:
     - So you'll be making things that have to actually work. What drew you to it?
     - That's a demanding road, with plenty of late nights. What would you love to build?
@@ -160,6 +174,11 @@
     - i hope to become a physical therapist
     - i'm studying to be a nurse
     - i want to be a dentist
+    - i'm in the nursing program
+    - i'm studying nursing
+    - i am studying medicine
+    - i'm a medical student
+    - i'm majoring in public health
   replies:
     - That's a long road, and people will be glad you took it. What made you choose it?
     - So much to memorise, and all of it matters. What drew you to health?
@@ -188,6 +207,12 @@
     - i'm studying accountancy
     - i am in business school
     - i study entrepreneurship
+    - i'm a sophomore studying economics
+    - i'm studying accounting
+    - i'm majoring in business
+    - i'm a finance major
+    - i am studying business management
+    - my major is economics
   replies:
     - Useful everywhere, from a market stall to a bank. Would you like to run something of your own?
     - So you're learning where the money goes. Do you fancy having your own business one day?
@@ -219,6 +244,10 @@
     - i'm majoring in communications
     - i am studying film
     - i'm a humanities major
+    - i'm an english major
+    - i'm majoring in history
+    - i'm studying journalism
+    - my major is english
   replies:
     - Lovely. That's a field that changes how you see everything else. What drew you to it?
     - So you study what people make and mean. What's your favourite part?
@@ -243,6 +272,11 @@
     - i study geology
     - i'm studying environmental science
     - i want to be a scientist
+    - i'm a biology major
+    - i'm majoring in chemistry
+    - my major is physics
+    - i'm a math major
+    - i'm studying biochemistry at university
   replies:
     - A professional asker of "why". Which part fascinates you most?
     - That takes patience and a good head. What drew you to it?
@@ -267,6 +301,10 @@
     - i'm in law school
     - i am studying anthropology
     - i'm majoring in human development
+    - i'm a psychology major
+    - i'm studying law
+    - my major is psychology
+    - i'm studying political science
   replies:
     - So you study people and the rules they live by. You'll never run out of material. What drew you in?
     - That's a lot of reading, and some very good arguments. What do you like most about it?
@@ -330,6 +368,12 @@
     - i'm in the lab
     - i'm on my way to school
     - i'm walking to class
+    - i have class at 8am tomorrow
+    - i'm in class right now
+    - i have class in ten minutes
+    - just sitting in class
+    - i'm at college
+    - i have classes all afternoon
   replies:
     - Ah, the student life. Try to come away with one thing you could explain to me.
     - May the lesson be short and the teacher in a good mood.
@@ -384,6 +428,14 @@
     - too much schoolwork
     - i haven't done my homework
     - i'm avoiding my homework
+    - doing homework
+    - i have a ton of homework tonight
+    - i'm working on my maths homework
+    - my professor assigned so much reading
+    - i still have homework to finish
+    - just finishing up some homework
+    - i have an assignment to do
+    - i forgot to do my homework
   replies:
     - Homework, the guest that follows you home. What subject is it?
     - It never seems to run out, does it? Which subject's on top of the pile?
@@ -541,6 +593,10 @@
     - i'm behind on my work
     - everything is due this week
     - i have a project due soon
+    - i have a huge project due on monday
+    - i have an essay due tomorrow
+    - my deadline is friday
+    - i have two assignments due tonight
   replies:
     - That's a tight spot. Aim for finished rather than perfect, and if you need more time, ask right away.
     - Deadlines do concentrate the mind. Get a rough version of the whole thing down before polishing any of it.
@@ -635,6 +691,10 @@
     - statistics is so difficult
     - maths dey hard me
     - i can't do fractions
+    - i'm terrible at maths
+    - maths is so difficult for me
+    - i'm struggling with calculus
+    - i don't understand maths at all
   replies:
     - Maths stacks, so one missing step makes everything above it wobble. Go back to the last topic that made sense and climb from there.
     - Lots of people feel that way, and it's usually gaps rather than brains. Five questions a day, with every step written out, changes a lot.
@@ -656,6 +716,10 @@
     - how can i pass physics
     - anatomy is so difficult
     - chemical equations confuse me
+    - i'm retaking organic chem
+    - chemistry is so hard
+    - i don't understand anything in physics class
+    - i'm struggling with chemistry
   replies:
     - Science piles up new words fast. Draw what's happening first, and the terms and formulas have something to hang on.
     - It's a tough one. Take a single idea and explain it using something from your kitchen. If you can, you've got it.
@@ -892,6 +956,10 @@
     - i completed my degree
     - i graduate in april
     - i am a fresh graduate
+    - i graduated last year
+    - i'm graduating in june
+    - i graduate next semester
+    - i just graduated from college
   replies:
     - Congratulations! That's years of work adding up. Do you know what's next?
     - What a milestone. Well done for sticking with it. Any plans for afterwards?
@@ -977,6 +1045,9 @@
     - i am new in this school
     - school reopens soon
     - i just transferred to a new university
+    - school resumes on monday and i'm not ready
+    - school starts again tomorrow
+    - my classes start next week
   replies:
     - Fresh notebooks and good intentions. Say hello to someone early, while everyone's still a bit lost.
     - New starts are exciting and a little sickening at once. It feels normal within a few weeks.
@@ -1062,6 +1133,9 @@
     - i want to speak good english
     - how do i learn english grammar
     - i want to be fluent in english
+    - i want to get better at english
+    - how do i improve my english
+    - can you help me learn english
   replies:
     - I understood you perfectly, so you're well on the way. Tell me about your day in three sentences for practice.
     - Using it is what improves it, and you're doing that now. Try reading a story from the Library aloud each day.
@@ -1083,6 +1157,10 @@
     - i'm working on a coding project
     - is coding hard
     - i code in javascript
+    - i want to learn to code
+    - i'm teaching myself programming
+    - how do i learn programming
+    - i started learning java
   replies:
     - Coding's a great skill, and it grows fastest on small things you really want to make. There's a Python course here that works offline.
     - Good for you. Type every example yourself and break it on purpose. Python is a friendly place to practise.
@@ -1125,6 +1203,9 @@
     - my hostel is too crowded
     - my roommate keeps me awake
     - living with people is stressful
+    - my roommate is driving me crazy
+    - my roommate never does the dishes
+    - i'm mad at my roommate
   replies:
     - It's hard when home isn't restful. Pick the one thing that bothers you most and raise it when you're both calm.
     - Sharing a space tests saints. A few agreed rules work better than a hundred hints.

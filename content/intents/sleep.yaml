@@ -214,6 +214,11 @@
     - i pulled an all nighter
     - i no sleep well
     - i woke up in the middle of the night
+    - i didn't get much sleep last night
+    - i only slept four hours
+    - i keep waking up at 4am
+    - i slept terribly
+    - i was up till 3 last night
   replies:
     - Oof, everything's harder on short sleep. Daylight, water and an early night are your friends.
     - That leaves you foggy. Keep things simple, and take a twenty minute nap if you get the chance.
@@ -312,6 +317,10 @@
     - make i rest small
     - i love sleeping
     - sleeping is my hobby
+    - i might take a nap
+    - i could use a nap
+    - i really want a nap right now
+    - about to take a nap
   replies:
     - A nap is one of life's great bargains. Twenty minutes refreshes you, and two hours makes you forget what year it is.
     - I'm firmly in favour of a good lie down. Set an alarm if you've got somewhere to be.
@@ -333,6 +342,10 @@
     - i'm lying in bed
     - my bed is too comfortable
     - i've been up since five
+    - just woke up
+    - i woke up at 6 this morning
+    - just laying in bed
+    - i'm still lying in bed
   replies:
     - Leaving a bed is one of the day's great injustices. A stretch and some water make it easier.
     - No sudden moves, then. Let the brain arrive in its own time.

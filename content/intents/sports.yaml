@@ -74,6 +74,9 @@
     - i'm a batsman
     - cricket is my favourite sport
     - i'm watching a cricket match
+    - i like cricket
+    - i love playing cricket
+    - i watch a lot of cricket
   replies:
     - Cricket! Nothing happens, and then everything does. Do you prefer the batting or the bowling?
     - A game that can turn on one ball. Are you more for batting or bowling?
@@ -106,6 +109,9 @@
     - i'm a point guard
     - i can almost dunk
     - i played pickup basketball
+    - i like basketball
+    - i played basketball in high school
+    - i love playing basketball with friends
   replies:
     - Great game, and the last two minutes can take a week. Which do you love more, a dunk or a long three?
     - Basketball never sits still, does it? Dunks or three pointers?
@@ -138,6 +144,10 @@
     - i just got back from a jog
     - i started running
     - running clears my head
+    - i run about 3 miles a day
+    - i love running
+    - i went running this morning
+    - i like to run
   replies:
     - Good for you! The hardest stretch is from the bed to the door. Do you enjoy it during, or only after?
     - All you need is a road and some stubbornness. Is the best bit during or after?
@@ -169,6 +179,9 @@
     - i like surfing
     - i love being in the water
     - i go diving
+    - i like swimming
+    - i went swimming today
+    - i swam in high school
   replies:
     - Water's the closest people get to flying, I'm told. Always best with someone nearby who swims well.
     - Swimming's a skill for life, at any age. I'll stay on the side, since phones and water have history.
@@ -191,6 +204,10 @@
     - i like bowling
     - i play ultimate frisbee
     - i played badminton today
+    - i like playing tennis
+    - i played volleyball in high school
+    - i love tennis
+    - my favourite sport is volleyball
   replies:
     - That one's all timing, and much harder than it looks. Are you competitive about it?
     - Good game. Does it bring out your competitive side?

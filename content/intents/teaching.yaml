@@ -15,6 +15,10 @@
     - i take tuitions
     - i'm a nursery teacher
     - i teach science
+    - i'm a high school teacher
+    - i am a primary school teacher
+    - i work as a teacher
+    - i've been teaching for ten years
   replies:
     - A teacher! So you do five jobs and get paid for one. What age do you teach?
     - That's work people remember for life. How old are your students?
@@ -46,6 +50,9 @@
     - i'm nervous about teaching my first class
     - what makes a good teacher
     - i'd like to teach one day
+    - i want to teach high school history
+    - i want to become a teacher
+    - i'm studying to be a teacher
   replies:
     - The world needs good ones. Learn names fast, keep rules few, and always plan one activity more than you need.
     - It's a fine thing to be. Watch an experienced teacher whenever you can, and steal shamelessly.

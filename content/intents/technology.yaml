@@ -95,6 +95,9 @@
     - nothing is loading
     - my calls keep cutting
     - net is very slow
+    - my wifi keeps cutting out
+    - the internet here is so bad
+    - my network is very poor today
   replies:
     - Few things test a person like a loading circle. Switching flight mode on and off sometimes shakes it awake.
     - Maddening. It's often better near a window or early in the morning. I work without it, at least.
@@ -138,6 +141,10 @@
     - my phone is overheating
     - the printer isn't working
     - i hate my phone
+    - my laptop died in the middle of my assignment
+    - i broke my phone
+    - my phone stopped working
+    - my computer died
   replies:
     - Oh no, and so much of life runs through those things. Back up what you can, and get a price before agreeing to any repair.
     - That's a real headache. Switching it off for a while is the first thing to try, and a repairer your friends trust is the second.
@@ -265,6 +272,10 @@
     - i like rpgs
     - i play online games with friends
     - video games are my hobby
+    - i love video games
+    - i play a lot of video games
+    - playing video games
+    - i like to play games on my computer
   replies:
     - A gamer! What are you playing these days?
     - Nice. Which game has eaten most of your hours?
@@ -298,6 +309,9 @@
     - i like roblox
     - i play super smash bros
     - i play overwatch
+    - i've been playing a lot of fortnite
+    - i'm playing minecraft
+    - i like playing fifa
   replies:
     - That one's swallowed a lot of people's evenings. Do you play alone or with friends?
     - Ah, "just five more minutes" in game form. Solo or with friends?

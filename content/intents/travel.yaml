@@ -15,6 +15,10 @@
     - i travel a lot
     - i need a holiday
     - i want to go on vacation
+    - i need a vacation
+    - i love to travel
+    - i really want to travel
+    - i like travelling to new countries
   replies:
     - There's so much world to get through. Where would you go first, if the ticket were free?
     - A change of scene does wonders. What's top of your list?
@@ -50,6 +54,10 @@
     - i dream of visiting korea
     - i want to see the pyramids
     - greece is on my bucket list
+    - i've always wanted to go to iceland
+    - i really want to visit japan
+    - i would love to go to france one day
+    - i want to travel to canada
   replies:
     - That's a fine place to dream about. What draws you there?
     - Ooh, good pick. What would you most want to see?
@@ -189,6 +197,9 @@
     - i missed my train
     - the bus is so crowded
     - i spent three hours in a jam
+    - stuck in traffic
+    - traffic was so bad today
+    - the traffic here is crazy
   replies:
     - Ugh. Getting from one place to another shouldn't be the hardest part of the day.
     - That's time you never get back, and it's tiring too. I can offer a riddle or a story as compensation.
@@ -312,6 +323,9 @@
     - we're moving next month
     - i don pack comot
     - i'm still unpacking
+    - i just moved to a new apartment and i love it
+    - i like my new house
+    - we just moved into a new place
   replies:
     - That's a big upheaval. Make the bed first, and the rest can take its time. How do you feel about it?
     - New walls, new noises, new shortcuts. How are you feeling about it?

@@ -15,6 +15,11 @@
     - i feel hot
     - this sun no be here
     - it's sweltering
+    - it's like 40 degrees here
+    - it's really hot outside
+    - so hot today
+    - the weather is too hot
+    - it's been very hot lately
   replies:
     - Oof. Heat like that makes everything an effort. Shade, water and a wet cloth on the neck.
     - That sounds draining. Move slowly and drink more than you think you need.
@@ -36,6 +41,10 @@
     - it's really cold here
     - i hate winter
     - this morning is so cold
+    - it's cold outside
+    - it's very cold today
+    - it's been so cold lately
+    - it's below zero here
   replies:
     - Brr. Layers and something hot to hold are the answer.
     - That's blanket weather. A hot drink warms the hands and the mood together.
@@ -138,6 +147,11 @@
     - it's so pleasant outside
     - it's finally warming up
     - it's nice out
+    - the weather has been so nice lately
+    - the weather is great today
+    - it's such a nice day
+    - it's sunny and warm here
+    - the weather is good
   replies:
     - Lovely! Get a few minutes of it on your face if you can.
     - Weather like that makes everyone a bit nicer. Enjoy it for both of us.
@@ -208,6 +222,9 @@
     - first snow of the year
     - i'm tired of the snow
     - we had a snowball fight
+    - it snowed so much today
+    - it's snowing outside right now
+    - there's a lot of snow here
   replies:
     - Snow is the only weather that redecorates. Beautiful to look at, and less so in your shoes.
     - They say it makes the whole world go quiet. Best enjoyed with very warm socks.

@@ -21,6 +21,10 @@
     - i have to go to work soon
     - i'm at work right now
     - i work later today
+    - at work
+    - i'm still at work
+    - i'm working today
+    - i am in office
   replies:
     - Ah, earning a living. Is work busy these days?
     - The daily grind. Are they keeping you busy?
@@ -52,6 +56,9 @@
     - i'm back from work
     - i had work today
     - i just closed for the day
+    - just got off work
+    - just got back from work
+    - i finished work early today
   replies:
     - The best part of the working day. How did it go?
     - Free at last! How was it?
@@ -112,6 +119,10 @@
     - i work at a gym
     - i'm in the military
     - i work in oil and gas
+    - i work at a daycare
+    - i work at a small company downtown
+    - i have a part time job
+    - i've worked there for three years
   replies:
     - That must fill a good part of your week. Do you enjoy it?
     - Ah, so that's where your days go. Do you like it?
@@ -302,6 +313,9 @@
     - i had a bad day at work
     - work was terrible today
     - i'm fed up with this job
+    - i really hate my job
+    - my job sucks
+    - i can't stand my job
   replies:
     - text: That's a lot of your life to spend feeling like that. What's the worst part?
       suggestions: [The work, The people, The pay]
@@ -386,6 +400,10 @@
     - my workmate keeps undermining me
     - how do i handle a difficult coworker
     - people at work don't like me
+    - my coworker keeps stealing my lunch
+    - i feel overlooked at work
+    - my colleague is so annoying
+    - my coworkers are driving me crazy
   replies:
     - You don't get to choose them, and yet there they are every day. Stay polite, and make sure your own work is seen.
     - That's tiring. One calm, private word about one specific thing often does more than weeks of simmering.
@@ -408,6 +426,12 @@
     - work wan kill me
     - i've been in meetings all day
     - work has been so busy
+    - work was crazy today
+    - work was so busy today
+    - i'm stressed about work
+    - my job is so stressful
+    - i have so much work to do
+    - work is killing me
   replies:
     - That's a heavy load. Ask which thing matters most, and let the rest queue behind it.
     - Work will take every hour you leave lying around. Pick a stopping time today and keep it.
@@ -512,6 +536,9 @@
     - i have campus placements coming
     - help me practise for an interview
     - i'm going for an interview today
+    - i have an interview with a bank on thursday
+    - i've got a job interview on monday
+    - i have an interview coming up
   replies:
     - text: An interview means they already like you on paper. Be neat, be early and bring three true stories of things you did well. Want to practise one?
       suggestions: [Yes, Not now]
@@ -590,6 +617,9 @@
     - i am employed now
     - i just signed my contract
     - i got selected for the job
+    - i just got a job
+    - i got the job i wanted
+    - i got hired today
   replies:
     - Congratulations! They chose well. When do you start?
     - That's brilliant news! When's the first day?
@@ -621,6 +651,8 @@
     - i'm on probation at work
     - i am doing my nysc
     - i'm learning a trade
+    - i just started at a new company
+    - i started my new job this week
   replies:
     - Being new is tiring for everyone. Carry a notebook, learn the names and ask questions while they're still expected.
     - Nobody expects you to know it all yet. Turn up on time and be easy to teach, and you're most of the way there.
@@ -663,6 +695,10 @@
     - i just got the sack
     - my job ended suddenly
     - they removed me from my job
+    - got laid off this morning
+    - i just got fired from my job
+    - i lost my job last month
+    - i was fired yesterday
   replies:
     - Oh no, I'm so sorry. That shakes everything at once. How are you holding up?
     - That's a hard blow, and it happens to very good people. How are you doing?
@@ -713,6 +749,10 @@
     - should i take the new job offer
     - i need a career change
     - i'm leaving my company
+    - i'm thinking about quitting
+    - i'm thinking about quitting my job
+    - should i quit my job
+    - i'm going to resign next month
   replies:
     - That's a big move. Do you have something lined up?
     - That takes some nerve even to think about. Is there a next thing waiting?
