@@ -1,10 +1,12 @@
 const UNCOMPILED_PACKAGES = [
   'react-native',
   '@react-native',
+  '@gorhom',
   '@react-navigation',
   '@shopify/flash-list',
   'react-error-boundary',
   'stemmer',
+  'uuid',
 ];
 
 function createPlatformProject(platform, testMatch) {

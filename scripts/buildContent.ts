@@ -2,7 +2,7 @@
  * Runs each scripts/content/<name>/build.ts into src/generated/<name>.
  * Arguments restrict the run to the named steps.
  */
-import { mkdirSync, readdirSync, rmSync } from 'node:fs';
+import { mkdirSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 
 interface ContentStep {
@@ -25,7 +25,6 @@ async function main(): Promise<void> {
   for (const name of stepNames) {
     const step: ContentStep = require(path.join(STEP_DIRECTORY, name, 'build'));
     const outputDirectory = path.join(GENERATED_DIRECTORY, name);
-    rmSync(outputDirectory, { recursive: true, force: true });
     mkdirSync(outputDirectory, { recursive: true });
     await step.buildContent(outputDirectory);
   }

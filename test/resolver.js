@@ -1,6 +1,11 @@
 const resolveWithReanimated = require('react-native-reanimated/jest/resolver');
 
-// Gesture Handler's worklets are valid only when compiled from its source entry point.
+// Their worklets are valid only when compiled from the source entry point.
+const WORKLET_PACKAGES = [
+  'react-native-gesture-handler',
+  '@gorhom/bottom-sheet',
+];
+
 function selectSourceEntryPoint(packageJson) {
   return {
     ...packageJson,
@@ -11,7 +16,7 @@ function selectSourceEntryPoint(packageJson) {
 module.exports = function resolveModule(request, options) {
   return resolveWithReanimated(
     request,
-    request.startsWith('react-native-gesture-handler')
+    WORKLET_PACKAGES.some(name => request.startsWith(name))
       ? { ...options, packageFilter: selectSourceEntryPoint }
       : options,
   );

@@ -32,3 +32,12 @@ export class ApiAbortError extends Error {
 export class ApiInvalidResponseError extends Error {
   override readonly name = 'ApiInvalidResponseError';
 }
+
+/** Returns whether `error` means that no valid answer came from the server. */
+export function isConnectionError(error: unknown): boolean {
+  return (
+    error instanceof ApiUnreachableError ||
+    error instanceof ApiTimeoutError ||
+    error instanceof ApiInvalidResponseError
+  );
+}
