@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+import type { ColorName } from '../theme/colors';
+import { useTheme } from '../theme/ThemeProvider';
+import { TEXT_VARIANTS, type TextVariant } from '../theme/typography';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isCentered = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactNode {
+  const { colors } = useTheme();
+  // React Native mirrors a Text's alignment with the layout, so `left` is the start.
+  const textAlign = isCentered ? 'center' : 'left';
+  return (
+    <Text
+      style={[
+        TEXT_VARIANTS[variant],
+        { color: colors[color], textAlign },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

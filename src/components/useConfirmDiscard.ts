@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { useConfirm } from './useConfirm';
+
+/** Returns a function that asks whether to discard what the user typed. */
+export function useConfirmDiscard(): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirm();
+  return () =>
+    requestConfirmation({
+      title: t('discard.title'),
+      message: t('discard.message'),
+      confirmLabel: t('discard.confirm'),
+      cancelLabel: t('discard.cancel'),
+      isDestructive: true,
+    });
+}
