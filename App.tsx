@@ -1,45 +1,64 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
-
-import { NewAppScreen } from '@react-native/new-app-screen';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import {
+  initialWindowMetrics,
   SafeAreaProvider,
-  useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import { QueryProvider } from './src/api/QueryProvider';
+import { OverlayProvider } from './src/components/OverlayProvider';
+import { ToastProvider } from './src/components/ToastProvider';
+import { LayoutDirectionProvider } from './src/i18n/LayoutDirectionProvider';
+import { BackgroundTasks } from './src/navigation/BackgroundTasks';
+import { NavigationProvider } from './src/navigation/NavigationProvider';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { FatalErrorScreen } from './src/screens/FatalErrorScreen';
+import { ConnectivityProvider } from './src/services/ConnectivityProvider';
+import { ServicesContext } from './src/services/ServicesContext';
+import type { Services } from './src/services/types';
+import { SettingsProvider } from './src/settings/SettingsProvider';
+import { StoresProvider } from './src/storage/StoresProvider';
+import { ThemeProvider } from './src/theme/ThemeProvider';
 
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
-
+export function App({ services }: { services: Services }): ReactNode {
   return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
+    <ServicesContext value={services}>
+      <DeviceProviders>
+        <ErrorBoundary FallbackComponent={FatalErrorScreen}>
+          <StoresProvider>
+            <SettingsProvider>
+              <QueryProvider>
+                <ToastProvider>
+                  <NavigationProvider>
+                    <OverlayProvider>
+                      <RootNavigator />
+                      <BackgroundTasks />
+                    </OverlayProvider>
+                  </NavigationProvider>
+                </ToastProvider>
+              </QueryProvider>
+            </SettingsProvider>
+          </StoresProvider>
+        </ErrorBoundary>
+      </DeviceProviders>
+    </ServicesContext>
   );
 }
 
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
-
+/** The providers that need no stored data, and so also serve the error screen. */
+function DeviceProviders({ children }: PropsWithChildren): ReactNode {
   return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <ConnectivityProvider>
+            <ThemeProvider preference="system">
+              <LayoutDirectionProvider>{children}</LayoutDirectionProvider>
+            </ThemeProvider>
+          </ConnectivityProvider>
+        </SafeAreaProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
   );
 }
-
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
-});
-
-export default App;

@@ -1,0 +1,8 @@
+import { advanceTime, fillField, pressButton } from './renderApp';
+
+/** Sends `text` and lets the typing indicator finish. */
+export async function sendChatMessage(text: string) {
+  await fillField('Message', text);
+  await pressButton('Send');
+  await advanceTime(500);
+}
