@@ -1,0 +1,15 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../App';
+import { createPreviewControls } from './previewControls';
+import { createPreviewServices } from './standIns/previewServices';
+
+const rootElement = document.getElementById('root');
+if (!rootElement?.dataset.apiUrl) {
+  throw new Error(
+    'The page has no #root element with a data-api-url attribute',
+  );
+}
+
+const services = createPreviewServices(rootElement.dataset.apiUrl);
+window.previewControls = createPreviewControls(services);
+createRoot(rootElement).render(<App services={services} />);
