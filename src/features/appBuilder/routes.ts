@@ -1,0 +1,1 @@
+export type AppBuilderRoutes = Record<never, undefined>;

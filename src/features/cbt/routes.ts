@@ -1,0 +1,1 @@
+export type CbtRoutes = Record<never, undefined>;

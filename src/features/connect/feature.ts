@@ -1,0 +1,6 @@
+import type { FeatureDefinition } from '../featureDefinition';
+
+export const connectFeature: FeatureDefinition = {
+  screens: {},
+  collections: [],
+};

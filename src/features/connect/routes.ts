@@ -1,0 +1,1 @@
+export type ConnectRoutes = Record<never, undefined>;

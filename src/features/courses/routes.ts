@@ -1,0 +1,1 @@
+export type CoursesRoutes = Record<never, undefined>;

@@ -1,0 +1,1 @@
+export type CrashReportsRoutes = Record<never, undefined>;

@@ -1,0 +1,1 @@
+export type FormsRoutes = Record<never, undefined>;

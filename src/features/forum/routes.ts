@@ -1,0 +1,1 @@
+export type ForumRoutes = Record<never, undefined>;

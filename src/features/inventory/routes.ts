@@ -1,0 +1,1 @@
+export type InventoryRoutes = Record<never, undefined>;

@@ -1,0 +1,1 @@
+export type IpLookupRoutes = Record<never, undefined>;

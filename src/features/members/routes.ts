@@ -1,0 +1,1 @@
+export type MembersRoutes = Record<never, undefined>;

@@ -1,0 +1,1 @@
+export type SiteBuilderRoutes = Record<never, undefined>;

@@ -1,0 +1,3 @@
+import type { FeatureDefinition } from '../featureDefinition';
+
+export const todosFeature: FeatureDefinition = { screens: {}, collections: [] };

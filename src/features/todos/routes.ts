@@ -1,0 +1,1 @@
+export type TodosRoutes = Record<never, undefined>;

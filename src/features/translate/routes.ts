@@ -1,0 +1,1 @@
+export type TranslateRoutes = Record<never, undefined>;

@@ -1,0 +1,1 @@
+export type UrlShortenerRoutes = Record<never, undefined>;

@@ -1,0 +1,1 @@
+export type WebToPdfRoutes = Record<never, undefined>;
