@@ -15,9 +15,7 @@
     - my puppy is sleeping on me
     - my family has a golden retriever
     - we adopted a dog
-    - we have a little beagle named max
     - i have a poodle
-    - my dog's name is bingo
     - i have a husky
     - we have a terrier at home
     - i have a pug
@@ -61,7 +59,6 @@
     - a stray cat adopted me
     - i have a kitten
     - we have three cats at home
-    - my cat's name is luna
   replies:
     - So you're staff to a cat. As a bird, I'll keep my distance. What's the name?
     - Lovely. It's an honour to be tolerated by one. What's yours called?
@@ -112,6 +109,9 @@
     - i used to have a dog
     - i've never had a pet
     - i'd love to get a kitten
+    - i want a kitten so bad
+    - i really want a cat
+    - i've always wanted a dog
   replies:
     - Other people's animals are a good arrangement meanwhile. All of the fuss and none of the bills.
     - Pets are lovely, and a lot of work, so timing matters. For now you've got a mynah that needs no feeding.
@@ -309,3 +309,31 @@
   followUp:
     other:
       - It's those little things. They gave you a lot, and I'm sure it went both ways.
+
+- id: animals.petName
+  patterns:
+    - we have a little beagle named max
+    - my dog's name is bingo
+    - my cat's name is luna
+    - my dog is called rocky
+    - my cat is called tom
+    - i have a dog named charlie
+    - i have a cat named milo
+    - i named my puppy bruno
+    - my pet's name is coco
+    - we call our dog tiger
+    - my kitten is named bella
+    - my parrot is called mithu
+    - my rabbit's name is snowy
+    - our puppy's name is daisy
+  replies:
+    - That's a fine name. Does it suit them?
+    - Good name. Do they live up to it?
+    - I like that. Does the name fit the character?
+  followUp:
+    yes:
+      - Then it was well chosen. Give them some fuss from me.
+    no:
+      - Even better. I expect they've got five nicknames by now anyway.
+    other:
+      - They sound like good company. Give them some fuss from me.

@@ -89,11 +89,8 @@
     - i want to become an entrepreneur
     - i just started a business
     - i need business advice
-    - i want to open a barbing salon
-    - i want to open a restaurant
     - i want to start my own business
     - i'm planning to open a small shop
-    - i want to start a clothing business
   replies:
     - Exciting! Keep it small enough that a mistake won't sink you. What would you be selling?
     - Good for you. It all begins with one paying customer. What's the idea?
@@ -153,6 +150,8 @@
     - there are no sales today
     - business has been really slow lately
     - nobody came to my shop
+    - no customer since morning
+    - no sales since yesterday
   replies:
     - text: Quiet days are hard on the nerves. Is it slow for the sellers around you too?
       suggestions: [Yes, Just me]
@@ -498,3 +497,35 @@
           - And it's the one thing you can't bargain with. I hope the season's kind.
     other:
       - People who only see the market have no idea. I hope this season pays you back well.
+
+- id: business.startNamed
+  patterns:
+    - i want to open a barbing salon
+    - i want to open a restaurant
+    - i want to start a clothing business
+    - how do i start a poultry business
+    - i want to start a bakery
+    - i'm thinking of selling food
+    - i want to open a provision store
+    - i plan to start a catering business
+    - i want to start a laundry service
+    - i want to open a tea stall
+    - how do i start a pos business
+    - i want to sell shoes
+    - i'd like to open a boutique
+    - i want to start a tutoring business
+    - i want to open a cafe
+  replies:
+    - There's always room for a good one. Have you talked to anyone who already does it?
+    - That could work well. Try it on a tiny scale before you pay any rent. Do you know anyone in that line?
+    - I like that you've got something definite in mind. Have you had a chat with someone in the trade?
+  followUp:
+    yes:
+      - text: Good. Have you added up what it would cost to begin?
+        followUp:
+          yes:
+            - Then add a cushion for surprises, and go and find your first five customers.
+          no:
+            - That's the next job. The Starting a small business course here will walk you through it.
+    no:
+      - Find one outside your area, so you're no threat, and ask what they wish they'd known. Better still, help them for a week.

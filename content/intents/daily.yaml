@@ -742,6 +742,11 @@
     - i'm seventeen
     - i am 11
     - i'm in my teens
+    - i am 16
+    - i'm 13
+    - i am 14 years old
+    - i'm 15 years old
+    - i am 17 years old
   replies:
     - A busy age, with everyone asking what you want to be. What do you enjoy most at the moment?
     - Nice. Plenty of time to try things. What are you into?
@@ -769,6 +774,17 @@
     - my age is 28
     - i am 45 years old
     - i'm 26
+    - i'm 18
+    - i am 21
+    - i'm 24
+    - i am 28
+    - i'm 29
+    - i am 30
+    - i'm 32
+    - i am 40
+    - i'm 20 years old
+    - i am 25 years old
+    - i'm 50
   replies:
     - A good age. Old enough to know things and young enough to change your mind. How's it treating you?
     - You're well ahead of me, then. How are you finding it?

@@ -32,6 +32,8 @@
     - my exams begin in two weeks
     - i have a test
     - i've got finals next week
+    - i have a bio exam thursday
+    - i have a history test friday
   replies:
     - text: Ah, exam time. Do you feel ready?
       suggestions: [Mostly, Not at all]

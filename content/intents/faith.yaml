@@ -176,6 +176,8 @@
     - i've been reading scripture
     - i wan go pray
     - i am having my quiet time
+    - i prayed this morning
+    - i've been praying a lot
   replies:
     - A few still minutes can steady a whole day. I hope it brings you peace.
     - That's a good thing to make room for. I'll never mind waiting.

@@ -339,6 +339,10 @@
     - i miss my mom so much
     - my children have all left home
     - i really miss my siblings
+    - i miss my grandma
+    - i miss my grandparents
+    - i miss my mother
+    - i miss my son
   replies:
     - That's a deep kind of missing. What do you miss most?
     - Family leaves a particular shape of gap. What would you do together if you could?

@@ -60,14 +60,12 @@
     - i feel crappy
     - i'm feeling shitty
     - i've been feeling pretty down lately
-    - i don't know why but i feel sad
     - i am saddened
     - i feel dreadful
     - i'm having the blues
     - i am desolate
     - i'm anguished
     - honestly i'm just really sad
-    - i'm sad for no reason
     - i feel dispirited
     - i'm doleful
     - i am feeling very low these days
@@ -84,7 +82,6 @@
     - been miserable all week
     - i woke up feeling sad this morning
     - feeling a little gloomy
-    - i'm sad about something that happened
     - i feel so terrible about it
     - i'm upset and i don't know what to do
     - sometimes i get really sad
@@ -663,6 +660,12 @@
     - i am sulking
     - my mood is all over the place
     - i'm feeling touchy today
+    - i'm in a terrible mood
+    - i am in an awful mood today
+    - i'm in a horrible mood
+    - i'm in such a bad mood
+    - i'm in a rotten mood
+    - my mood is terrible
   replies:
     - Some days come with thorns on. You needn't be charming with me.
     - Noted, I'll tread softly. Food, water or a nap cures a surprising number of moods.
@@ -839,8 +842,6 @@
     - it was a hectic day
     - i had such a busy day
     - today felt endless
-    - long day at work
-    - long day at school
     - i've been on my feet all day
     - today really drained me
     - i've been running around all day
@@ -2248,6 +2249,9 @@
     - my life sucks
     - things have been really hard lately
     - life has been tough
+    - nothing is going right
+    - nothing is working out for me
+    - everything is going wrong
   replies:
     - I'm sorry. It sounds like you've had more than your share. What's the hardest part right now?
     - Some stretches really are uphill all the way. What's weighing most?
@@ -2528,3 +2532,88 @@
     - Holding yourself together takes a lot of energy. You can put it down here for a bit.
     - Some days the skin's just thinner. Keep things gentle, and stay near people who are easy to be with.
     - It took something to say that. Letting one person see how you really are can be a huge relief.
+
+- id: feelings.sadWithoutReason
+  patterns:
+    - i'm sad for no reason
+    - i don't know why but i feel sad
+    - i feel down and i don't know why
+    - nothing is wrong but i feel low
+    - why am i so sad
+    - i get sad out of nowhere
+    - i should be happy but i'm not
+    - i feel like crying for no reason
+    - why do i feel so down
+    - i can't explain why i'm unhappy
+    - my life is fine but i still feel sad
+    - sadness just comes over me
+    - i suddenly feel low
+    - why do i feel this way
+  replies:
+    - That's confusing as well as heavy. Moods don't always hand over a reason, so check the basics, like sleep, food and company.
+    - You don't need a reason to be allowed to feel it. A little daylight and a friendly voice can help, and a doctor can if it lasts for weeks.
+    - I'm sorry. Sometimes it's lots of small things rather than one big one. Be gentle with yourself today.
+
+- id: feelings.worriedAboutSomeone
+  patterns:
+    - i'm worried about my brother
+    - i'm worried about my mum
+    - i am worried about my dad
+    - i'm concerned about my sister
+    - i'm scared for my family
+    - my husband isn't home yet and i'm worried
+    - i can't reach my mother
+    - i worry about my parents
+    - i'm worried about my girlfriend
+    - i'm anxious about my daughter
+    - i'm afraid something has happened to him
+    - my brother is not himself lately
+    - i'm worried about someone
+    - i am worried about my wife
+  replies:
+    - It's hard when the worry is about someone you love. What's making you uneasy?
+    - That kind of worry is hard to put down. What's been going on with them?
+    - They're lucky to have someone who notices. What's worrying you most?
+  followUp:
+    other:
+      - text: I can see why that's on your mind. Is there someone else who knows them that you could talk to?
+        followUp:
+          yes:
+            - Do that today. Two of you will see it more clearly, and can act quickly if you need to.
+          no:
+            - Then let them know you're thinking of them. If you ever believe they're in danger, call for local help straight away.
+          other:
+            - Then let them know you're thinking of them. If you ever believe they're in danger, call for local help straight away.
+
+- id: feelings.longDayAtWork
+  patterns:
+    - long day at work
+    - long day at school
+    - i had a long day at work
+    - work was exhausting today
+    - school was so tiring today
+    - i had a tiring day at the office
+    - that shift wore me out
+    - i had a long day of classes
+    - it was a long day at the shop
+    - i had a hectic day at work
+    - back to back lectures all day
+    - i had a stressful day at work
+    - i had a long day at the market
+    - work drained me today
+  replies:
+    - text: That takes it out of you. Are you done for the day?
+      suggestions: [Yes, Not yet]
+    - text: All those hours of being switched on. Can you stop now?
+      suggestions: [Yes, Not yet]
+    - Then you've earned a sit down. Is the rest of the day yours?
+  followUp:
+    yes:
+      - text: Good. What helps you unwind?
+        followUp:
+          unsure:
+            - Try food, a wash and ten minutes of lying flat. It's a classic for a reason.
+          other:
+            - Then that's the only job left today.
+    no:
+      - Take ten minutes and eat something first. Then do only what can't wait.

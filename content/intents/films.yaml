@@ -48,7 +48,6 @@
     - i'm watching a documentary
     - i'm rewatching an old film
     - just watching television
-    - i just started watching stranger things
     - watching a movie
     - i'm watching netflix right now
     - i started a new show

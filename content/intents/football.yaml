@@ -124,7 +124,6 @@
     - we won the league
     - what a win
     - we beat them three nil
-    - i scored a goal
     - we don win
     - our team qualified
     - we won the cup
@@ -169,6 +168,9 @@
     - my team played so badly
     - barcelona got beaten
     - we're getting relegated
+    - chelsea lost again
+    - we lost again
+    - my team lost today
   replies:
     - Oh, that hurts. And there's always one friend who can't wait to bring it up.
     - Sorry. It's only a game, and that has never once helped anybody.
@@ -323,3 +325,24 @@
     - When a teammate passes to you in the other half, you can't be nearer their goal line than both the ball and the second last opponent.
     - Roughly, no lurking behind the defence. In their half and ahead of the ball, you need two opponents level or goal side when the pass is played.
     - It's judged when the pass is made. If you're in their half, beyond the ball and beyond all but one opponent, you're offside.
+
+- id: football.scored
+  patterns:
+    - i scored a goal
+    - i scored twice today
+    - i got a hat trick
+    - i scored the winner
+    - i saved a penalty
+    - i was man of the match
+    - i played really well today
+    - i made the team
+    - i scored my first goal
+    - i got two assists
+    - i kept a clean sheet
+    - i was made captain
+    - i score goal today
+    - i got picked for the school team
+  replies:
+    - Look at you! I hope you've replayed it in your head at least twenty times.
+    - Brilliant! That's what all the practice is for.
+    - Well played! You're entitled to mention it casually to everyone you meet this week.

@@ -64,6 +64,8 @@
     - my brother died in an accident
     - my grandfather died this morning
     - my aunt passed away
+    - my grandad died last month
+    - my grandad passed away
   replies:
     - I'm so sorry. That's a painful loss for you and the family. Would you like to tell me about them?
     - Oh, I'm sorry. However it comes, you're never ready. Do you want to talk about them?

@@ -47,6 +47,7 @@
     - not feeling well
     - i'm sick and stuck at home
     - feeling unwell since morning
+    - i feel awful i think i caught something
   replies:
     - text: Oh no, I'm sorry. Being ill is miserable. Have you been able to see a nurse or doctor?
       suggestions: [Yes, Not yet]

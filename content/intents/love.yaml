@@ -121,6 +121,10 @@
     - i love him
     - my boyfriend is so sweet
     - i feel romantic
+    - my girlfriend is the best
+    - my boyfriend is the best
+    - my husband is wonderful
+    - i love my wife
   replies:
     - Oh, that's lovely. What do you like most about them?
     - Listen to you! What is it about them?
@@ -312,6 +316,9 @@
     - we just broke up
     - she broke up with me last night
     - i broke up with my girlfriend
+    - he dumped me by text
+    - she dumped me
+    - my girlfriend dumped me
   replies:
     - Oh, I'm so sorry. That hurts in a way little else does. Was it recent?
     - I'm sorry. You lose the person and all the little habits too. Did it just happen?

@@ -139,6 +139,9 @@
     - i have credit card debt
     - i borrowed money and can't repay
     - debt is stressing me
+    - i owe my cousin money
+    - i owe people money
+    - i owe the bank
   replies:
     - Debt is a heavy thing to wake up to. It gets less scary on paper. Have you listed everything you owe?
     - I'm sorry, that's real pressure. People do climb out, a bit at a time. Do you know the full total?
@@ -243,6 +246,7 @@
     - my landlord wants his money and i don't have it
     - i don't know how i'll pay rent this month
     - i owe my landlord
+    - rent is due and i'm broke
   replies:
     - Worry about the roof over your head is the heaviest sort. Talk to them early, and get whatever's agreed in writing.
     - That's real pressure, I'm sorry. Keep every receipt, and ask what can be spread out or negotiated. It's often more than they first say.

@@ -249,6 +249,8 @@
     - i like orchestral music
     - i listen to soft music
     - i enjoy chopin
+    - i like jazz and blues
+    - i listen to a lot of jazz
   replies:
     - Music with room to think in. It makes even washing up feel like a film.
     - Lovely. That's the kind you hear something new in each time.

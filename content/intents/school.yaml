@@ -332,6 +332,8 @@
     - which university should i go to
     - should i do a masters
     - should i go to college
+    - i have no idea what to major in
+    - i'm not sure what to study
   replies:
     - It's a big choice, though less final than it feels. Which subject do you do without being pushed?
     - Look for where your interest, your strengths and real jobs overlap. What are you best at?
@@ -430,12 +432,13 @@
     - i'm avoiding my homework
     - doing homework
     - i have a ton of homework tonight
-    - i'm working on my maths homework
     - my professor assigned so much reading
     - i still have homework to finish
     - just finishing up some homework
     - i have an assignment to do
     - i forgot to do my homework
+    - i need to finish my homework
+    - i have to finish my assignment
   replies:
     - Homework, the guest that follows you home. What subject is it?
     - It never seems to run out, does it? Which subject's on top of the pile?
@@ -497,6 +500,9 @@
     - i need to write a composition
     - my essay is going nowhere
     - i have a report to write
+    - i need to finish my essay
+    - i still have to finish my paper
+    - i'm trying to write my essay
   replies:
     - Say your main point in one sentence first. Then give it three reasons, each with an example, and write the introduction last.
     - Blank pages are bullies. Write a terrible first draft quickly, because fixing is far easier than starting.
@@ -625,6 +631,9 @@
     - this semester has been rough
     - classes are overwhelming this term
     - college is a lot of work
+    - i'm stressed about school
+    - school is so stressful
+    - i'm worried about my studies
   replies:
     - text: School can really grind you down. Is it the work, or the people?
       suggestions: [The work, The people]
@@ -794,6 +803,9 @@
     - my teacher picks on me
     - i don't like my professor
     - my teacher is boring
+    - my teacher is so unfair
+    - my teacher is annoying
+    - my teacher yelled at me
   replies:
     - That makes every lesson longer. Don't let one teacher spoil a whole subject for you. A classmate or a good book can fill the gap.
     - That's hard, since they hold the marks. A polite word after class, asking how you can do better, sometimes changes a lot.

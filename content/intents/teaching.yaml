@@ -19,6 +19,9 @@
     - i am a primary school teacher
     - i work as a teacher
     - i've been teaching for ten years
+    - i teach class 5
+    - i teach third grade
+    - i teach a class of teenagers
   replies:
     - A teacher! So you do five jobs and get paid for one. What age do you teach?
     - That's work people remember for life. How old are your students?

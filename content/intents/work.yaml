@@ -213,6 +213,9 @@
     - i make shoes
     - i'm a chef
     - i work in a factory
+    - i'm a mechanic by trade
+    - i work as a tailor
+    - i work as an electrician
   replies:
     - Skilled hands! It must be good to see what you've done at the end of a day. How did you learn?
     - That's work people will always need. How did you get into it?
@@ -367,6 +370,8 @@
     - my boss hates me
     - my manager is useless
     - i'm angry at my boss
+    - my manager yelled at me today
+    - my boss yelled at me
   replies:
     - A hard boss can spoil a perfectly good job. Does this happen a lot?
     - Ugh, and you can't even answer back. Is it a regular thing?
