@@ -38,6 +38,9 @@
         overflow: clip !important;
       }
       /* On a phone, left-aligned text follows the layout direction. */
+      button {
+        text-align: start;
+      }
       [style*='text-align: left'] {
         text-align: -webkit-match-parent !important;
       }
