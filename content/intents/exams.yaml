@@ -182,7 +182,7 @@
     - i'm going to study now
   replies:
     - text: Gladly. Let's make it one subject and 25 minutes. What are you working on?
-      suggestions: [Maths, Science, Something else]
+      suggestions: [Maths, Science, History]
     - text: Yes, let's. Short rounds and lots of testing yourself is the plan. Which subject?
       suggestions: [Maths, English, Business]
     - text: I'd love to. We'll start small so that it really happens. What's the subject?

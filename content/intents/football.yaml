@@ -132,6 +132,12 @@
     - we are champions
     - chelsea won last night
     - we made it to the final
+    - liverpool won today
+    - barcelona won
+    - man united won
+    - real madrid won the game
+    - man city won again
+    - nigeria won
   replies:
     - Get in! That's the mood sorted for days. Was it close?
     - Brilliant! Enjoy the bragging rights. Was it a tense one?
@@ -171,6 +177,10 @@
     - chelsea lost again
     - we lost again
     - my team lost today
+    - real madrid lost
+    - man city lost
+    - nigeria lost
+    - barcelona lost the game
   replies:
     - Oh, that hurts. And there's always one friend who can't wait to bring it up.
     - Sorry. It's only a game, and that has never once helped anybody.

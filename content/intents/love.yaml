@@ -252,6 +252,11 @@
     - it's date night
     - how can i be romantic
     - i'm planning a surprise for my girlfriend
+    - i have a date on friday
+    - i have a date tomorrow
+    - i've got a date on saturday
+    - i have a date
+    - i'm going on a date next week
   replies:
     - Ooh! A walk and something tasty from a stall is hard to beat. Attention impresses more than money.
     - How nice. Keep it simple, put the phone away and ask real questions. With someone new, meet somewhere public.
