@@ -1,4 +1,4 @@
-import { useEffect, type ComponentType, type ReactElement } from 'react';
+import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import type {
   LayoutDirection,
@@ -13,7 +13,7 @@ const DirectionalView = View as ComponentType<
 export function LayoutDirectionView({
   direction,
   children,
-}: LayoutDirectionViewProps): ReactElement {
+}: LayoutDirectionViewProps): ReactNode {
   // Modals render into document.body, outside this view's element.
   useEffect(() => {
     document.body.dir = direction;

@@ -1,9 +1,4 @@
-import {
-  useEffect,
-  useRef,
-  type CSSProperties,
-  type ReactElement,
-} from 'react';
+import { useEffect, useRef, type CSSProperties, type ReactNode } from 'react';
 import type { WebViewProps } from '../../src/services/webTypes';
 
 type BridgeEvent =
@@ -29,7 +24,7 @@ export function WebView({
   accessibilityLabel,
   onMessage,
   onNavigationRequest,
-}: WebViewProps): ReactElement {
+}: WebViewProps): ReactNode {
   const frameRef = useRef<HTMLIFrameElement>(null);
 
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { v4 as createUuid } from 'uuid';
+import { createId } from '../../src/utils/createId';
 import type { VirtualFileSystem } from './virtualFileSystem';
 
 /** Opens the browser's file chooser for the MIME types in `accept`. Returns null when the user cancels. */
@@ -26,7 +26,7 @@ export async function writeCacheFile(
   files: VirtualFileSystem,
   blob: Blob,
 ): Promise<string> {
-  const path = `${files.cacheDirectory}/${createUuid()}`;
+  const path = `${files.cacheDirectory}/${createId()}`;
   await files.writeBytes(path, new Uint8Array(await blob.arrayBuffer()));
   return path;
 }

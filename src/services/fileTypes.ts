@@ -1,6 +1,9 @@
 export type FileEncoding = 'utf8' | 'base64';
 
-/** Paths are absolute and have no URI scheme. Writes create missing parent directories. */
+/**
+ * Paths are absolute and have no URI scheme. Writes create missing parent directories and
+ * replace an existing file, so `sourcePath` and `targetPath` must differ.
+ */
 export interface FileSystem {
   /** Persistent and private to the app. iOS relocates it on update, so it is never stored. */
   readonly documentDirectory: string;

@@ -1,16 +1,13 @@
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
+import { useTheme } from '../../theme/ThemeProvider';
+import { getCalendarDate, parseCalendarDate } from '../../utils/calendarDate';
 import type { DatePickerProps } from '../types';
-import { DatePickerDialog } from './DatePickerDialog';
-
-function formatCalendarDate(date: Date): string {
-  return formatISO(date, { representation: 'date' });
-}
+import { DatePickerSheet } from './DatePickerSheet';
 
 // The library's component resets the selection whenever a callback prop changes, so this uses the imperative API.
 function AndroidDatePicker({
@@ -26,10 +23,10 @@ function AndroidDatePicker({
   useEffect(() => {
     DateTimePickerAndroid.open({
       mode: 'date',
-      value: parseISO(value),
+      value: parseCalendarDate(value),
       positiveButton: { label: confirmLabel },
       negativeButton: { label: cancelLabel },
-      onValueChange: (_event, date) => handleConfirm(formatCalendarDate(date)),
+      onValueChange: (_event, date) => handleConfirm(getCalendarDate(date)),
       onDismiss: () => handleCancel(),
     });
     return () => {
@@ -40,16 +37,23 @@ function AndroidDatePicker({
   return null;
 }
 
-function IosDatePicker(props: DatePickerProps): ReactElement {
+function IosDatePicker(props: DatePickerProps): ReactNode {
+  const { i18n } = useTranslation();
+  const { colors, isDark } = useTheme();
+
   return (
-    <DatePickerDialog
+    <DatePickerSheet
       {...props}
       renderInput={(value, onChange) => (
         <DateTimePicker
           mode="date"
           display="inline"
-          value={parseISO(value)}
-          onValueChange={(_event, date) => onChange(formatCalendarDate(date))}
+          locale={i18n.language}
+          themeVariant={isDark ? 'dark' : 'light'}
+          accentColor={colors.link}
+          style={styles.calendar}
+          value={parseCalendarDate(value)}
+          onValueChange={(_event, date) => onChange(getCalendarDate(date))}
         />
       )}
     />
@@ -58,3 +62,5 @@ function IosDatePicker(props: DatePickerProps): ReactElement {
 
 export const DatePicker =
   Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;
+
+const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });

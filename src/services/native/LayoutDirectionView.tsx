@@ -1,11 +1,11 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { I18nManager, StyleSheet, View } from 'react-native';
 import type { LayoutDirectionViewProps } from '../types';
 
 export function LayoutDirectionView({
   direction,
   children,
-}: LayoutDirectionViewProps): ReactElement {
+}: LayoutDirectionViewProps): ReactNode {
   // The `direction` style mirrors the layout at once; I18nManager applies from the next launch.
   useEffect(() => {
     const isRightToLeft = direction === 'rtl';

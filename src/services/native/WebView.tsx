@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { WebView as SystemWebView } from 'react-native-webview';
 import type { WebViewProps } from '../webTypes';
 
@@ -10,7 +10,7 @@ export function WebView({
   accessibilityLabel,
   onMessage,
   onNavigationRequest,
-}: WebViewProps): ReactElement {
+}: WebViewProps): ReactNode {
   return (
     <SystemWebView
       source={source}

@@ -1,4 +1,5 @@
 import Share from 'react-native-share';
+import { createId } from '../../utils/createId';
 import type { FileSystem, Sharing } from '../fileTypes';
 import { convertPathToUri } from './fileUri';
 
@@ -29,7 +30,7 @@ export function createSharing(files: FileSystem): Sharing {
         await files.deletePath(copiesDirectory);
       }
       // The `filename` option does not apply to local files, so the copy carries the name.
-      const copyPath = `${copiesDirectory}/${Date.now()}/${sanitizeFileName(fileName)}`;
+      const copyPath = `${copiesDirectory}/${createId()}/${sanitizeFileName(fileName)}`;
       await files.copyFile(path, copyPath);
       await Share.open({
         url: convertPathToUri(copyPath),
