@@ -11,7 +11,7 @@ import {
   type ChatReply,
 } from '../src/features/chat/engine';
 import { loadChatContent } from '../src/features/chat/engine/chatContent';
-import { matchIntent } from '../src/features/chat/engine/matching/matchIntent';
+import { matchIntents } from '../src/features/chat/engine/matching/matchIntents';
 import { normalizeText } from '../src/features/chat/engine/text/normalization';
 import { repairTypos } from '../src/features/chat/engine/text/typoRepair';
 import { compileContent } from './content/chat/compileContent';
@@ -61,7 +61,7 @@ function createMatcherResponder(patternsPath: string): Responder {
   );
   return async text => {
     const words = repairTypos(normalizeText(text, lexicon.spellings), lexicon);
-    const intentId = matchIntent(words, intentIndex)?.intentId ?? null;
+    const intentId = matchIntents(words, intentIndex)[0]?.intent.id ?? null;
     return { text: '', kind: intentId ? 'intent' : 'fallback', intentId };
   };
 }

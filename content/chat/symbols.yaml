@@ -85,7 +85,6 @@
     - I can see the picture, but I'd love the words. What's up?
     - You'll have to give me a caption for that one.
 - id: symbols.punctuation
-  match: ['.']
   replies:
     - Take your time. I'm here when the words come.
     - Lost for words? Start anywhere.

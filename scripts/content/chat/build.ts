@@ -10,5 +10,8 @@ export function buildContent(outputDirectory: string): void {
   if (problems.length > 0) {
     throw new Error(`Invalid chat content:\n${problems.join('\n')}`);
   }
-  writeFileSync(path.join(outputDirectory, 'content.json'), JSON.stringify(compileContent(sources)));
+  writeFileSync(
+    path.join(outputDirectory, 'content.json'),
+    JSON.stringify(compileContent(sources)),
+  );
 }

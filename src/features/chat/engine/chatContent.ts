@@ -1,4 +1,4 @@
-import type { ChatContentData, ReplySet } from './contentTypes';
+import type { ChatContentData, Reminder, ReplySet } from './contentTypes';
 import { loadIntentIndex, type IntentIndex } from './matching/intentIndex';
 import { compileRuleGroups, type RuleGroups } from './matching/rules';
 import { loadLexicon, type Lexicon } from './text/lexicon';
@@ -8,6 +8,7 @@ export interface ChatContent {
   intentIndex: IntentIndex;
   replySets: Map<string, ReplySet>;
   rules: RuleGroups;
+  reminders: Reminder[];
 }
 
 export function loadChatContent(data: ChatContentData): ChatContent {
@@ -16,13 +17,6 @@ export function loadChatContent(data: ChatContentData): ChatContent {
     intentIndex: loadIntentIndex(data.intentIndex),
     replySets: new Map(data.replySets.map(set => [set.id, set])),
     rules: compileRuleGroups(data.rules),
+    reminders: data.reminders,
   };
-}
-
-export function getReplySet(content: ChatContent, id: string): ReplySet {
-  const replySet = content.replySets.get(id);
-  if (!replySet) {
-    throw new Error(`Chat content has no reply set with id "${id}"`);
-  }
-  return replySet;
 }

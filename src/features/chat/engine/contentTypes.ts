@@ -32,14 +32,52 @@ export interface ReplySet {
   repeatable?: boolean;
 }
 
+/** Identifies facts. `subject` may refer to a rule's captures, as `{1}`. */
+export interface FactQuery {
+  type: string;
+  subject?: string;
+}
+
+export interface FactTemplate extends FactQuery {
+  value: string;
+  day?: string;
+  /** Accepts only a capitalised value that is not an English word. */
+  properNoun?: boolean;
+}
+
 /** `match` and `ignore` are sources of regular expressions. */
 export interface RuleData {
   id: string;
   match: string;
   ignore?: string;
+  remember?: FactTemplate;
+  recall?: FactQuery;
+  /** The type of the facts to delete. */
+  forget?: string;
 }
 
-export const RULE_GROUP_NAMES = ['crisis', 'symbols', 'fallbacks'] as const;
+export interface Reminder {
+  id: string;
+  factType: string;
+  timing?: 'past' | 'upcoming';
+  /** Prefixes of the IDs of the intents that the reminder may follow. */
+  after: string[];
+}
+
+/** Each is the name of a file in content/chat. */
+export const RULE_GROUP_NAMES = [
+  'aftercare',
+  'answers',
+  'asides',
+  'clauseBreaks',
+  'clock',
+  'crisis',
+  'fallbacks',
+  'forms',
+  'memory',
+  'repetition',
+  'symbols',
+] as const;
 
 export type RuleGroupName = (typeof RULE_GROUP_NAMES)[number];
 
@@ -48,4 +86,5 @@ export interface ChatContentData {
   intentIndex: IntentIndexData;
   replySets: ReplySet[];
   rules: Record<RuleGroupName, RuleData[]>;
+  reminders: Reminder[];
 }

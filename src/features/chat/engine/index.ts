@@ -1,5 +1,6 @@
 export { createChatEngine } from './chatEngine';
-export type { ChatEngine, ChatReply } from './chatEngine';
+export type { ChatEngine } from './chatEngine';
+export type { ChatReply } from './pipeline';
 export {
   conversationStateSchema,
   createConversationState,

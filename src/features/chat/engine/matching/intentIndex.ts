@@ -1,35 +1,40 @@
-import { stemmer } from 'stemmer';
+import type { Perspective } from './perspective';
+import {
+  createTokenizer,
+  type Tokenizer,
+  type TokenizerData,
+} from './tokenizer';
 
 export interface IndexedIntent {
   id: string;
-  /** The token IDs of each pattern. */
+  /** The token IDs of the stems of each pattern. */
   patterns: number[][];
   /** The IDs of the stems that some pattern negates. */
-  negatedTokenIds: number[];
+  negatedStemIds: number[];
   /** The IDs of the stems that every pattern containing them negates. */
-  alwaysNegatedTokenIds: number[];
+  alwaysNegatedStemIds: number[];
+  /** The perspectives that its patterns have. */
+  perspectives: Perspective[];
 }
 
 /** A token's ID is its index in `tokens`, `tokenWeights` and `postings`. */
 export interface IntentIndexData {
+  tokenizerData: TokenizerData;
   intents: IndexedIntent[];
   tokens: string[];
+  /** Higher for a token that is concentrated in few intents. */
   tokenWeights: number[];
-  unknownTokenWeight: number;
-  /** For each token, alternating intent indexes and pattern counts. */
+  /** For each token, alternating intent indexes and its weight in that intent. */
   postings: number[][];
 }
 
 export interface IntentIndex extends IntentIndexData {
+  tokenizer: Tokenizer;
   tokenIds: Map<string, number>;
 }
 
 export function loadIntentIndex(data: IntentIndexData): IntentIndex {
   const tokenIds = new Map<string, number>();
   data.tokens.forEach((token, tokenId) => tokenIds.set(token, tokenId));
-  return { ...data, tokenIds };
-}
-
-export function extractTokens(words: string[]): string[] {
-  return [...new Set(words.map(stemmer))];
+  return { ...data, tokenizer: createTokenizer(data.tokenizerData), tokenIds };
 }

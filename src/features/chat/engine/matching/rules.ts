@@ -1,7 +1,9 @@
 import type { RuleData, RuleGroupName } from '../contentTypes';
 
-export interface Rule {
-  id: string;
+/** Stands between clauses, and around the text, where rules are matched. */
+export const CLAUSE_SEPARATOR = ' _ ';
+
+export interface Rule extends Omit<RuleData, 'match' | 'ignore'> {
   match: RegExp;
   /** Matches the phrases that are masked before `match` is tested. */
   ignore?: RegExp;
@@ -10,14 +12,14 @@ export interface Rule {
 export type RuleGroups = Record<RuleGroupName, Rule[]>;
 
 export interface RuleMatch {
-  id: string;
+  rule: Rule;
   /** The text of each capturing group that took part in the match. */
   captures: string[];
 }
 
-function compileRule({ id, match, ignore }: RuleData): Rule {
+function compileRule({ match, ignore, ...rule }: RuleData): Rule {
   return {
-    id,
+    ...rule,
     match: new RegExp(match),
     ignore: ignore ? new RegExp(ignore, 'g') : undefined,
   };
@@ -33,18 +35,45 @@ export function compileRuleGroups(
   return Object.fromEntries(entries);
 }
 
-/** Returns the first of `rules` that matches `text`. */
-export function matchRules(rules: Rule[], text: string): RuleMatch | undefined {
-  // Rules delimit words with spaces, the first and last word included.
-  const paddedText = ` ${text} `;
-  for (const { id, match, ignore } of rules) {
-    let result = match.exec(paddedText);
-    if (result && ignore) {
-      result = match.exec(paddedText.replace(ignore, ' _'));
-    }
-    if (result) {
-      return { id, captures: result.slice(1).filter(Boolean) };
+export function delimitText(text: string): string {
+  return CLAUSE_SEPARATOR + text + CLAUSE_SEPARATOR;
+}
+
+export function matchRule(rule: Rule, text: string): RuleMatch | undefined {
+  let result = rule.match.exec(delimitText(text));
+  if (result && rule.ignore) {
+    result = rule.match.exec(delimitText(text).replace(rule.ignore, ' -'));
+  }
+  return result
+    ? { rule, captures: result.slice(1).filter(Boolean) }
+    : undefined;
+}
+
+export function matchFirstRule(
+  rules: Rule[],
+  text: string,
+): RuleMatch | undefined {
+  for (const rule of rules) {
+    const match = matchRule(rule, text);
+    if (match) {
+      return match;
     }
   }
   return undefined;
+}
+
+/** Splits `text` after every match of one of `rules`. */
+export function splitAfterRules(rules: Rule[], text: string): string[] {
+  for (const { match } of rules) {
+    const result = match.exec(delimitText(text));
+    if (result) {
+      const endIndex =
+        result.index + result[0].length - CLAUSE_SEPARATOR.length;
+      return [
+        text.slice(0, endIndex),
+        ...splitAfterRules(rules, text.slice(endIndex + 1)),
+      ];
+    }
+  }
+  return [text];
 }

@@ -4,6 +4,8 @@ export interface LexiconData {
   spellings: [string, string][];
   wordCounts: [string, number][];
   dictionary: [string, string][];
+  functionWords: string[];
+  rudeWords: string[];
 }
 
 export interface Lexicon {
@@ -13,6 +15,9 @@ export interface Lexicon {
   wordCounts: Map<string, number>;
   /** Space-delimited English words by prefix, which load faster than a set. */
   dictionary: Map<string, string>;
+  /** Pronouns, auxiliaries and other words that carry no topic. */
+  functionWords: Set<string>;
+  rudeWords: Set<string>;
 }
 
 export function loadLexicon(data: LexiconData): Lexicon {
@@ -20,6 +25,8 @@ export function loadLexicon(data: LexiconData): Lexicon {
     spellings: new Map(data.spellings),
     wordCounts: new Map(data.wordCounts),
     dictionary: new Map(data.dictionary),
+    functionWords: new Set(data.functionWords),
+    rudeWords: new Set(data.rudeWords),
   };
 }
 

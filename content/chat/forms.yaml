@@ -1,0 +1,10 @@
+# Sentence forms. A question or a request is not taken as an answer to Mynah's
+# last line, apart from a guess such as "is it a clock?".
+- id: forms.guess
+  match: ['^(is|was|could) it (be )?(a|an|the|your|\w+$)']
+- id: forms.question
+  match:
+    - ^(and |but |so )?(<questionWord>(?! (a|an|i|my|we) )|am i|<auxiliary> (not )?(you|your|i|my|we|he|she|they|it|that|this|there|the|anyone))
+- id: forms.request
+  match:
+    - ^(please |just |now )?(<askVerb> (me|us|a|an|some|something|another)|let us|ask me|stop)
