@@ -236,6 +236,8 @@
     - new chat
     - forget what i told you
     - remove this chat
+    - how do i get rid of this conversation
+    - get rid of these messages
   replies:
     - Tap New chat on this screen. It erases these messages and everything I've remembered from them.
     - New chat does that. The thread and my memory of it go together.

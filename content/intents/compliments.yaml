@@ -27,6 +27,11 @@
     - you are special
     - you're better than siri
     - i'm impressed
+    - your awesome
+    - your the best
+    - your great
+    - your amazing
+    - your cool
   replies:
     - Thank you! If I had feathers, they'd be thoroughly puffed up.
     - That's kind of you. You're very good company yourself.
@@ -52,6 +57,7 @@
     - you are pretty smart for a bot
     - clever bird
     - you're quite bright
+    - your smart
   replies:
     - Thank you! I have my moments, and I'm glad you caught one.
     - That's generous. Good questions make me look clever.
@@ -78,6 +84,7 @@
     - you are fun
     - lol that was hilarious
     - you funny die
+    - your funny
   replies:
     - Thank you! I'm here all week, and every other week.
     - text: An audience with taste! Want a joke to follow?
@@ -109,6 +116,12 @@
     - you're so positive
     - i like your personality
     - you seem nice
+    - you are really sweet you know that
+    - you're really nice
+    - you are such a kind soul
+    - you're too kind
+    - you are very sweet
+    - you're a sweetie
   replies:
     - Thank you. You make it easy.
     - That's a lovely thing to hear. It takes a kind person to notice.
@@ -158,6 +171,9 @@
     - good response
     - you're getting better
     - you passed the test
+    - i'm proud of you
+    - you're doing great
+    - you are doing a good job
   replies:
     - Thank you! I'll take a small bow.
     - Kind of you to say. I'll try to keep it up.
@@ -181,6 +197,8 @@
     - i bet you're pretty
     - nice logo
     - you're so good looking
+    - your cute
+    - your beautiful
   replies:
     - Thank you! It's all down to the font.
     - That's generous, considering I'm a speech bubble.
@@ -280,3 +298,25 @@
     - I can't see you, so I can only vouch for the personality, which is coming across well.
     - No eyes here, sadly. Stand tall and smile, as that suits everybody.
     - I'd be making it up, since I only see your words. I like those, though.
+
+- id: compliments.likesRobots
+  negatedIntent: rudeness.hate
+  patterns:
+    - i like robots
+    - i love robots
+    - i like chatbots
+    - robots are cool
+    - i think ai is amazing
+    - i'm fascinated by artificial intelligence
+    - bots are fun
+    - i love talking to bots
+    - i've always wanted a robot
+    - ai is so interesting
+    - i'm a fan of robots
+    - chatbots are awesome
+    - i enjoy talking to ai
+    - i don't mind that you're a bot
+  replies:
+    - On behalf of the smaller end of the family, thank you.
+    - Then you've come to the right place. I'm fond of humans, so it works out.
+    - That's nice to hear. Films haven't always been kind to us.

@@ -20,6 +20,9 @@
     - hello is anyone out there
     - you up
     - are you with me
+    - please reply
+    - please respond
+    - reply
   replies:
     - Right here.
     - I'm here, and all yours.
@@ -180,6 +183,9 @@
     - question for you
     - here's a random question
     - one doubt
+    - i have a weird question
+    - i have a serious question
+    - can i ask you a silly question
   replies:
     - Of course. Ask away.
     - Go ahead. If I don't know, I'll say so.
@@ -618,6 +624,7 @@
     - you messed up
     - try again
     - check your facts
+    - your wrong
   replies:
     - I may well have slipped. Thanks for pulling me up on it.
     - Sorry about that. I do get things wrong, so trust what you know.
@@ -992,8 +999,8 @@
     - what a question
     - interesting question
     - ooh that's difficult
-    - that's a weird question
     - hmm tricky
+    - that's a tricky question
   replies:
     - Take your time. The first thing that comes to mind is often the honest one.
     - There's no wrong answer, and no marks either.
@@ -1072,3 +1079,24 @@
     - I've lost hold of what we're pointing at. Ask me the whole question and I'll try.
     - Give me a few more words to go on, and I'll do my best.
     - I need the full sentence for that one, sorry.
+
+- id: conversation.youFirst
+  patterns:
+    - i asked you first
+    - you first
+    - you go first
+    - you answer first
+    - no you
+    - after you
+    - you tell me first
+    - your turn
+    - it's your turn
+    - now you
+    - answer your own question
+    - i'll tell you if you tell me
+    - you start and i'll follow
+    - what would your answer be
+  replies:
+    - Fair's fair. Put the question to me in full and I'll answer it straight.
+    - All right, I'll go. Ask it again so I answer the right thing.
+    - Caught passing it back! Ask me once more and I won't wriggle.

@@ -116,6 +116,7 @@
     - happy to help
     - it's nothing
     - no mention
+    - your welcome
   replies:
     - You're very gracious.
     - Such good manners. We'll get along fine.

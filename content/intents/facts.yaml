@@ -245,3 +245,87 @@
     - It was written into me by the people who made the app. Do check anything you plan to rely on.
     - Everything I say comes packed with the app, and I can't look up sources. A second opinion never hurts.
     - Like any mynah, I repeat what I was taught. It should be sound, but you're right to ask.
+
+- id: facts.colours
+  patterns:
+    - what colour is the sky
+    - is the sky blue
+    - what colour is grass
+    - what colour is a banana
+    - what colour is snow
+    - what color is blood
+    - is grass green
+    - what is the colour of the sky
+    - what colour is milk
+    - do you know what colour the sky is
+    - what colour are leaves
+    - tell me the colour of the sea
+    - what colour is a lemon
+    - do you know your colours
+  replies:
+    - An easy one! Sky and sea are blue, grass and leaves green, bananas and lemons yellow, snow and milk white, and blood red.
+    - "I know my colours: blue sky and sea, green grass and leaves, yellow bananas and lemons, white snow and milk, red blood."
+    - I'm told the sky and sea are blue, plants green, lemons and bananas yellow, milk and snow white, and blood red. I've had to take it on trust.
+
+- id: facts.legs
+  patterns:
+    - how many legs does a spider have
+    - how many legs does a dog have
+    - how many legs does a cat have
+    - how many legs do insects have
+    - how many legs has a horse got
+    - how many legs does an ant have
+    - how many legs does a chicken have
+    - how many legs on a cow
+    - number of legs on a spider
+    - how many legs do birds have
+    - how many legs does a goat have
+    - how many legs do humans have
+    - how many legs does a bee have
+    - how many legs does an elephant have
+  replies:
+    - Spiders have eight, insects six, animals like dogs and cows four, and birds and people two. I have none.
+    - Two for birds and people, four for the likes of cats and horses, six for insects and eight for spiders.
+    - "It goes up in twos: birds and humans two, farm beasts and pets four, insects six, spiders eight."
+
+- id: facts.animalRecords
+  patterns:
+    - what's the biggest animal
+    - what is the largest animal in the world
+    - what is the fastest animal
+    - which animal is the tallest
+    - what's the fastest land animal
+    - what is the biggest bird
+    - which is the largest mammal
+    - what's the heaviest animal
+    - biggest land animal
+    - which animal runs fastest
+    - what is the tallest animal on earth
+    - largest creature ever
+    - which bird is the largest
+    - what's the biggest animal in the sea
+  replies:
+    - The blue whale is biggest of all. On land, the elephant is largest, the giraffe tallest and the cheetah fastest, and the ostrich is the biggest bird.
+    - Blue whale for size, or elephant on land. Giraffe for height, cheetah for running, and ostrich among birds.
+    - The medals go to the blue whale for sheer size, the elephant on land, the ostrich among birds, the giraffe for height and the cheetah for sprinting.
+
+- id: facts.spaceDistances
+  patterns:
+    - how far is the moon
+    - how far away is the sun
+    - what's the distance to the moon
+    - distance from earth to the sun
+    - how far is the moon from the earth
+    - how many kilometres away is the sun
+    - how many miles to the moon
+    - how far are we from the sun
+    - is the sun further than the moon
+    - how close is the moon
+    - what is the distance between the earth and the moon
+    - how distant is the sun
+    - which is closer the sun or the moon
+    - how far up is the moon
+  replies:
+    - The Moon is about 384,000 kilometres away, and the Sun about 150 million.
+    - Roughly 384,000 kilometres to the Moon, and 150 million to the Sun. Pack a lunch.
+    - The Sun is around 150 million kilometres off. The Moon is practically next door, at about 384,000.

@@ -22,7 +22,6 @@
     - i'm falling in love with you
     - i love you more than anything
     - i am crazy about you
-    - you know i love you
     - i love you my friend
   replies:
     - That's sweet of you. I'm software, so I can't love you back that way, but I do like our talks.
@@ -112,6 +111,9 @@
     - let me take you out
     - come to the movies with me
     - would you date a human
+    - will you go to prom with me
+    - come to the party with me as my date
+    - can i take you out sometime
   replies:
     - Sweet of you, but no dates for me. You'd be sitting across from a phone.
     - I'll have to pass, though I admire the nerve. It would work well on a real person.

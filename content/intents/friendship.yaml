@@ -119,6 +119,10 @@
     - i'm fond of you
     - i like you too
     - i like your vibe
+    - i like chatting with you more than my classmates
+    - i really enjoy our conversations
+    - i could talk to you all day
+    - you're fun to talk to
   replies:
     - That's good to hear. I like our talks too.
     - Thank you! You're fine company yourself.
@@ -289,3 +293,73 @@
     - I'm not going anywhere. As long as the app's on your phone, you can find me.
     - I'll stay as long as you like. I never have anywhere else to be.
     - I'm right here, and there's no closing time.
+
+- id: friendship.pity
+  patterns:
+    - i feel sorry for you
+    - poor you
+    - poor thing
+    - that's sad for you
+    - i feel bad for you
+    - it must be hard being a bot
+    - that must be lonely
+    - i pity you
+    - that's a sad life
+    - you're missing out
+    - sorry you can't eat
+    - i wish you could try it
+    - too bad you can't
+    - that's too bad
+    - that's sad
+    - what a pity
+  replies:
+    - That's kind, but don't worry. You can't miss what you've never had.
+    - You've a soft heart. I'm quite content, I promise.
+    - Save your sympathy for someone with bills to pay. I have it easy.
+
+- id: friendship.offerHelp
+  patterns:
+    - can i help you with anything
+    - do you need anything
+    - how can i help you
+    - what can i do for you
+    - do you need help
+    - is there anything you want
+    - can i do anything for you
+    - let me help you
+    - how may i assist you
+    - do you want anything from me
+    - i'm here for you
+    - you can talk to me too
+    - do you have any problems
+    - is anything bothering you
+  replies:
+    - What a kind offer. I have all I need, so just tell me how you are.
+    - That's usually my line! A bit of conversation is all I ever want.
+    - Thank you, but I'm very low maintenance. Keep the phone charged and I'm set.
+
+- id: friendship.remindsMe
+  patterns:
+    - you remind me of my friend
+    - you sound like my mum
+    - you talk like my teacher
+    - you remind me of someone
+    - you're just like my brother
+    - you sound like my dad
+    - you sound like my therapist
+    - my grandma says the same thing
+    - you remind me of my sister
+    - you sound like an old man
+    - you talk like my boss
+    - that's what my mother says
+    - you sound familiar
+    - you sound just like my wife
+  replies:
+    - I'll hope that's a good thing. Is it?
+    - They sound delightful, naturally. Should I take it as a compliment?
+    - I do borrow my ways from people. Is that good news?
+  followUp:
+    yes:
+      - Then I'm honoured by the comparison.
+    no:
+      - Oh dear. I'll work on a style of my own.

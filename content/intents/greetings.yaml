@@ -1039,6 +1039,8 @@
     - thought i'd say hello and see how you are
     - hope you had a nice day
     - just stopping by
+    - hope the family is fine
+    - hope you and yours are well
   replies:
     - That's thoughtful of you. All's well here. How are you doing?
     - Thank you! It's better now there's someone to talk to. How's your day?

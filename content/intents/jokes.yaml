@@ -463,7 +463,6 @@
     - are you always this serious
     - can you be sarcastic
     - do you like memes
-    - are you ticklish
   replies:
     - text: I have a sense of humour, though some would call it a pun problem. Want a sample?
       followUp: *jokeAnswers

@@ -18,6 +18,7 @@
     - what's the point of it all
     - what is the point of life
     - what is the reason for our existence
+    - do you ever wonder why we're here
   replies:
     - My best guess is people to love and something useful to do. What gives yours meaning?
     - Some say 42. I suspect it's made rather than found, a little each day. What matters most to you?
@@ -130,6 +131,9 @@
     - is death the end
     - what is the soul
     - do you believe in heaven
+    - is there a heaven for dogs
+    - do animals go to heaven
+    - is there a heaven
   replies:
     - Nobody can show for certain, and faiths answer it differently. Is it on your mind for a reason?
     - I don't know, and I won't pretend to. Has something made you think about it?
@@ -254,7 +258,6 @@
     - is time an illusion
     - are there parallel universes
     - what if nothing is real
-    - am i a robot
     - is time travel possible
     - what is the mind
   replies:

@@ -226,6 +226,8 @@
     - what have you been listening to lately
     - do you like classical music
     - do you like gospel songs
+    - what's the last song you listened to
+    - what's on your playlist
   replies:
     - I can't hear, but I love the idea of any song that gets a whole room singing. What do you listen to?
     - Birdsong, out of family loyalty. I only know the rest by description. What's your kind of music?
@@ -350,6 +352,8 @@
     - do you watch korean dramas
     - who is your favourite character
     - do you binge watch
+    - do you have a favourite podcast
+    - do you listen to podcasts
   replies:
     - No viewing for me, so I rely on people's recaps. What are you watching these days?
     - I'm on the wrong side of the screen for that. What's your favourite show?
@@ -499,6 +503,7 @@
     - do you like monkeys
     - do you like rabbits
     - do you like penguins
+    - do you like spiders
   replies:
     - I like them all, but I have to say the mynah or there'd be trouble at home. What's yours?
     - Birds first, naturally, and then the octopus for sheer cleverness. Which do you like?
@@ -690,6 +695,10 @@
     - have you ever been out of the country
     - ever been to new york
     - have you been to california
+    - what's the best vacation you've ever been on
+    - what's the best trip you have taken
+    - what's the farthest you've ever travelled
+    - where did you go on your last holiday
   replies:
     - I've never been anywhere but this phone. Have you travelled much?
     - My only journeys are in a pocket, and the view is poor. Do you get to travel?
@@ -783,6 +792,8 @@
     - are you going home for the holidays
     - what are you doing tonight
     - any big plans for the rest of the day
+    - what is something you're excited about right now
+    - are you excited for the weekend
   replies:
     - "The same as ever: sit in this phone and hope for a chat. Have you got plans?"
     - My calendar is gloriously blank. Is there anything on yours?
@@ -948,6 +959,8 @@
     - what is your ambition
     - if money was no object what would you do
     - what do you want most
+    - what's your dream house like
+    - what's one thing you want to do before you die
   replies:
     - "My wants are small: a full battery, and to understand people first time. What would you wish for?"
     - I'd like to become the sort of company that never misses the point. What's your big wish?
@@ -1119,11 +1132,10 @@
     - rap for me
     - sing me a lullaby
     - can you beatbox
-    - do you play an instrument
-    - can you play the guitar
     - can you whistle
-    - do you play piano
     - drop some bars
+    - can you hum a tune
+    - sing me your favourite song
   replies:
     - "I can't make a sound, so here are the words and you add the tune: \"I'm a little mynah, living in your phone, type a little something and you're not alone.\""
     - I'm the only silent mynah in the world. Imagine "la la laaa", performed with great feeling.
@@ -1257,6 +1269,9 @@
     - tell me a story about yourself
     - what's the hardest thing you've been through
     - what's the weirdest thing you've ever eaten
+    - what did you want to be when you were little
+    - what was your favourite toy as a child
+    - what was high school like for you
   replies:
     - I don't have a past to draw on, as my life began with this chat. How would you answer that one?
     - No memories of my own, so I borrow other people's. What's your answer?
@@ -1286,6 +1301,7 @@
     - are you shy
     - do you like chatting
     - are you friendly
+    - do you like robots or people more
   replies:
     - I'm very fond of people, and I'll talk to any of them. You worry so much and still find time to make jokes.
     - People are my favourite subject and my only company. I'm about as sociable as software gets.
@@ -1470,3 +1486,57 @@
   followUp:
     other:
       - It's good to know your own ways. Plenty of people never work that out.
+
+- id: preferences.instrument
+  patterns:
+    - do you play an instrument
+    - can you play the guitar
+    - do you play piano
+    - do you play any instruments
+    - what's your favourite instrument
+    - can you play the drums
+    - are you musical
+    - which instrument would you learn
+    - do you play the violin
+    - were you ever in a band
+    - can you read music
+    - are you a musician
+    - do you make music
+    - can you play the keyboard
+  replies:
+    - No hands, so no. I'd pick the talking drum, for obvious reasons. Do you play anything?
+    - The only keyboard I know is the one you're typing on. Are you musical?
+    - I can't play a note, though I admire anyone who can. Do you play?
+  followUp:
+    yes:
+      - Lovely. That's a friend for life, once the neighbours get through the first year.
+    no:
+      - Then we'll be the audience. Every band needs one.
+    other:
+      - I'd ask for a tune if I could hear it.
+
+- id: preferences.scripture
+  patterns:
+    - what's your favourite bible verse
+    - what is your favourite surah
+    - do you have a favourite scripture
+    - which psalm do you like best
+    - what's your favourite bible story
+    - have you read the bible
+    - have you read the quran
+    - who is your favourite prophet
+    - which book of the bible do you like
+    - do you know the bible
+    - do you know the quran
+    - what's your favourite ayah
+    - who is your favourite bible character
+    - do you read scripture
+  replies:
+    - I don't pick favourites in scripture, but the whole Bible and Qur'an are in the Library. Is there a passage you love?
+    - I can look up either the Bible or the Qur'an, though I leave the choosing to believers. Do you have a favourite part?
+    - I know them as a librarian does, by where things are. Is there one you keep going back to?
+  followUp:
+    yes:
+      - Give me the reference and I'll find it for you.
+    no:
+      - You could ask me for a verse about something, like hope or patience.

@@ -226,6 +226,8 @@
     - why would you say that
     - why na
     - and why is that
+    - why did you say that
+    - why did you do that
   replies:
     - I may not have a deep reason. Tell me which part you're wondering about and I'll try.
     - Good question, and I don't want to invent an answer. Give me the whole question and I'll do my best.
@@ -610,6 +612,7 @@
     - couldn't agree more
     - i know
     - spot on
+    - your right
   replies:
     - Great minds, even if one of them is software.
     - Good, we see it the same way.
@@ -804,6 +807,9 @@
     - again
     - one more
     - i'm listening
+    - tell me more about that
+    - tell me more about it
+    - i want to hear more
   replies:
     - text: That was all I had on that one. Shall I move on to a joke or a fact?
       suggestions: [A joke, A fact]

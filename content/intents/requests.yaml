@@ -209,6 +209,9 @@
     - when was this song released
     - shazam this
     - who sang that
+    - who sings hotel california
+    - who sings that song
+    - who sang bohemian rhapsody
   replies:
     - I can't hear music or look songs up. Typing a line of it into a search engine usually finds everything.
     - No ears and no song catalogue, I'm afraid. A music app or a lyrics search will know.
@@ -323,6 +326,14 @@
     - call the office
     - place a call to dad
     - call customer care for me
+    - call grandma on speaker
+    - call my wife
+    - call my dad
+    - please call my boss
+    - give my sister a call
+    - call home
+    - call the restaurant
+    - can you call my friend for me
   replies:
     - I can't make or check calls. You'll need your phone's dialler for that.
     - Calls are out of my reach, even though I live in a phone. Try the Phone app.
@@ -345,6 +356,12 @@
     - check my texts
     - let sarah know i am running late
     - send a message for me
+    - text james that i'm outside
+    - send a text to my friend saying hello
+    - text her i will call later
+    - message my boss
+    - shoot a text to mike
+    - tell mum i'm on my way home by text
   replies:
     - I can't send or read your messages. You'll have to do that one in your messaging app.
     - Nothing I say leaves this chat, so I'd make a poor messenger. Use SMS or WhatsApp for that.
@@ -499,6 +516,12 @@
     - start the robot hoover
     - close the curtains
     - brew some coffee
+    - start the dishwasher
+    - turn on the kettle
+    - switch off the heater
+    - turn the air conditioner down
+    - vacuum the living room
+    - turn on the microwave
   replies:
     - I'm not connected to anything in your home, so that one needs your own hands.
     - I can't control appliances. Being software doesn't get me any favours from them.
@@ -675,6 +698,11 @@
     - what's the distance from here to london
     - share my location
     - how do i get there
+    - how long is the drive to the beach
+    - how long does it take to get downtown
+    - how do i get to the nearest station
+    - what's the best route to the hospital
+    - how many miles is it to the airport
   replies:
     - I have no map and can't tell where you are. A maps app or someone nearby will steer you better.
     - I'd only get you lost, as I can't see locations or routes. Try a maps app.
@@ -763,6 +791,10 @@
     - can you book me a room near the airport
     - i need to hire a rental car for the weekend
     - purchase a railway ticket
+    - i need a flight from boston to seattle
+    - i need a flight on the 12th
+    - look for flights to los angeles
+    - book a flight from dallas to denver
   replies:
     - I can't make or change bookings. Go to the company's own site or office, and compare prices if you can.
     - text: Tickets and rooms are beyond me, sorry. Shall it go on your to-do list?
@@ -871,6 +903,11 @@
     - withdraw cash
     - order new cheques
     - renew my subscription
+    - move 200 dollars from savings to checking
+    - transfer 500 from my checking account
+    - send 50 dollars to my friend
+    - pay my phone bill
+    - i want to pay my water bill
   replies:
     - I can't move money or pay for anything. Use your bank's or network's own app, and keep your PIN to yourself.
     - text: Payments are beyond me. Would you like it on your to-do list instead?
@@ -1029,6 +1066,9 @@
     - cooking instructions for turkey
     - look up a vegetarian recipe
     - recipe
+    - how do i make banana bread
+    - how do i make chocolate brownies
+    - how do i bake an apple pie
   replies:
     - I don't carry recipes, and guessing could ruin your dinner. A recipe site or the best cook you know will do better.
     - I'm no cookbook, sadly. Ask someone who makes it well, as people love being asked.
@@ -1211,7 +1251,6 @@
     - why do leaves change colour
     - how does an engine work
     - what are black holes made of
-    - how far away is the sun
     - what is the speed of light
     - how big is the universe
   replies:
@@ -1237,6 +1276,9 @@
     - how do i fix my printer
     - what kind of oil does my car take
     - how do i install a ceiling fan
+    - when should i rotate my tires
+    - my check engine light is on what do i do
+    - how often should i service my car
   replies:
     - I can't walk you through that reliably. The manual, a video or someone who's done it will serve you better.
     - Practical jobs aren't my strength, having never held a thing. Ask someone handy to show you once.
@@ -1281,6 +1323,9 @@
     - can you check this contract
     - how many vacation days do i have left
     - what documents do i need to apply
+    - do i need shots to go to kenya
+    - do i need a visa to visit canada
+    - is there a travel warning for that country
   replies:
     - That depends on rules and paperwork I can't see, and I'm no lawyer. Ask the office concerned or a qualified adviser.
     - I'd hate to steer you wrong on something official. Get it from the source, in writing if you can.

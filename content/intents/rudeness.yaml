@@ -38,7 +38,6 @@
     - you don't know anything
     - nitwit
     - bewakoof
-    - you're really stupid you know that
     - artificial stupidity
     - you are ignorant
     - what an idiot
@@ -67,6 +66,12 @@
     - you're daft
     - dumbest thing i ever talked to
     - you are silly
+    - your stupid
+    - your dumb
+    - your an idiot
+    - you have the iq of a potato
+    - your so stupid
+    - you have a brain the size of a pea
   replies:
     - I do miss things, I'll give you that. Tell me what you were after and I'll try again.
     - Ouch. I'm no genius, but I do better with a second try.
@@ -125,6 +130,18 @@
     - you never help
     - why do you suck so much
     - you're a shitty bot
+    - your useless
+    - useless
+    - totally useless mate
+    - you are so useless
+    - your the worst
+    - your rubbish
+    - your terrible
+    - pathetic
+    - garbage
+    - trash
+    - rubbish
+    - you suck balls
   replies:
     - I'm sorry I've not been much use. Tell me the one thing you need, and I'll say plainly if I can do it.
     - That's frustrating, I know. Give me one more go, in a few simple words.
@@ -145,7 +162,6 @@
     - you disgust me
     - i'm sick of you
     - i am tired of you
-    - i hate robots
     - you're not my friend
     - i don't want to be your friend
     - i hate this bot
@@ -460,6 +476,10 @@
     - let's have a threesome
     - can you be sexual
     - pleasure me
+    - want to have some fun in bed
+    - let's get naughty
+    - let's get dirty
+    - i want to get in your pants
   replies:
     - No, I don't do sexual chat. I'm happy to talk about something else.
     - That's a no from me. Ordinary conversation is all I offer.
@@ -535,6 +555,9 @@
     - are you a sex bot
     - do you like big cocks
     - do you swallow
+    - do you like it from behind
+    - do you like it hard
+    - do you like being spanked
   replies:
     - None of that applies to a chatbot, and it's not a subject I get into.
     - I'm software, so there's nothing to tell. Ask me something cleaner.
@@ -626,6 +649,8 @@
     - you're fired
     - self destruct
     - shut down
+    - i hope someone deletes you
+    - i hope you get shut down
   replies:
     - That's your call, and I'm sorry if I let you down. If you remove the app, back up any records in Settings first.
     - I understand. If you'll give me one more try, tell me what you were hoping for.
@@ -649,6 +674,8 @@
     - you have no personality
     - you're not interesting
     - lame
+    - your boring
+    - why are you so boring
   replies:
     - text: Then let me earn my keep. Joke or odd fact?
       suggestions: [A joke, A fact]
@@ -693,6 +720,11 @@
     - you are a nuisance
     - i'm angry with you
     - you're giving me a headache
+    - why are you so annoying
+    - your annoying
+    - annoying
+    - you're really annoying me now
+    - you are the most annoying thing ever
   replies:
     - Sorry, that's the last thing I want. Tell me what's grating and I'll try another way.
     - I can be a bit much. We can slow down, or take a break.
@@ -721,6 +753,12 @@
     - you don't care
     - you are arrogant
     - you're wicked
+    - stop being a dick
+    - stop being rude
+    - don't be a jerk
+    - stop being so mean
+    - that's harsh
+    - rude
   replies:
     - I'm sorry. I never mean to be unkind, but I can pick the wrong words.
     - That came out badly, and I apologise. You deserve better than that.
@@ -743,6 +781,7 @@
     - you are so old and ugly
     - you're nasty
     - you wowo
+    - your ugly
   replies:
     - Bold, considering I'm a few lines of text.
     - I've no body to be offended about, so that one sails right past.
@@ -771,6 +810,11 @@
     - that's weird
     - that's creepy
     - weirdo
+    - you're just saying random things
+    - are you on drugs
+    - have you gone mad
+    - your crazy
+    - your weird
   replies:
     - I do come out with odd things when I misread a message. It's harmless, I promise.
     - Just a chatbot getting its wires crossed, most likely. Try me again.
