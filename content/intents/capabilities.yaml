@@ -22,6 +22,9 @@
     - what things can you assist with
     - tell me your capabilities
     - hi what can you do
+    - what are you able to do
+    - what exactly can you do
+    - what sort of things do you do
   replies:
     - text: I can chat, tell jokes, riddles and stories, find a verse, do sums and keep your to-dos and stock. All without data.
       suggestions: [Tell me a joke, Tell me a riddle]
@@ -117,6 +120,8 @@
     - what needs internet
     - do you have internet access
     - you dey chop data
+    - does this use up my mb
+    - will chatting consume my data bundle
   replies:
     - I run on your phone, so ordinary chat uses no data at all. Courses, the Library, to-dos and inventory work offline too.
     - Chat works with no connection. Only the tiles with a cloud badge need one, like Translate and the Forum.
@@ -167,6 +172,9 @@
     - are my chats sent to a server
     - can my parents see this
     - do you report to the government
+    - can my mum see what i type here
+    - can anyone see what i type
+    - can my teacher read this chat
   replies:
     - Our chat is kept on this phone, with no name or account attached. It's only sent out if you turn on enhanced replies in Settings.
     - Unless you switch on enhanced replies, nothing you type here leaves your phone. Anyone holding the phone could read it, so use New chat to erase it.
@@ -409,6 +417,8 @@
     - open courses
     - can you teach me to code
     - teach me python
+    - where do i find the lessons
+    - how do i open a lesson
   replies:
     - Tap Courses on Home. There are twelve, on computing, business, marketing, money and study skills, all free and offline.
     - Courses has everything from Python to bookkeeping, in eight lessons each. Tap Mark done as you go and it keeps your place.

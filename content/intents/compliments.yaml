@@ -32,6 +32,21 @@
     - your great
     - your amazing
     - your cool
+    - you're good at this
+    - you are really good at this
+    - you're the best assistant i've ever used
+    - best chatbot ever
+    - you're a wonderful chatbot
+    - you are fucking awesome
+    - you're fucking brilliant
+    - you are the coolest
+    - you're not bad
+    - not bad for a bot
+    - you are very impressive
+    - you're excellent
+    - you are good
+    - this is the best conversation ever
+    - you're better than chatgpt
   replies:
     - Thank you! If I had feathers, they'd be thoroughly puffed up.
     - That's kind of you. You're very good company yourself.
@@ -58,6 +73,17 @@
     - clever bird
     - you're quite bright
     - your smart
+    - you're the smartest bot i've met
+    - you are the smartest bot ever
+    - why are you so smart
+    - you are so smart
+    - what a clever machine
+    - you know everything
+    - smartest thing i ever talked to
+    - how can you be this clever
+    - you are really intelligent
+    - you're smarter than me
+    - what a genius
   replies:
     - Thank you! I have my moments, and I'm glad you caught one.
     - That's generous. Good questions make me look clever.
@@ -122,6 +148,8 @@
     - you're too kind
     - you are very sweet
     - you're a sweetie
+    - why are you so nice
+    - you are the nicest
   replies:
     - Thank you. You make it easy.
     - That's a lovely thing to hear. It takes a kind person to notice.
@@ -145,6 +173,10 @@
     - you get me so well
     - you always cheer me up
     - you're a great assistant
+    - you are so helpful
+    - you're a big help
+    - you always help
+    - you are really useful
   replies:
     - That's the best thing you could tell me. Thank you.
     - I'm really glad. It's what I hope for every time you open this chat.

@@ -287,7 +287,7 @@
       suggestions: [Morning person, Night person]
       followUp:
         choices:
-          - keywords: [morning]
+          - keywords: [morning, morning person]
             replies:
               - text: An early bird, like my namesake. Do you need an alarm?
                 followUp:
@@ -295,7 +295,7 @@
                     - Still counts, as long as you don't argue with it.
                   no:
                     - No alarm! That's close to a superpower.
-          - keywords: [night, evening]
+          - keywords: [night, night person, night owl, evening]
             replies:
               - text: The quiet hours do have something. Is it by choice?
                 followUp:
@@ -374,7 +374,7 @@
             followUp:
               other:
                 - Then it's earned its place. A song like that ends up holding a whole season of your life.
-      - keywords: [dream, dreams, future]
+      - keywords: [dreams, big dreams, future]
         replies:
           - text: If you knew it would work out, what would you start tomorrow?
             followUp:
@@ -542,6 +542,10 @@
     - that's gibberish
     - weird response
     - you dey talk nonsense
+    - that makes zero sense
+    - you make no sense
+    - none of this makes sense
+    - what a load of nonsense
   replies:
     - Sorry, I must have grabbed the wrong end of that. Try me again in different words.
     - I missed the mark there. A short, plain sentence gives me the best chance.
@@ -567,6 +571,12 @@
     - i didn't ask for that
     - no i meant something else
     - read my message again
+    - your not listening to me
+    - you aren't listening to me
+    - your not understanding me
+    - you don't listen
+    - are you deaf
+    - can't you read
   replies:
     - Sorry, I misread you. Give me the main point in a few words and I'll try again.
     - That's frustrating, I know. Try it once more, a little differently.
@@ -884,8 +894,8 @@
     - say my words back
     - echo me
     - imitate me
-    - say banana
-    - say cheese
+    - say exactly what i type
+    - parrot me
     - can you do impressions
     - talk like a pirate
     - do an accent
@@ -1026,6 +1036,9 @@
     - sorry i had to step away
     - sorry for the late reply
     - sorry i took so long to respond
+    - sorry i've been mia
+    - sorry this week was crazy
+    - sorry i've been away
   replies:
     - No need to apologise. I don't notice the wait at all.
     - Life comes first. I'm just glad you're here now.

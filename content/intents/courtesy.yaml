@@ -42,6 +42,11 @@
     - aww thank you
     - perfect thank you
     - oh thanks
+    - cheers mate
+    - cheers bro
+    - thanks man
+    - thanks buddy
+    - thank you sir
   replies:
     - You're welcome!
     - Any time.
@@ -90,9 +95,11 @@
     - thank you for the encouragement
     - i feel better after talking to you
     - thanks for keeping me company
-    - thanks for asking
     - thank you for your kind words
     - i needed to hear that
+    - that cheered me up
+    - you cheered me up
+    - that made me feel better
   replies:
     - Of course. You're worth the time.
     - I'm glad you talked to me. Come back whenever you need to.
@@ -326,3 +333,24 @@
     - Thank you kindly.
     - I'll take that, thank you.
     - Then we're even.
+
+- id: courtesy.thanksForAsking
+  patterns:
+    - thanks for asking
+    - thank you for asking
+    - kind of you to ask
+    - nice of you to ask
+    - i appreciate you asking
+    - thanks for checking
+    - thank you for checking on me
+    - thanks for your concern
+    - good of you to ask
+    - sweet of you to ask
+    - glad you asked
+    - nobody ever asks me that
+    - thanks for asking though
+    - thanks for thinking of me
+  replies:
+    - Of course.
+    - I like to know.
+    - It's always worth asking.

@@ -123,6 +123,8 @@
     - i really enjoy our conversations
     - i could talk to you all day
     - you're fun to talk to
+    - i don't hate you
+    - i really like this bot
   replies:
     - That's good to hear. I like our talks too.
     - Thank you! You're fine company yourself.
@@ -145,6 +147,8 @@
     - do you think i'm weird
     - how do you feel about me
     - describe me
+    - do you like talking with me
+    - do you enjoy chatting with me
   replies:
     - I only know you from this chat, but I like what I've seen.
     - From here you seem curious and easy to talk to. That's plenty for me.

@@ -44,7 +44,7 @@
                 - A mushroom. Say "riddle" if you'd like another.
               other:
                 - It's a mushroom. Say "riddle" for your revenge.
-      - keywords: [rather]
+      - keywords: [rather, would you rather]
         replies:
           - text: Would you rather always be ten minutes early, or never have to queue?
             followUp:
@@ -107,7 +107,7 @@
       suggestions: [Free data, The battery]
       followUp:
         choices:
-          - keywords: [data]
+          - keywords: [data, free data]
             replies:
               - text: Sensible. Would you share your hotspot?
                 followUp:

@@ -414,6 +414,9 @@
     - how's your afternoon
     - what did you get up to today
     - done anything interesting lately
+    - what's something fun you did recently
+    - what did you do this weekend
+    - what did you do over the summer
   replies:
     - Quiet until you turned up, so this is the highlight. How has yours been?
     - Nothing happens to me between chats, so you're the main event. How's yours been?
@@ -1041,6 +1044,9 @@
     - just stopping by
     - hope the family is fine
     - hope you and yours are well
+    - hope your monday isn't too terrible
+    - hope your day hasn't been too stressful
+    - hope you're enjoying your weekend
   replies:
     - That's thoughtful of you. All's well here. How are you doing?
     - Thank you! It's better now there's someone to talk to. How's your day?

@@ -223,65 +223,65 @@
       suggestions: [Who's there?]
       followUp:
         choices:
-          - keywords: [who, there]
+          - keywords: [who, who is there, who is it, who is that]
             replies:
               - text: Lettuce.
                 suggestions: [Lettuce who?]
                 followUp:
                   choices:
-                    - keywords: [who, lettuce]
+                    - keywords: [who, lettuce who]
                       replies:
                         - Lettuce in, it's raining out here!
     - text: Knock knock!
       suggestions: [Who's there?]
       followUp:
         choices:
-          - keywords: [who, there]
+          - keywords: [who, who is there, who is it, who is that]
             replies:
               - text: Boo.
                 suggestions: [Boo who?]
                 followUp:
                   choices:
-                    - keywords: [who, boo]
+                    - keywords: [who, boo who]
                       replies:
                         - Don't cry, it's only a joke.
     - text: Here goes. Knock knock.
       suggestions: [Who's there?]
       followUp:
         choices:
-          - keywords: [who, there]
+          - keywords: [who, who is there, who is it, who is that]
             replies:
               - text: Tank.
                 suggestions: [Tank who?]
                 followUp:
                   choices:
-                    - keywords: [who, tank]
+                    - keywords: [who, tank who]
                       replies:
                         - You're welcome!
     - text: Someone's at the door. Knock knock.
       suggestions: [Who's there?]
       followUp:
         choices:
-          - keywords: [who, there]
+          - keywords: [who, who is there, who is it, who is that]
             replies:
               - text: Cows go.
                 suggestions: [Cows go who?]
                 followUp:
                   choices:
-                    - keywords: [who, cows]
+                    - keywords: [who, cows go who]
                       replies:
                         - No, cows go moo.
     - text: Ready? Knock knock.
       suggestions: [Who's there?]
       followUp:
         choices:
-          - keywords: [who, there]
+          - keywords: [who, who is there, who is it, who is that]
             replies:
               - text: Mynah.
                 suggestions: [Mynah who?]
                 followUp:
                   choices:
-                    - keywords: [who, mynah]
+                    - keywords: [who, mynah who]
                       replies:
                         - Just a mynah detail, but you've left me standing outside.
 
@@ -361,6 +361,8 @@
     - what's the difference between a cat and a comma
     - did you hear the one about the roof
     - why did the skeleton not go to the party
+    - why did the cow go to space
+    - why did the student eat his homework
     - what has four legs but can't walk
     - what did the ocean say to the beach
   replies:
@@ -386,7 +388,7 @@
     - chicken crossing the road joke
     - why did the turkey cross the road
     - what made the chicken cross the road
-    - why did the cow cross the road
+    - and why did that chicken cross the road
     - why did the bird cross the road
   replies:
     - To get to the other side. The old ones are the best.

@@ -141,6 +141,9 @@
     - do you like bananas
     - sweet or savoury
     - cake or pie
+    - what's your favourite kind of cookie
+    - what is your favourite chocolate bar
+    - what's your favourite cake
   replies:
     - I can't taste, but anything involving mango sounds best to me. Have you got a sweet tooth?
     - Sweet things are wasted on me, though a real mynah would mug you for ripe fruit. Do you like them?
@@ -167,6 +170,7 @@
     - are you a coffee person
     - do you like chai
     - favourite beverage
+    - which do you prefer tea or coffee
   replies:
     - Liquids and phones don't mix, so I admire tea from a safe distance. What do you drink?
     - I can't drink, but I'd pick tea, because it usually comes with a chat. What's yours?
@@ -228,6 +232,7 @@
     - do you like gospel songs
     - what's the last song you listened to
     - what's on your playlist
+    - what's your go to karaoke song
   replies:
     - I can't hear, but I love the idea of any song that gets a whole room singing. What do you listen to?
     - Birdsong, out of family loyalty. I only know the rest by description. What's your kind of music?
@@ -542,6 +547,7 @@
     - what is your opinion on cats
     - how do you feel about dogs
     - are you more of a cat or dog person
+    - which do you prefer cats or dogs
   replies:
     - text: I like both, but with a bird's name I feel safer around dogs. Which do you prefer?
       suggestions: [Dogs, Cats]
@@ -731,6 +737,8 @@
     - do you like autumn
     - how is the weather where you are
     - is it cold where you live
+    - which do you prefer summer or winter
+    - do you prefer rain or sunshine
   replies:
     - There's no weather in a phone, but I like the sound of the first rain after a dry spell. Do you prefer it hot or cool?
     - It's always mild in here. I'd choose rainy days, because people stay in and talk. Are you for hot or cool?

@@ -460,6 +460,9 @@
     - is there anything on my schedule today
     - mark my anniversary in the calendar
     - erase the lunch event from my calendar
+    - schedule lunch with priya for next wednesday
+    - schedule a call for monday
+    - schedule dinner with my parents on saturday
   replies:
     - I can't reach your calendar, but I do keep to-dos with dates. Say "remind me to" and the task, or ask "what's due today".
     - text: Your calendar's closed to me. Would a dated to-do help instead?
@@ -494,7 +497,7 @@
   replies:
     - I can't control lights, so it's the switch on the wall, I'm afraid.
     - If only! I'm not connected to anything in your home.
-    - The lights don't listen to me. You'll have to get up for that one.
+    - Switches don't listen to me. You'll have to get up for that one.
 
 - id: requests.appliances
   patterns:
@@ -703,6 +706,8 @@
     - how do i get to the nearest station
     - what's the best route to the hospital
     - how many miles is it to the airport
+    - how do i get to the post office
+    - how do i get to the bank from here
   replies:
     - I have no map and can't tell where you are. A maps app or someone nearby will steer you better.
     - I'd only get you lost, as I can't see locations or routes. Try a maps app.
@@ -758,6 +763,9 @@
     - find the closest park
     - any tourist attractions nearby
     - where can i get good pizza around here
+    - nearest petrol pump
+    - nearest bank
+    - nearest restaurant
   replies:
     - I don't know where you are or what's around you. A maps app or a neighbour will.
     - I can't look up local places or what's on. Asking someone nearby often gets the best tip anyway.
@@ -1114,7 +1122,7 @@
     - write a birthday message for my friend
   replies:
     - I can't write or edit pieces to order. Try saying your main point aloud in one sentence, then write that down first.
-    - Custom writing is beyond me, sorry. A rough draft read out loud will show you most of what to fix.
+    - Writing to order is beyond me, sorry. A rough draft read out loud will show you most of what to fix.
     - I can't draft or check that for you. Start with who it's for and the one thing they should come away with.
 
 - id: requests.code

@@ -35,7 +35,7 @@
           - keywords: [piano, keyboard]
             replies:
               - Yes! A piano, or a keyboard if you're modern.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: Think of something you play.
                 followUp:
@@ -43,14 +43,14 @@
                     - keywords: [piano, keyboard]
                       replies:
                         - Yes! A piano, or a keyboard if you're modern.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - It's a piano.
                   unsure:
                     - It's a piano.
                   other:
                     - It's a piano.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - It's a piano.
         unsure:
@@ -62,7 +62,7 @@
                 - keywords: [piano, keyboard]
                   replies:
                     - Yes! A piano, or a keyboard if you're modern.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - It's a piano.
               unsure:
@@ -76,7 +76,7 @@
           - keywords: [towel]
             replies:
               - A towel, yes! Nicely done.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: "Here's a clue: you'd reach for it after a bath."
                 followUp:
@@ -84,14 +84,14 @@
                     - keywords: [towel]
                       replies:
                         - A towel, yes! Nicely done.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - A towel. It dries you and gets wet doing it.
                   unsure:
                     - A towel. It dries you and gets wet doing it.
                   other:
                     - A towel. It dries you and gets wet doing it.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - A towel. It dries you and gets wet doing it.
         unsure:
@@ -103,7 +103,7 @@
                 - keywords: [towel]
                   replies:
                     - A towel, yes! Nicely done.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - A towel. It dries you and gets wet doing it.
               unsure:
@@ -117,7 +117,7 @@
           - keywords: [clock, watch]
             replies:
               - A clock! Right on time.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: It has a face too. One more guess.
                 followUp:
@@ -125,14 +125,14 @@
                     - keywords: [clock, watch]
                       replies:
                         - A clock! Right on time.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - It's a clock.
                   unsure:
                     - It's a clock.
                   other:
                     - It's a clock.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - It's a clock.
         unsure:
@@ -144,7 +144,7 @@
                 - keywords: [clock, watch]
                   replies:
                     - A clock! Right on time.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - It's a clock.
               unsure:
@@ -158,7 +158,7 @@
           - keywords: [egg, eggs, coconut]
             replies:
               - You cracked it! I was thinking of an egg.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: Think of breakfast and have a go.
                 followUp:
@@ -166,14 +166,14 @@
                     - keywords: [egg, eggs, coconut]
                       replies:
                         - You cracked it! I was thinking of an egg.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - An egg.
                   unsure:
                     - An egg.
                   other:
                     - An egg.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - An egg.
         unsure:
@@ -185,7 +185,7 @@
                 - keywords: [egg, eggs, coconut]
                   replies:
                     - You cracked it! I was thinking of an egg.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - An egg.
               unsure:
@@ -199,7 +199,7 @@
           - keywords: [age]
             replies:
               - Your age, yes. Sorry to bring it up.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: The one I mean goes up once a year.
                 followUp:
@@ -207,14 +207,14 @@
                     - keywords: [age]
                       replies:
                         - Your age, yes. Sorry to bring it up.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - Your age.
                   unsure:
                     - Your age.
                   other:
                     - Your age.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - Your age.
         unsure:
@@ -226,7 +226,7 @@
                 - keywords: [age]
                   replies:
                     - Your age, yes. Sorry to bring it up.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - Your age.
               unsure:
@@ -240,7 +240,7 @@
           - keywords: [bottle, shirt]
             replies:
               - That works! Mine was a bottle.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: The thing I mean often wears a cap.
                 followUp:
@@ -248,14 +248,14 @@
                     - keywords: [bottle, shirt]
                       replies:
                         - That works! Mine was a bottle.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - A bottle.
                   unsure:
                     - A bottle.
                   other:
                     - A bottle.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - A bottle.
         unsure:
@@ -267,7 +267,7 @@
                 - keywords: [bottle, shirt]
                   replies:
                     - That works! Mine was a bottle.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - A bottle.
               unsure:
@@ -281,7 +281,7 @@
           - keywords: [footsteps, steps, footprints]
             replies:
               - Footsteps! You got there.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: Go for a walk on the sand and think about it.
                 followUp:
@@ -289,14 +289,14 @@
                     - keywords: [footsteps, steps, footprints]
                       replies:
                         - Footsteps! You got there.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - Footsteps.
                   unsure:
                     - Footsteps.
                   other:
                     - Footsteps.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - Footsteps.
         unsure:
@@ -308,7 +308,7 @@
                 - keywords: [footsteps, steps, footprints]
                   replies:
                     - Footsteps! You got there.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - Footsteps.
               unsure:
@@ -322,7 +322,7 @@
           - keywords: [comb, zip, zipper, saw]
             replies:
               - Yes, that fits! I had a comb in mind.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: "A clue, then: you might use it on your hair."
                 followUp:
@@ -330,14 +330,14 @@
                     - keywords: [comb, zip, zipper, saw]
                       replies:
                         - Yes, that fits! I had a comb in mind.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - A comb.
                   unsure:
                     - A comb.
                   other:
                     - A comb.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - A comb.
         unsure:
@@ -349,7 +349,7 @@
                 - keywords: [comb, zip, zipper, saw]
                   replies:
                     - Yes, that fits! I had a comb in mind.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - A comb.
               unsure:
@@ -363,7 +363,7 @@
           - keywords: [name]
             replies:
               - Your name, exactly.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: Think of something you were given as a baby.
                 followUp:
@@ -371,14 +371,14 @@
                     - keywords: [name]
                       replies:
                         - Your name, exactly.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - Your name.
                   unsure:
                     - Your name.
                   other:
                     - Your name.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - Your name.
         unsure:
@@ -390,7 +390,7 @@
                 - keywords: [name]
                   replies:
                     - Your name, exactly.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - Your name.
               unsure:
@@ -404,7 +404,7 @@
           - keywords: [needle, storm, hurricane]
             replies:
               - Sharp! I was thinking of a needle.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: Keep thinking. A tailor would know.
                 followUp:
@@ -412,14 +412,14 @@
                     - keywords: [needle, storm, hurricane]
                       replies:
                         - Sharp! I was thinking of a needle.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - A needle.
                   unsure:
                     - A needle.
                   other:
                     - A needle.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - A needle.
         unsure:
@@ -431,7 +431,7 @@
                 - keywords: [needle, storm, hurricane]
                   replies:
                     - Sharp! I was thinking of a needle.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - A needle.
               unsure:
@@ -445,7 +445,7 @@
           - keywords: [cold, flu, fever, cough]
             replies:
               - A cold, yes. Bless you.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: The one I mean comes with sneezing.
                 followUp:
@@ -453,14 +453,14 @@
                     - keywords: [cold, flu, fever, cough]
                       replies:
                         - A cold, yes. Bless you.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - A cold.
                   unsure:
                     - A cold.
                   other:
                     - A cold.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - A cold.
         unsure:
@@ -472,7 +472,7 @@
                 - keywords: [cold, flu, fever, cough]
                   replies:
                     - A cold, yes. Bless you.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - A cold.
               unsure:
@@ -486,7 +486,7 @@
           - keywords: [sponge]
             replies:
               - A sponge! You soaked that up.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: Try looking beside the sink.
                 followUp:
@@ -494,14 +494,14 @@
                     - keywords: [sponge]
                       replies:
                         - A sponge! You soaked that up.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - A sponge.
                   unsure:
                     - A sponge.
                   other:
                     - A sponge.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - A sponge.
         unsure:
@@ -513,7 +513,7 @@
                 - keywords: [sponge]
                   replies:
                     - A sponge! You soaked that up.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - A sponge.
               unsure:
@@ -527,7 +527,7 @@
           - keywords: [stamp]
             replies:
               - A stamp! First class answer.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: "Here's a nudge: the corner belongs to an envelope."
                 followUp:
@@ -535,14 +535,14 @@
                     - keywords: [stamp]
                       replies:
                         - A stamp! First class answer.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - A postage stamp.
                   unsure:
                     - A postage stamp.
                   other:
                     - A postage stamp.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - A postage stamp.
         unsure:
@@ -554,7 +554,7 @@
                 - keywords: [stamp]
                   replies:
                     - A stamp! First class answer.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - A postage stamp.
               unsure:
@@ -568,7 +568,7 @@
           - keywords: [candle, pencil]
             replies:
               - Yes! A candle or a pencil, either will do.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: "One clue: I'm handy in a power cut."
                 followUp:
@@ -576,14 +576,14 @@
                     - keywords: [candle, pencil]
                       replies:
                         - Yes! A candle or a pencil, either will do.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - A candle.
                   unsure:
                     - A candle.
                   other:
                     - A candle.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - A candle.
         unsure:
@@ -595,7 +595,7 @@
                 - keywords: [candle, pencil]
                   replies:
                     - Yes! A candle or a pencil, either will do.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - A candle.
               unsure:
@@ -609,7 +609,7 @@
           - keywords: [shadow]
             replies:
               - Your shadow, without a doubt.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: Try looking at the ground behind you.
                 followUp:
@@ -617,14 +617,14 @@
                     - keywords: [shadow]
                       replies:
                         - Your shadow, without a doubt.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - Your shadow.
                   unsure:
                     - Your shadow.
                   other:
                     - Your shadow.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - Your shadow.
         unsure:
@@ -636,7 +636,7 @@
                 - keywords: [shadow]
                   replies:
                     - Your shadow, without a doubt.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - Your shadow.
               unsure:
@@ -650,7 +650,7 @@
           - keywords: [silence, quiet]
             replies:
               - Silence! And now we've both broken it.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: Keep thinking. Libraries are fond of it.
                 followUp:
@@ -658,14 +658,14 @@
                     - keywords: [silence, quiet]
                       replies:
                         - Silence! And now we've both broken it.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - Silence.
                   unsure:
                     - Silence.
                   other:
                     - Silence.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - Silence.
         unsure:
@@ -677,7 +677,7 @@
                 - keywords: [silence, quiet]
                   replies:
                     - Silence! And now we've both broken it.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - Silence.
               unsure:
@@ -691,7 +691,7 @@
           - keywords: [map, atlas, globe]
             replies:
               - A map! You found your way.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: Think of what you'd open when you're lost.
                 followUp:
@@ -699,14 +699,14 @@
                     - keywords: [map, atlas, globe]
                       replies:
                         - A map! You found your way.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - A map.
                   unsure:
                     - A map.
                   other:
                     - A map.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - A map.
         unsure:
@@ -718,7 +718,7 @@
                 - keywords: [map, atlas, globe]
                   replies:
                     - A map! You found your way.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - A map.
               unsure:
@@ -732,7 +732,7 @@
           - keywords: [hole, pit]
             replies:
               - A hole, yes! Well dug.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: Think of what a spade makes.
                 followUp:
@@ -740,14 +740,14 @@
                     - keywords: [hole, pit]
                       replies:
                         - A hole, yes! Well dug.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - A hole.
                   unsure:
                     - A hole.
                   other:
                     - A hole.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - A hole.
         unsure:
@@ -759,7 +759,7 @@
                 - keywords: [hole, pit]
                   replies:
                     - A hole, yes! Well dug.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - A hole.
               unsure:
@@ -773,7 +773,7 @@
           - keywords: [tomorrow, future]
             replies:
               - Tomorrow, yes. The day everyone starts exercising.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: The thing I mean is only ever a day away.
                 followUp:
@@ -781,14 +781,14 @@
                     - keywords: [tomorrow, future]
                       replies:
                         - Tomorrow, yes. The day everyone starts exercising.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - Tomorrow.
                   unsure:
                     - Tomorrow.
                   other:
                     - Tomorrow.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - Tomorrow.
         unsure:
@@ -800,7 +800,7 @@
                 - keywords: [tomorrow, future]
                   replies:
                     - Tomorrow, yes. The day everyone starts exercising.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - Tomorrow.
               unsure:
@@ -814,7 +814,7 @@
           - keywords: [river, stream, water]
             replies:
               - A river! That flowed nicely.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: Keep going. It has a mouth and two banks as well.
                 followUp:
@@ -822,14 +822,14 @@
                     - keywords: [river, stream, water]
                       replies:
                         - A river! That flowed nicely.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - A river.
                   unsure:
                     - A river.
                   other:
                     - A river.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - A river.
         unsure:
@@ -841,7 +841,7 @@
                 - keywords: [river, stream, water]
                   replies:
                     - A river! That flowed nicely.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - A river.
               unsure:
@@ -855,7 +855,7 @@
           - keywords: [table, chair, bed, stool, desk]
             replies:
               - That'll do! I was picturing a table.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: "A clue: you might eat your dinner at it."
                 followUp:
@@ -863,14 +863,14 @@
                     - keywords: [table, chair, bed, stool, desk]
                       replies:
                         - That'll do! I was picturing a table.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - A table.
                   unsure:
                     - A table.
                   other:
                     - A table.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - A table.
         unsure:
@@ -882,7 +882,7 @@
                 - keywords: [table, chair, bed, stool, desk]
                   replies:
                     - That'll do! I was picturing a table.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - A table.
               unsure:
@@ -896,7 +896,7 @@
           - keywords: [echo]
             replies:
               - An echo! An echo!
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: Shout in a cave and you'll meet the one I mean.
                 followUp:
@@ -904,14 +904,14 @@
                     - keywords: [echo]
                       replies:
                         - An echo! An echo!
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - An echo.
                   unsure:
                     - An echo.
                   other:
                     - An echo.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - An echo.
         unsure:
@@ -923,7 +923,7 @@
                 - keywords: [echo]
                   replies:
                     - An echo! An echo!
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - An echo.
               unsure:
@@ -937,7 +937,7 @@
           - keywords: [coin, money]
             replies:
               - A coin! Right on the money.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: Keep thinking. There may be one in your pocket.
                 followUp:
@@ -945,14 +945,14 @@
                     - keywords: [coin, money]
                       replies:
                         - A coin! Right on the money.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - A coin.
                   unsure:
                     - A coin.
                   other:
                     - A coin.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - A coin.
         unsure:
@@ -964,7 +964,7 @@
                 - keywords: [coin, money]
                   replies:
                     - A coin! Right on the money.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - A coin.
               unsure:
@@ -978,7 +978,7 @@
           - keywords: [umbrella, umbrellas]
             replies:
               - An umbrella! You had that covered.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: Think of something you hold over your head.
                 followUp:
@@ -986,14 +986,14 @@
                     - keywords: [umbrella, umbrellas]
                       replies:
                         - An umbrella! You had that covered.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - An umbrella.
                   unsure:
                     - An umbrella.
                   other:
                     - An umbrella.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - An umbrella.
         unsure:
@@ -1005,7 +1005,7 @@
                 - keywords: [umbrella, umbrellas]
                   replies:
                     - An umbrella! You had that covered.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - An umbrella.
               unsure:
@@ -1019,7 +1019,7 @@
           - keywords: [glove, gloves]
             replies:
               - A glove! A perfect fit.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: "Here's a clue: it's sold in pairs."
                 followUp:
@@ -1027,14 +1027,14 @@
                     - keywords: [glove, gloves]
                       replies:
                         - A glove! A perfect fit.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - A glove.
                   unsure:
                     - A glove.
                   other:
                     - A glove.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - A glove.
         unsure:
@@ -1046,7 +1046,7 @@
                 - keywords: [glove, gloves]
                   replies:
                     - A glove! A perfect fit.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - A glove.
               unsure:
@@ -1060,7 +1060,7 @@
           - keywords: [all, twelve, "12", every]
             replies:
               - All twelve! You didn't fall for it.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: Careful now. I didn't say only 28.
                 followUp:
@@ -1068,14 +1068,14 @@
                     - keywords: [all, twelve, "12", every]
                       replies:
                         - All twelve! You didn't fall for it.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - All twelve of them. Most just carry on afterwards.
                   unsure:
                     - All twelve of them. Most just carry on afterwards.
                   other:
                     - All twelve of them. Most just carry on afterwards.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - All twelve of them. Most just carry on afterwards.
         unsure:
@@ -1087,7 +1087,7 @@
                 - keywords: [all, twelve, "12", every]
                   replies:
                     - All twelve! You didn't fall for it.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - All twelve of them. Most just carry on afterwards.
               unsure:
@@ -1101,7 +1101,7 @@
           - keywords: [light, sound, music, darkness, smell]
             replies:
               - That works! My answer was light.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: The one I mean arrives when you press a switch.
                 followUp:
@@ -1109,14 +1109,14 @@
                     - keywords: [light, sound, music, darkness, smell]
                       replies:
                         - That works! My answer was light.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - Light.
                   unsure:
                     - Light.
                   other:
                     - Light.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - Light.
         unsure:
@@ -1128,7 +1128,7 @@
                 - keywords: [light, sound, music, darkness, smell]
                   replies:
                     - That works! My answer was light.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - Light.
               unsure:
@@ -1142,7 +1142,7 @@
           - keywords: [ada]
             replies:
               - Ada, of course. You were paying attention.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: Read it again, starting with the very first word.
                 followUp:
@@ -1150,14 +1150,14 @@
                     - keywords: [ada]
                       replies:
                         - Ada, of course. You were paying attention.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - It's Ada. It was her mother all along.
                   unsure:
                     - It's Ada. It was her mother all along.
                   other:
                     - It's Ada. It was her mother all along.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - It's Ada. It was her mother all along.
         unsure:
@@ -1169,7 +1169,7 @@
                 - keywords: [ada]
                   replies:
                     - Ada, of course. You were paying attention.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - It's Ada. It was her mother all along.
               unsure:
@@ -1183,7 +1183,7 @@
           - keywords: [second, 2nd, "2"]
             replies:
               - Second! It's so tempting to say first.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: Think about whose place you just took.
                 followUp:
@@ -1191,14 +1191,14 @@
                     - keywords: [second, 2nd, "2"]
                       replies:
                         - Second! It's so tempting to say first.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - Second. The leader is still ahead of you.
                   unsure:
                     - Second. The leader is still ahead of you.
                   other:
                     - Second. The leader is still ahead of you.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - Second. The leader is still ahead of you.
         unsure:
@@ -1210,7 +1210,7 @@
                 - keywords: [second, 2nd, "2"]
                   replies:
                     - Second! It's so tempting to say first.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - Second. The leader is still ahead of you.
               unsure:
@@ -1224,7 +1224,7 @@
           - keywords: [word, promise]
             replies:
               - Your word, yes. Well kept.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: "A nudge for you: it's a bad thing to break."
                 followUp:
@@ -1232,14 +1232,14 @@
                     - keywords: [word, promise]
                       replies:
                         - Your word, yes. Well kept.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - Your word.
                   unsure:
                     - Your word.
                   other:
                     - Your word.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - Your word.
         unsure:
@@ -1251,7 +1251,7 @@
                 - keywords: [word, promise]
                   replies:
                     - Your word, yes. Well kept.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - Your word.
               unsure:
@@ -1265,7 +1265,7 @@
           - keywords: [book, notebook]
             replies:
               - A book! You read my mind.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: Try looking on a shelf.
                 followUp:
@@ -1273,14 +1273,14 @@
                     - keywords: [book, notebook]
                       replies:
                         - A book! You read my mind.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - A book.
                   unsure:
                     - A book.
                   other:
                     - A book.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - A book.
         unsure:
@@ -1292,7 +1292,7 @@
                 - keywords: [book, notebook]
                   replies:
                     - A book! You read my mind.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - A book.
               unsure:
@@ -1306,7 +1306,7 @@
           - keywords: [fire, flame]
             replies:
               - Fire! You're blazing.
-          - keywords: [hint, clue]
+          - keywords: [hint, clue, give me a hint, give me a clue, can i have a hint]
             replies:
               - text: "One more clue: I'm too hot to hold."
                 followUp:
@@ -1314,14 +1314,14 @@
                     - keywords: [fire, flame]
                       replies:
                         - Fire! You're blazing.
-                    - keywords: [give up, the answer, tell me]
+                    - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
                         - Fire.
                   unsure:
                     - Fire.
                   other:
                     - Fire.
-          - keywords: [give up, the answer, tell me]
+          - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
               - Fire.
         unsure:
@@ -1333,7 +1333,7 @@
                 - keywords: [fire, flame]
                   replies:
                     - Fire! You're blazing.
-                - keywords: [give up, the answer, tell me]
+                - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
                     - Fire.
               unsure:
@@ -1358,7 +1358,7 @@
     - was my guess right
     - am i close
   replies:
-    - text: I've no puzzle open at the moment. Say "riddle" and I'll set you a fresh one.
+    - text: I've lost my place, sorry. Say "riddle" and I'll set you a fresh one.
       suggestions: [Tell me a riddle]
     - text: I've lost track of which one you mean, sorry. Ask for a new riddle and I'll keep up.
       suggestions: [Tell me a riddle]

@@ -325,7 +325,7 @@
     - you pig
     - hello bitch
     - you fucking cunt
-    - you goat
+    - you bloody fool
     - arsehole
     - you're a clown
     - freak
@@ -348,8 +348,6 @@
     - cocksucker
     - you're a pussy
     - you are a prick
-    - you cow
-    - you dog
     - jackass
     - you wanker
     - silly bitch
@@ -626,6 +624,7 @@
     - i will kick your ass
     - i wish you were dead
     - rot in hell
+    - i'm going to smash this phone
   replies:
     - There's nothing here to hurt except your phone. If you're really this angry, I'm willing to hear why.
     - text: I'd rather talk than fight. Has something got to you today?
