@@ -168,16 +168,16 @@
                         - You cracked it! I was thinking of an egg.
                     - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
-                        - An egg.
+                        - The answer's an egg. No omelette otherwise.
                   unsure:
-                    - An egg.
+                    - The answer's an egg. No omelette otherwise.
                   other:
-                    - An egg.
+                    - The answer's an egg. No omelette otherwise.
           - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
-              - An egg.
+              - The answer's an egg. No omelette otherwise.
         unsure:
-          - An egg.
+          - The answer's an egg. No omelette otherwise.
         other:
           - text: Think of breakfast and have a go.
             followUp:
@@ -187,11 +187,11 @@
                     - You cracked it! I was thinking of an egg.
                 - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
-                    - An egg.
+                    - The answer's an egg. No omelette otherwise.
               unsure:
-                - An egg.
+                - The answer's an egg. No omelette otherwise.
               other:
-                - An egg.
+                - The answer's an egg. No omelette otherwise.
     - text: What goes up but never comes down?
       suggestions: [Give me a hint, Tell me the answer]
       followUp:
@@ -209,16 +209,16 @@
                         - Your age, yes. Sorry to bring it up.
                     - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
-                        - Your age.
+                        - It's your age, I'm sorry to say.
                   unsure:
-                    - Your age.
+                    - It's your age, I'm sorry to say.
                   other:
-                    - Your age.
+                    - It's your age, I'm sorry to say.
           - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
-              - Your age.
+              - It's your age, I'm sorry to say.
         unsure:
-          - Your age.
+          - It's your age, I'm sorry to say.
         other:
           - text: The one I mean goes up once a year.
             followUp:
@@ -228,11 +228,11 @@
                     - Your age, yes. Sorry to bring it up.
                 - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
-                    - Your age.
+                    - It's your age, I'm sorry to say.
               unsure:
-                - Your age.
+                - It's your age, I'm sorry to say.
               other:
-                - Your age.
+                - It's your age, I'm sorry to say.
     - text: What has a neck but no head?
       suggestions: [Give me a hint, Tell me the answer]
       followUp:
@@ -250,16 +250,16 @@
                         - That works! Mine was a bottle.
                     - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
-                        - A bottle.
+                        - I was thinking of a bottle.
                   unsure:
-                    - A bottle.
+                    - I was thinking of a bottle.
                   other:
-                    - A bottle.
+                    - I was thinking of a bottle.
           - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
-              - A bottle.
+              - I was thinking of a bottle.
         unsure:
-          - A bottle.
+          - I was thinking of a bottle.
         other:
           - text: The thing I mean often wears a cap.
             followUp:
@@ -269,11 +269,11 @@
                     - That works! Mine was a bottle.
                 - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
-                    - A bottle.
+                    - I was thinking of a bottle.
               unsure:
-                - A bottle.
+                - I was thinking of a bottle.
               other:
-                - A bottle.
+                - I was thinking of a bottle.
     - text: The more of them you take, the more you leave behind. What are they?
       suggestions: [Give me a hint, Tell me the answer]
       followUp:
@@ -291,16 +291,16 @@
                         - Footsteps! You got there.
                     - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
-                        - Footsteps.
+                        - They're footsteps.
                   unsure:
-                    - Footsteps.
+                    - They're footsteps.
                   other:
-                    - Footsteps.
+                    - They're footsteps.
           - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
-              - Footsteps.
+              - They're footsteps.
         unsure:
-          - Footsteps.
+          - They're footsteps.
         other:
           - text: Go for a walk on the sand and think about it.
             followUp:
@@ -310,11 +310,11 @@
                     - Footsteps! You got there.
                 - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
-                    - Footsteps.
+                    - They're footsteps.
               unsure:
-                - Footsteps.
+                - They're footsteps.
               other:
-                - Footsteps.
+                - They're footsteps.
     - text: What has many teeth but never bites?
       suggestions: [Give me a hint, Tell me the answer]
       followUp:
@@ -332,16 +332,16 @@
                         - Yes, that fits! I had a comb in mind.
                     - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
-                        - A comb.
+                        - It was a comb all along.
                   unsure:
-                    - A comb.
+                    - It was a comb all along.
                   other:
-                    - A comb.
+                    - It was a comb all along.
           - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
-              - A comb.
+              - It was a comb all along.
         unsure:
-          - A comb.
+          - It was a comb all along.
         other:
           - text: "A clue, then: you might use it on your hair."
             followUp:
@@ -351,11 +351,11 @@
                     - Yes, that fits! I had a comb in mind.
                 - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
-                    - A comb.
+                    - It was a comb all along.
               unsure:
-                - A comb.
+                - It was a comb all along.
               other:
-                - A comb.
+                - It was a comb all along.
     - text: What belongs to you, but other people use it more?
       suggestions: [Give me a hint, Tell me the answer]
       followUp:
@@ -373,16 +373,16 @@
                         - Your name, exactly.
                     - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
-                        - Your name.
+                        - The answer is your name. You hardly ever say it yourself.
                   unsure:
-                    - Your name.
+                    - The answer is your name. You hardly ever say it yourself.
                   other:
-                    - Your name.
+                    - The answer is your name. You hardly ever say it yourself.
           - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
-              - Your name.
+              - The answer is your name. You hardly ever say it yourself.
         unsure:
-          - Your name.
+          - The answer is your name. You hardly ever say it yourself.
         other:
           - text: Think of something you were given as a baby.
             followUp:
@@ -392,11 +392,11 @@
                     - Your name, exactly.
                 - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
-                    - Your name.
+                    - The answer is your name. You hardly ever say it yourself.
               unsure:
-                - Your name.
+                - The answer is your name. You hardly ever say it yourself.
               other:
-                - Your name.
+                - The answer is your name. You hardly ever say it yourself.
     - text: What has one eye but can't see?
       suggestions: [Give me a hint, Tell me the answer]
       followUp:
@@ -414,16 +414,16 @@
                         - Sharp! I was thinking of a needle.
                     - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
-                        - A needle.
+                        - It's a needle, with an eye for the thread.
                   unsure:
-                    - A needle.
+                    - It's a needle, with an eye for the thread.
                   other:
-                    - A needle.
+                    - It's a needle, with an eye for the thread.
           - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
-              - A needle.
+              - It's a needle, with an eye for the thread.
         unsure:
-          - A needle.
+          - It's a needle, with an eye for the thread.
         other:
           - text: Keep thinking. A tailor would know.
             followUp:
@@ -433,11 +433,11 @@
                     - Sharp! I was thinking of a needle.
                 - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
-                    - A needle.
+                    - It's a needle, with an eye for the thread.
               unsure:
-                - A needle.
+                - It's a needle, with an eye for the thread.
               other:
-                - A needle.
+                - It's a needle, with an eye for the thread.
     - text: What can you catch but never throw?
       suggestions: [Give me a hint, Tell me the answer]
       followUp:
@@ -455,16 +455,16 @@
                         - A cold, yes. Bless you.
                     - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
-                        - A cold.
+                        - The answer is a cold. May you never catch it.
                   unsure:
-                    - A cold.
+                    - The answer is a cold. May you never catch it.
                   other:
-                    - A cold.
+                    - The answer is a cold. May you never catch it.
           - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
-              - A cold.
+              - The answer is a cold. May you never catch it.
         unsure:
-          - A cold.
+          - The answer is a cold. May you never catch it.
         other:
           - text: The one I mean comes with sneezing.
             followUp:
@@ -474,11 +474,11 @@
                     - A cold, yes. Bless you.
                 - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
-                    - A cold.
+                    - The answer is a cold. May you never catch it.
               unsure:
-                - A cold.
+                - The answer is a cold. May you never catch it.
               other:
-                - A cold.
+                - The answer is a cold. May you never catch it.
     - text: What's full of holes but still holds water?
       suggestions: [Give me a hint, Tell me the answer]
       followUp:
@@ -496,16 +496,16 @@
                         - A sponge! You soaked that up.
                     - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
-                        - A sponge.
+                        - I had a sponge in mind.
                   unsure:
-                    - A sponge.
+                    - I had a sponge in mind.
                   other:
-                    - A sponge.
+                    - I had a sponge in mind.
           - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
-              - A sponge.
+              - I had a sponge in mind.
         unsure:
-          - A sponge.
+          - I had a sponge in mind.
         other:
           - text: Try looking beside the sink.
             followUp:
@@ -515,11 +515,11 @@
                     - A sponge! You soaked that up.
                 - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
-                    - A sponge.
+                    - I had a sponge in mind.
               unsure:
-                - A sponge.
+                - I had a sponge in mind.
               other:
-                - A sponge.
+                - I had a sponge in mind.
     - text: What travels round the world while staying in one corner?
       suggestions: [Give me a hint, Tell me the answer]
       followUp:
@@ -537,16 +537,16 @@
                         - A stamp! First class answer.
                     - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
-                        - A postage stamp.
+                        - It's a postage stamp.
                   unsure:
-                    - A postage stamp.
+                    - It's a postage stamp.
                   other:
-                    - A postage stamp.
+                    - It's a postage stamp.
           - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
-              - A postage stamp.
+              - It's a postage stamp.
         unsure:
-          - A postage stamp.
+          - It's a postage stamp.
         other:
           - text: "Here's a nudge: the corner belongs to an envelope."
             followUp:
@@ -556,11 +556,11 @@
                     - A stamp! First class answer.
                 - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
-                    - A postage stamp.
+                    - It's a postage stamp.
               unsure:
-                - A postage stamp.
+                - It's a postage stamp.
               other:
-                - A postage stamp.
+                - It's a postage stamp.
     - text: I'm tall when I'm young and short when I'm old. What am I?
       suggestions: [Give me a hint, Tell me the answer]
       followUp:
@@ -578,16 +578,16 @@
                         - Yes! A candle or a pencil, either will do.
                     - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
-                        - A candle.
+                        - I'm a candle, burning down as I age.
                   unsure:
-                    - A candle.
+                    - I'm a candle, burning down as I age.
                   other:
-                    - A candle.
+                    - I'm a candle, burning down as I age.
           - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
-              - A candle.
+              - I'm a candle, burning down as I age.
         unsure:
-          - A candle.
+          - I'm a candle, burning down as I age.
         other:
           - text: "One clue: I'm handy in a power cut."
             followUp:
@@ -597,11 +597,11 @@
                     - Yes! A candle or a pencil, either will do.
                 - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
-                    - A candle.
+                    - I'm a candle, burning down as I age.
               unsure:
-                - A candle.
+                - I'm a candle, burning down as I age.
               other:
-                - A candle.
+                - I'm a candle, burning down as I age.
     - text: What follows you all day in the sun and leaves you in the dark?
       suggestions: [Give me a hint, Tell me the answer]
       followUp:
@@ -619,16 +619,16 @@
                         - Your shadow, without a doubt.
                     - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
-                        - Your shadow.
+                        - It's your shadow.
                   unsure:
-                    - Your shadow.
+                    - It's your shadow.
                   other:
-                    - Your shadow.
+                    - It's your shadow.
           - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
-              - Your shadow.
+              - It's your shadow.
         unsure:
-          - Your shadow.
+          - It's your shadow.
         other:
           - text: Try looking at the ground behind you.
             followUp:
@@ -638,11 +638,11 @@
                     - Your shadow, without a doubt.
                 - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
-                    - Your shadow.
+                    - It's your shadow.
               unsure:
-                - Your shadow.
+                - It's your shadow.
               other:
-                - Your shadow.
+                - It's your shadow.
     - text: What breaks as soon as you say its name?
       suggestions: [Give me a hint, Tell me the answer]
       followUp:
@@ -660,16 +660,16 @@
                         - Silence! And now we've both broken it.
                     - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
-                        - Silence.
+                        - The answer is silence.
                   unsure:
-                    - Silence.
+                    - The answer is silence.
                   other:
-                    - Silence.
+                    - The answer is silence.
           - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
-              - Silence.
+              - The answer is silence.
         unsure:
-          - Silence.
+          - The answer is silence.
         other:
           - text: Keep thinking. Libraries are fond of it.
             followUp:
@@ -679,11 +679,11 @@
                     - Silence! And now we've both broken it.
                 - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
-                    - Silence.
+                    - The answer is silence.
               unsure:
-                - Silence.
+                - The answer is silence.
               other:
-                - Silence.
+                - The answer is silence.
     - text: What has cities but no houses, and rivers but no water?
       suggestions: [Give me a hint, Tell me the answer]
       followUp:
@@ -701,16 +701,16 @@
                         - A map! You found your way.
                     - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
-                        - A map.
+                        - I was describing a map.
                   unsure:
-                    - A map.
+                    - I was describing a map.
                   other:
-                    - A map.
+                    - I was describing a map.
           - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
-              - A map.
+              - I was describing a map.
         unsure:
-          - A map.
+          - I was describing a map.
         other:
           - text: Think of what you'd open when you're lost.
             followUp:
@@ -720,11 +720,11 @@
                     - A map! You found your way.
                 - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
-                    - A map.
+                    - I was describing a map.
               unsure:
-                - A map.
+                - I was describing a map.
               other:
-                - A map.
+                - I was describing a map.
     - text: What gets bigger the more you take out of it?
       suggestions: [Give me a hint, Tell me the answer]
       followUp:
@@ -742,16 +742,16 @@
                         - A hole, yes! Well dug.
                     - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
-                        - A hole.
+                        - It's a hole. Keep digging and it grows.
                   unsure:
-                    - A hole.
+                    - It's a hole. Keep digging and it grows.
                   other:
-                    - A hole.
+                    - It's a hole. Keep digging and it grows.
           - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
-              - A hole.
+              - It's a hole. Keep digging and it grows.
         unsure:
-          - A hole.
+          - It's a hole. Keep digging and it grows.
         other:
           - text: Think of what a spade makes.
             followUp:
@@ -761,11 +761,11 @@
                     - A hole, yes! Well dug.
                 - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
-                    - A hole.
+                    - It's a hole. Keep digging and it grows.
               unsure:
-                - A hole.
+                - It's a hole. Keep digging and it grows.
               other:
-                - A hole.
+                - It's a hole. Keep digging and it grows.
     - text: What is always coming but never arrives?
       suggestions: [Give me a hint, Tell me the answer]
       followUp:
@@ -783,16 +783,16 @@
                         - Tomorrow, yes. The day everyone starts exercising.
                     - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
-                        - Tomorrow.
+                        - It's tomorrow. By the time it gets here, it's today.
                   unsure:
-                    - Tomorrow.
+                    - It's tomorrow. By the time it gets here, it's today.
                   other:
-                    - Tomorrow.
+                    - It's tomorrow. By the time it gets here, it's today.
           - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
-              - Tomorrow.
+              - It's tomorrow. By the time it gets here, it's today.
         unsure:
-          - Tomorrow.
+          - It's tomorrow. By the time it gets here, it's today.
         other:
           - text: The thing I mean is only ever a day away.
             followUp:
@@ -802,11 +802,11 @@
                     - Tomorrow, yes. The day everyone starts exercising.
                 - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
-                    - Tomorrow.
+                    - It's tomorrow. By the time it gets here, it's today.
               unsure:
-                - Tomorrow.
+                - It's tomorrow. By the time it gets here, it's today.
               other:
-                - Tomorrow.
+                - It's tomorrow. By the time it gets here, it's today.
     - text: What runs but never walks, and has a bed but never sleeps?
       suggestions: [Give me a hint, Tell me the answer]
       followUp:
@@ -824,16 +824,16 @@
                         - A river! That flowed nicely.
                     - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
-                        - A river.
+                        - The answer's a river.
                   unsure:
-                    - A river.
+                    - The answer's a river.
                   other:
-                    - A river.
+                    - The answer's a river.
           - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
-              - A river.
+              - The answer's a river.
         unsure:
-          - A river.
+          - The answer's a river.
         other:
           - text: Keep going. It has a mouth and two banks as well.
             followUp:
@@ -843,11 +843,11 @@
                     - A river! That flowed nicely.
                 - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
-                    - A river.
+                    - The answer's a river.
               unsure:
-                - A river.
+                - The answer's a river.
               other:
-                - A river.
+                - The answer's a river.
     - text: What has four legs but can't walk?
       suggestions: [Give me a hint, Tell me the answer]
       followUp:
@@ -865,16 +865,16 @@
                         - That'll do! I was picturing a table.
                     - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
-                        - A table.
+                        - I was thinking of a table.
                   unsure:
-                    - A table.
+                    - I was thinking of a table.
                   other:
-                    - A table.
+                    - I was thinking of a table.
           - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
-              - A table.
+              - I was thinking of a table.
         unsure:
-          - A table.
+          - I was thinking of a table.
         other:
           - text: "A clue: you might eat your dinner at it."
             followUp:
@@ -884,11 +884,11 @@
                     - That'll do! I was picturing a table.
                 - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
-                    - A table.
+                    - I was thinking of a table.
               unsure:
-                - A table.
+                - I was thinking of a table.
               other:
-                - A table.
+                - I was thinking of a table.
     - text: What answers in every language but never speaks first?
       suggestions: [Give me a hint, Tell me the answer]
       followUp:
@@ -906,16 +906,16 @@
                         - An echo! An echo!
                     - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
-                        - An echo.
+                        - It's an echo.
                   unsure:
-                    - An echo.
+                    - It's an echo.
                   other:
-                    - An echo.
+                    - It's an echo.
           - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
-              - An echo.
+              - It's an echo.
         unsure:
-          - An echo.
+          - It's an echo.
         other:
           - text: Shout in a cave and you'll meet the one I mean.
             followUp:
@@ -925,11 +925,11 @@
                     - An echo! An echo!
                 - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
-                    - An echo.
+                    - It's an echo.
               unsure:
-                - An echo.
+                - It's an echo.
               other:
-                - An echo.
+                - It's an echo.
     - text: What has a head and a tail but no body?
       suggestions: [Give me a hint, Tell me the answer]
       followUp:
@@ -947,16 +947,16 @@
                         - A coin! Right on the money.
                     - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
-                        - A coin.
+                        - It's a coin, as in heads or tails.
                   unsure:
-                    - A coin.
+                    - It's a coin, as in heads or tails.
                   other:
-                    - A coin.
+                    - It's a coin, as in heads or tails.
           - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
-              - A coin.
+              - It's a coin, as in heads or tails.
         unsure:
-          - A coin.
+          - It's a coin, as in heads or tails.
         other:
           - text: Keep thinking. There may be one in your pocket.
             followUp:
@@ -966,11 +966,11 @@
                     - A coin! Right on the money.
                 - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
-                    - A coin.
+                    - It's a coin, as in heads or tails.
               unsure:
-                - A coin.
+                - It's a coin, as in heads or tails.
               other:
-                - A coin.
+                - It's a coin, as in heads or tails.
     - text: What goes up when the rain comes down?
       suggestions: [Give me a hint, Tell me the answer]
       followUp:
@@ -988,16 +988,16 @@
                         - An umbrella! You had that covered.
                     - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
-                        - An umbrella.
+                        - The answer is an umbrella.
                   unsure:
-                    - An umbrella.
+                    - The answer is an umbrella.
                   other:
-                    - An umbrella.
+                    - The answer is an umbrella.
           - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
-              - An umbrella.
+              - The answer is an umbrella.
         unsure:
-          - An umbrella.
+          - The answer is an umbrella.
         other:
           - text: Think of something you hold over your head.
             followUp:
@@ -1007,11 +1007,11 @@
                     - An umbrella! You had that covered.
                 - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
-                    - An umbrella.
+                    - The answer is an umbrella.
               unsure:
-                - An umbrella.
+                - The answer is an umbrella.
               other:
-                - An umbrella.
+                - The answer is an umbrella.
     - text: What has a thumb and four fingers but isn't alive?
       suggestions: [Give me a hint, Tell me the answer]
       followUp:
@@ -1029,16 +1029,16 @@
                         - A glove! A perfect fit.
                     - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
-                        - A glove.
+                        - It was a glove.
                   unsure:
-                    - A glove.
+                    - It was a glove.
                   other:
-                    - A glove.
+                    - It was a glove.
           - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
-              - A glove.
+              - It was a glove.
         unsure:
-          - A glove.
+          - It was a glove.
         other:
           - text: "Here's a clue: it's sold in pairs."
             followUp:
@@ -1048,11 +1048,11 @@
                     - A glove! A perfect fit.
                 - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
-                    - A glove.
+                    - It was a glove.
               unsure:
-                - A glove.
+                - It was a glove.
               other:
-                - A glove.
+                - It was a glove.
     - text: How many months of the year have 28 days?
       suggestions: [Give me a hint, Tell me the answer]
       followUp:
@@ -1111,16 +1111,16 @@
                         - That works! My answer was light.
                     - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
-                        - Light.
+                        - My answer is light.
                   unsure:
-                    - Light.
+                    - My answer is light.
                   other:
-                    - Light.
+                    - My answer is light.
           - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
-              - Light.
+              - My answer is light.
         unsure:
-          - Light.
+          - My answer is light.
         other:
           - text: The one I mean arrives when you press a switch.
             followUp:
@@ -1130,11 +1130,11 @@
                     - That works! My answer was light.
                 - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
-                    - Light.
+                    - My answer is light.
               unsure:
-                - Light.
+                - My answer is light.
               other:
-                - Light.
+                - My answer is light.
     - text: Ada's mother has four children. Three are called North, South and East. Who is the fourth?
       suggestions: [Give me a hint, Tell me the answer]
       followUp:
@@ -1234,16 +1234,16 @@
                         - Your word, yes. Well kept.
                     - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
-                        - Your word.
+                        - It's your word. You give it, then you keep it.
                   unsure:
-                    - Your word.
+                    - It's your word. You give it, then you keep it.
                   other:
-                    - Your word.
+                    - It's your word. You give it, then you keep it.
           - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
-              - Your word.
+              - It's your word. You give it, then you keep it.
         unsure:
-          - Your word.
+          - It's your word. You give it, then you keep it.
         other:
           - text: "A nudge for you: it's a bad thing to break."
             followUp:
@@ -1253,11 +1253,11 @@
                     - Your word, yes. Well kept.
                 - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
-                    - Your word.
+                    - It's your word. You give it, then you keep it.
               unsure:
-                - Your word.
+                - It's your word. You give it, then you keep it.
               other:
-                - Your word.
+                - It's your word. You give it, then you keep it.
     - text: What has a spine and plenty of leaves, but isn't a plant or an animal?
       suggestions: [Give me a hint, Tell me the answer]
       followUp:
@@ -1275,16 +1275,16 @@
                         - A book! You read my mind.
                     - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
-                        - A book.
+                        - It's a book, and the leaves are its pages.
                   unsure:
-                    - A book.
+                    - It's a book, and the leaves are its pages.
                   other:
-                    - A book.
+                    - It's a book, and the leaves are its pages.
           - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
-              - A book.
+              - It's a book, and the leaves are its pages.
         unsure:
-          - A book.
+          - It's a book, and the leaves are its pages.
         other:
           - text: Try looking on a shelf.
             followUp:
@@ -1294,11 +1294,11 @@
                     - A book! You read my mind.
                 - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
-                    - A book.
+                    - It's a book, and the leaves are its pages.
               unsure:
-                - A book.
+                - It's a book, and the leaves are its pages.
               other:
-                - A book.
+                - It's a book, and the leaves are its pages.
     - text: Feed me and I grow. Give me water and I die. What am I?
       suggestions: [Give me a hint, Tell me the answer]
       followUp:
@@ -1316,16 +1316,16 @@
                         - Fire! You're blazing.
                     - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                       replies:
-                        - Fire.
+                        - The answer is fire.
                   unsure:
-                    - Fire.
+                    - The answer is fire.
                   other:
-                    - Fire.
+                    - The answer is fire.
           - keywords: [give up, tell me, tell me the answer, what is the answer, what is it]
             replies:
-              - Fire.
+              - The answer is fire.
         unsure:
-          - Fire.
+          - The answer is fire.
         other:
           - text: "One more clue: I'm too hot to hold."
             followUp:
@@ -1335,11 +1335,11 @@
                     - Fire! You're blazing.
                 - keywords: [give up, tell me, tell me the answer, what is the answer, what is it, another hint]
                   replies:
-                    - Fire.
+                    - The answer is fire.
               unsure:
-                - Fire.
+                - The answer is fire.
               other:
-                - Fire.
+                - The answer is fire.
 
 - id: riddles.hint
   patterns:
