@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import path from 'node:path';
 import { getOrigin } from '../services/ports';
+import { BROWSER_ROUTES } from './browserRoutes';
 
 type Middleware = (
   request: IncomingMessage,
@@ -16,6 +17,7 @@ const FONT_PATHS = [
     .map(fileName => `assets/fonts/${fileName}`),
   'node_modules/@react-native-vector-icons/ionicons/fonts/Ionicons.ttf',
 ];
+const PDF_JS_FILE_NAMES = ['pdf.min.mjs', 'pdf.worker.min.mjs'];
 
 /** Serves the listed routes only. Metro on its own serves every file in the project. */
 export function addPreviewRoutes(serveBundle: Middleware): Middleware {
@@ -23,6 +25,17 @@ export function addPreviewRoutes(serveBundle: Middleware): Middleware {
     ['/', servePage],
     ['/dev/main.bundle', serveBundle],
     ['/dev/main.map', serveBundle],
+    ...BROWSER_ROUTES,
+    ...PDF_JS_FILE_NAMES.map(
+      fileName =>
+        [
+          `/pdfjs/${fileName}`,
+          createFileRoute(
+            `node_modules/pdfjs-dist/legacy/build/${fileName}`,
+            'text/javascript',
+          ),
+        ] as const,
+    ),
     ...FONT_PATHS.map(
       fontPath =>
         [`/${fontPath}`, createFileRoute(fontPath, 'font/ttf')] as const,

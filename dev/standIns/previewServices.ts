@@ -11,8 +11,12 @@ import { createDocumentPicker } from './documentPicker';
 import { createFileSystem } from './files';
 import { createImagePicker } from './imagePicker';
 import { LayoutDirectionView } from './LayoutDirectionView';
+import { PageLoader } from './PageLoader';
+import { createPdfRenderer } from './pdfRenderer';
+import { PdfView } from './PdfView';
 import { createSecretStorage } from './secrets';
 import { createSharing, readBrowserFile } from './sharing';
+import { createWebResources } from './webResources';
 import { WebView } from './WebView';
 
 const LIGHT_IMPACT_DURATION_MS = 10;
@@ -36,11 +40,15 @@ export function createPreviewServices(apiUrl: string): Services {
     imagePicker: createImagePicker(files),
     links: createLinks(),
     locale: createDeviceLocale(),
+    pdfRenderer: createPdfRenderer(files),
     secrets: createSecretStorage(),
     sharing: createSharing(files),
     storage: createStorage(),
+    webResources: createWebResources(),
     DatePicker,
     LayoutDirectionView,
+    PageLoader,
+    PdfView,
     WebView,
   };
 }

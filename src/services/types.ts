@@ -7,7 +7,13 @@ import type {
   ImagePicker,
   Sharing,
 } from './fileTypes';
-import type { WebViewProps } from './webTypes';
+import type {
+  PageLoaderProps,
+  PdfRenderer,
+  PdfViewProps,
+  WebResources,
+  WebViewProps,
+} from './webTypes';
 
 /** A call accepts at most 500 keys, and a value is at most 1 MB. */
 export interface KeyValueDatabase {
@@ -87,10 +93,14 @@ export interface Services {
   imagePicker: ImagePicker;
   links: Links;
   locale: DeviceLocale;
+  pdfRenderer: PdfRenderer;
   secrets: SecretStorage;
   sharing: Sharing;
   storage: KeyValueStorage;
+  webResources: WebResources;
   DatePicker: ComponentType<DatePickerProps>;
   LayoutDirectionView: ComponentType<LayoutDirectionViewProps>;
+  PageLoader: ComponentType<PageLoaderProps>;
+  PdfView: ComponentType<PdfViewProps>;
   WebView: ComponentType<WebViewProps>;
 }

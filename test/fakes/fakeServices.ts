@@ -11,9 +11,13 @@ import { createFakeHaptics } from './fakeHaptics';
 import { createFakeImagePicker } from './fakeImagePicker';
 import { FakeLayoutDirectionView } from './FakeLayoutDirectionView';
 import { createFakeLinks } from './fakeLinks';
+import { FakePageLoader } from './FakePageLoader';
+import { createFakePdfRenderer } from './fakePdfRenderer';
+import { FakePdfView } from './FakePdfView';
 import { createFakeSecretStorage } from './fakeSecretStorage';
 import { createFakeSharing } from './fakeSharing';
 import { createFakeStorage } from './fakeStorage';
+import { createFakeWebResources } from './fakeWebResources';
 import { FakeWebView } from './FakeWebView';
 
 /** The components import React Native. Under plain Node, import the other fakes directly. */
@@ -30,11 +34,15 @@ export function createFakeServices() {
     imagePicker: createFakeImagePicker(files),
     links: createFakeLinks(),
     locale: createFakeDeviceLocale(),
+    pdfRenderer: createFakePdfRenderer(files),
     secrets: createFakeSecretStorage(),
     sharing: createFakeSharing(files),
     storage: createFakeStorage(),
+    webResources: createFakeWebResources(),
     DatePicker: FakeDatePicker,
     LayoutDirectionView: FakeLayoutDirectionView,
+    PageLoader: FakePageLoader,
+    PdfView: FakePdfView,
     WebView: FakeWebView,
   } satisfies Services;
 }

@@ -1,1 +1,4 @@
-export type WebToPdfRoutes = Record<never, undefined>;
+export type WebToPdfRoutes = {
+  WebToPdf: undefined;
+  WebToPdfViewer: { pdfId: string };
+};

@@ -5,6 +5,14 @@ import type { WebViewProps } from '../webTypes';
 /** The URL of `source.html` and its anchors. iOS requests permission to load it. */
 const INLINE_DOCUMENT_URL = /^about:blank($|#|%23)/;
 
+export const ISOLATION_PROPS = {
+  incognito: true,
+  mediaCapturePermissionGrantType: 'deny' as const,
+  // Without these two, other schemes and target="_blank" links bypass onShouldStartLoadWithRequest.
+  originWhitelist: ['*'],
+  setSupportMultipleWindows: false,
+};
+
 export function WebView({
   source,
   accessibilityLabel,
@@ -13,13 +21,9 @@ export function WebView({
 }: WebViewProps): ReactNode {
   return (
     <SystemWebView
+      {...ISOLATION_PROPS}
       source={source}
       accessibilityLabel={accessibilityLabel}
-      incognito
-      mediaCapturePermissionGrantType="deny"
-      // Without these two, other schemes and target="_blank" links bypass onShouldStartLoadWithRequest.
-      originWhitelist={['*']}
-      setSupportMultipleWindows={false}
       onShouldStartLoadWithRequest={({ url }) =>
         INLINE_DOCUMENT_URL.test(url) || (onNavigationRequest?.(url) ?? false)
       }

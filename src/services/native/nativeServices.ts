@@ -15,9 +15,13 @@ import { createImagePicker } from './imagePicker';
 import { LayoutDirectionView } from './LayoutDirectionView';
 import { createLinks } from './links';
 import { createDeviceLocale } from './locale';
+import { PageLoader } from './PageLoader';
+import { createPdfRenderer } from './pdfRenderer';
+import { PdfView } from './PdfView';
 import { createSecretStorage } from './secrets';
 import { createSharing } from './sharing';
 import { createStorage } from './storage';
+import { createWebResources } from './webResources';
 import { WebView } from './WebView';
 
 export function createNativeServices(): Services {
@@ -36,11 +40,15 @@ export function createNativeServices(): Services {
     imagePicker: createImagePicker(),
     links: createLinks(),
     locale: createDeviceLocale(),
+    pdfRenderer: createPdfRenderer(files),
     secrets: createSecretStorage(),
     sharing: createSharing(files),
     storage: createStorage(),
+    webResources: createWebResources(),
     DatePicker,
     LayoutDirectionView,
+    PageLoader,
+    PdfView,
     WebView,
   };
 }
