@@ -12,6 +12,8 @@ export function createFileSystem(): VirtualFileSystem {
     setBytes: (path, bytes) => set(path, bytes, store),
     deleteFiles: paths => delMany(paths, store),
     listPaths: () => keys<string>(store),
+    digestSha256: async bytes =>
+      new Uint8Array(await crypto.subtle.digest('SHA-256', bytes)),
     async getFreeByteCount() {
       const { quota = 0, usage = 0 } = await navigator.storage.estimate();
       return quota - usage;

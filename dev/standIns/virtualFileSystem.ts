@@ -7,6 +7,7 @@ export interface ByteStore {
   setBytes(path: string, bytes: Uint8Array): Promise<void>;
   deleteFiles(paths: string[]): Promise<void>;
   listPaths(): Promise<string[]>;
+  digestSha256(bytes: Uint8Array<ArrayBuffer>): Promise<Uint8Array>;
   getFreeByteCount(): Promise<number>;
   getFileUri(path: string): Promise<string>;
 }
@@ -92,6 +93,12 @@ export function createVirtualFileSystem(store: ByteStore): VirtualFileSystem {
       return [...new Set(paths.map(path => path.replace(/\/.*/, '')))];
     },
     getFileSize: async path => (await readBytes(path)).length,
+    async getFileHash(path) {
+      const digest = await store.digestSha256(await readBytes(path));
+      return Array.from(digest, byte =>
+        byte.toString(16).padStart(2, '0'),
+      ).join('');
+    },
     getFreeByteCount: store.getFreeByteCount,
     getFileUri: store.getFileUri,
   };

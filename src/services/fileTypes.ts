@@ -9,6 +9,7 @@ export interface FileSystem {
   readonly documentDirectory: string;
   /** The system may empty it at any time. */
   readonly cacheDirectory: string;
+  /** The result contains U+FFFD when `encoding` is utf8 and the file is not valid UTF-8. */
   readFile(path: string, encoding: FileEncoding): Promise<string>;
   writeFile(
     path: string,
@@ -23,6 +24,8 @@ export interface FileSystem {
   /** Returns the names of the direct entries, or none when `directory` is missing. */
   listDirectory(directory: string): Promise<string[]>;
   getFileSize(path: string): Promise<number>;
+  /** Returns the SHA-256 digest of the file, in lowercase hexadecimal. */
+  getFileHash(path: string): Promise<string>;
   getFreeByteCount(): Promise<number>;
   /** Returns a URI from which an `Image` can load the file. */
   getFileUri(path: string): Promise<string>;

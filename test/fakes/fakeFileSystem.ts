@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { createVirtualFileSystem } from '../../dev/standIns/virtualFileSystem';
 import { convertPathToUri } from '../../src/services/native/fileUri';
 import { createWriteFailures } from './writeFailures';
@@ -28,6 +29,7 @@ export function createFakeFileSystem() {
     },
     deleteFiles: async paths => paths.forEach(deleteFile),
     listPaths: async () => [...contents.keys()],
+    digestSha256: async bytes => createHash('sha256').update(bytes).digest(),
     getFreeByteCount: async () => freeByteCount,
     getFileUri: async path => convertPathToUri(path),
   });

@@ -8,6 +8,7 @@ export const fs = {
   ls: jest.fn(),
   mkdir: jest.fn(),
   mv: jest.fn(),
+  hash: jest.fn(),
   readFile: jest.fn(),
   stat: jest.fn(),
   unlink: jest.fn(),

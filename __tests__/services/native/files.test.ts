@@ -29,6 +29,18 @@ test('reads with the given encoding', async () => {
   expect(fs.readFile).toHaveBeenCalledWith('/a.png', 'base64');
 });
 
+test('reads invalid UTF-8 on iOS as a replacement character', async () => {
+  fs.readFile.mockResolvedValue(undefined);
+
+  expect(await files.readFile('/a.csv', 'utf8')).toBe('\uFFFD');
+});
+
+test('hashes a file with SHA-256', async () => {
+  await files.getFileHash('/a.pdf');
+
+  expect(fs.hash).toHaveBeenCalledWith('/a.pdf', 'sha256');
+});
+
 describe.each([
   ['copyFile', fs.cp],
   ['moveFile', fs.mv],

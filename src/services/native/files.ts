@@ -41,7 +41,9 @@ export function createFileSystem(): FileSystem {
   return {
     documentDirectory: fs.dirs.DocumentDir,
     cacheDirectory: fs.dirs.CacheDir,
-    readFile: (path, encoding) => fs.readFile(path, encoding),
+    // For invalid UTF-8, Android substitutes U+FFFD and iOS resolves with no value.
+    readFile: async (path, encoding) =>
+      (await fs.readFile(path, encoding)) ?? '\uFFFD',
     async writeFile(path, content, encoding) {
       await fs.writeFile(path, content, encoding);
     },
@@ -63,6 +65,7 @@ export function createFileSystem(): FileSystem {
     async getFileSize(path) {
       return (await fs.stat(path)).size;
     },
+    getFileHash: path => fs.hash(path, 'sha256'),
     async getFreeByteCount() {
       // iOS reports the number `free`, and Android the string `internal_free`.
       const usage = await fs.df();
