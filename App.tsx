@@ -18,6 +18,7 @@ import { ConnectivityProvider } from './src/services/ConnectivityProvider';
 import { ServicesContext } from './src/services/ServicesContext';
 import type { Services } from './src/services/types';
 import { SettingsProvider } from './src/settings/SettingsProvider';
+import { useStores } from './src/storage/StoresContext';
 import { StoresProvider } from './src/storage/StoresProvider';
 import { ThemeProvider } from './src/theme/ThemeProvider';
 
@@ -28,16 +29,9 @@ export function App({ services }: { services: Services }): ReactNode {
         <ErrorBoundary FallbackComponent={FatalErrorScreen}>
           <StoresProvider>
             <SettingsProvider>
-              <QueryProvider>
-                <ToastProvider>
-                  <NavigationProvider>
-                    <OverlayProvider>
-                      <RootNavigator />
-                      <BackgroundTasks />
-                    </OverlayProvider>
-                  </NavigationProvider>
-                </ToastProvider>
-              </QueryProvider>
+              <ToastProvider>
+                <DatasetContent />
+              </ToastProvider>
             </SettingsProvider>
           </StoresProvider>
         </ErrorBoundary>
@@ -60,5 +54,20 @@ function DeviceProviders({ children }: PropsWithChildren): ReactNode {
         </SafeAreaProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
+  );
+}
+
+/** Starts again at Home, with no cached server data, when a restore or a wipe replaces the dataset. */
+function DatasetContent(): ReactNode {
+  const { dataset } = useStores();
+  return (
+    <QueryProvider key={dataset.id}>
+      <NavigationProvider>
+        <OverlayProvider>
+          <RootNavigator />
+          <BackgroundTasks />
+        </OverlayProvider>
+      </NavigationProvider>
+    </QueryProvider>
   );
 }

@@ -33,11 +33,21 @@ export interface SearchGroup {
   results: SearchResult[];
 }
 
+/** Something on the server that only this phone's credentials can delete. Its texts are translated. */
+export interface ServerResource {
+  id: string;
+  name: string;
+  /** Such as "Published site". */
+  kind: string;
+  deletionWarning: string;
+  deleteResource(): Promise<void>;
+}
+
 /** What a feature contributes to the app. It is read at start-up, so it loads no screen or content. */
 export interface FeatureDefinition {
   /** Each function loads its screen's module, the first time the screen opens. */
   screens: { [Name in RouteName]?: () => ComponentType<RouteProps<Name>> };
-  /** Every collection that the feature stores. Backup and Clear local data read this list. */
+  /** Every collection that the feature stores, its main one first. Backup and Clear local data read this list. */
   collections: Collection[];
   /** Every key that the feature keeps in secret storage. */
   secretKeys?: string[];
@@ -46,5 +56,6 @@ export interface FeatureDefinition {
   HomeCard?: ComponentType;
   /** Mounted while the app runs, whichever screen is open. Renders nothing. */
   BackgroundTask?: ComponentType;
+  listServerResources?(stores: Stores): Promise<ServerResource[]>;
   findSearchResults?(query: string, stores: Stores): Promise<SearchGroup[]>;
 }

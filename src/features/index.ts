@@ -1,3 +1,5 @@
+import { consentsCollection, settingsCollection } from '../settings/schemas';
+import type { Collection } from '../storage/collection';
 import { appBuilderFeature } from './appBuilder/feature';
 import { backupFeature } from './backup/feature';
 import { cbtFeature } from './cbt/feature';
@@ -39,3 +41,13 @@ export const FEATURES: FeatureDefinition[] = [
   backupFeature,
   crashReportsFeature,
 ];
+
+export const COLLECTIONS: Collection[] = [
+  settingsCollection,
+  consentsCollection,
+  ...FEATURES.flatMap(feature => feature.collections),
+];
+
+export const SECRET_KEYS = FEATURES.flatMap(
+  feature => feature.secretKeys ?? [],
+);

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useToast } from '../components/ToastProvider';
 
-interface AsyncAction<Arguments extends unknown[]> {
+export interface AsyncAction<Arguments extends unknown[]> {
   run(...args: Arguments): Promise<void>;
   isPending: boolean;
 }

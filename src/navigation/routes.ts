@@ -3,12 +3,10 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { AppBuilderRoutes } from '../features/appBuilder/routes';
-import type { BackupRoutes } from '../features/backup/routes';
 import type { CbtRoutes } from '../features/cbt/routes';
 import type { ChatRoutes } from '../features/chat/routes';
 import type { ConnectRoutes } from '../features/connect/routes';
 import type { CoursesRoutes } from '../features/courses/routes';
-import type { CrashReportsRoutes } from '../features/crashReports/routes';
 import type { FormsRoutes } from '../features/forms/routes';
 import type { ForumRoutes } from '../features/forum/routes';
 import type { InventoryRoutes } from '../features/inventory/routes';
@@ -23,7 +21,12 @@ import type { WebToPdfRoutes } from '../features/webToPdf/routes';
 
 type SharedRoutes = {
   Home: undefined;
+  Search: undefined;
   Settings: undefined;
+  About: undefined;
+  Backup: undefined;
+  ClearData: undefined;
+  Licences: undefined;
 };
 
 /** The parameters of every route of the root stack. */
@@ -43,9 +46,7 @@ export type Routes = SharedRoutes &
   IpLookupRoutes &
   MembersRoutes &
   ForumRoutes &
-  ConnectRoutes &
-  BackupRoutes &
-  CrashReportsRoutes;
+  ConnectRoutes;
 
 export type RouteName = keyof Routes;
 export type RouteProps<Name extends RouteName> = NativeStackScreenProps<

@@ -20,14 +20,31 @@ export const settingsSchema = z.object({
     .min(MIN_READING_FONT_SIZE)
     .max(MAX_READING_FONT_SIZE)
     .default(18),
+});
+
+const consentsSchema = z.object({
   areEnhancedRepliesEnabled: z.boolean().default(false),
   isCrashReportingEnabled: z.boolean().default(false),
 });
-export type Settings = z.infer<typeof settingsSchema>;
+export type Settings = z.infer<typeof settingsSchema> &
+  z.infer<typeof consentsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = {
+  ...settingsSchema.parse({}),
+  ...consentsSchema.parse({}),
+};
 
 export const SETTINGS_KEY = 'current';
 export const settingsCollection = defineCollection({
   databaseName: 'settings',
   name: 'settings',
   schema: settingsSchema,
+});
+
+/** Separate from the other settings, so that restoring a backup never turns an upload on. */
+export const consentsCollection = defineCollection({
+  databaseName: 'settings',
+  name: 'consents',
+  schema: consentsSchema,
+  isDeviceOnly: true,
 });

@@ -1,8 +1,14 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createWrite } from '../storage/collection';
 import { createLoadingSlice, type LoadingSlice } from '../storage/loadingSlice';
 import type { Stores } from '../storage/stores';
-import { SETTINGS_KEY, settingsCollection, settingsSchema } from './schemas';
+import {
+  consentsCollection,
+  DEFAULT_SETTINGS,
+  SETTINGS_KEY,
+  settingsCollection,
+} from './schemas';
 import type { Settings } from './schemas';
 
 interface SettingsState extends LoadingSlice {
@@ -16,19 +22,23 @@ export function createSettingsStore({
   const mutex = new Mutex();
   return createStore<SettingsState>((setState, getState) => ({
     ...createLoadingSlice(setState, async () => {
-      const settings = await records.getRecord(
-        settingsCollection,
-        SETTINGS_KEY,
-      );
-      if (settings) {
-        setState({ settings });
-      }
+      setState({
+        settings: {
+          ...DEFAULT_SETTINGS,
+          ...(await records.getRecord(settingsCollection, SETTINGS_KEY)),
+          ...(await records.getRecord(consentsCollection, SETTINGS_KEY)),
+        },
+      });
     }),
-    settings: settingsSchema.parse({}),
+    settings: DEFAULT_SETTINGS,
     updateSettings: change =>
       mutex.runExclusive(async () => {
+        await getState().ensureLoaded();
         const settings = { ...getState().settings, ...change };
-        await records.saveRecord(settingsCollection, SETTINGS_KEY, settings);
+        await records.saveGroup([
+          createWrite(settingsCollection, SETTINGS_KEY, settings),
+          createWrite(consentsCollection, SETTINGS_KEY, settings),
+        ]);
         setState({ settings });
       }),
   }));

@@ -31,12 +31,21 @@ export class RecordStorage {
     collection: Collection<Value>,
     keys: string[],
   ): Promise<Value[]> {
+    return [...(await this.getRecordsByKey(collection, keys)).values()];
+  }
+
+  async getRecordsByKey<Value>(
+    collection: Collection<Value>,
+    keys: string[],
+  ): Promise<Map<string, Value>> {
     const database = await this.openForReading(collection);
-    const storageKeys = keys.map(key => getStorageKey(collection, key));
-    const records: Value[] = [];
-    for (const batch of splitIntoBatches(storageKeys)) {
-      const values = await database.getMany(batch);
-      for (const storageKey of batch) {
+    const records = new Map<string, Value>();
+    for (const batch of splitIntoBatches(keys)) {
+      const values = await database.getMany(
+        batch.map(key => getStorageKey(collection, key)),
+      );
+      for (const key of batch) {
+        const storageKey = getStorageKey(collection, key);
         const json = values[storageKey];
         if (typeof json !== 'string') {
           continue;
@@ -45,7 +54,7 @@ export class RecordStorage {
         if (record === undefined) {
           this.reportUnreadableRecord(collection, storageKey, json);
         } else {
-          records.push(record);
+          records.set(key, record);
         }
       }
     }

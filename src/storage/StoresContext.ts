@@ -7,6 +7,11 @@ import type { StoreFactory, Stores } from './stores';
 export const [StoresContext, useStores] =
   createRequiredContext<Stores>('StoresContext');
 
+/** Provides a function that reopens the active dataset and restarts the app over it. */
+export const [ReloadStoresContext, useReloadStores] = createRequiredContext<
+  () => Promise<void>
+>('ReloadStoresContext');
+
 /** `selector` must return a stable reference: derive arrays and objects with `useMemo`. */
 export function useAppStore<State, Selection>(
   factory: StoreFactory<State>,

@@ -12,6 +12,8 @@ export interface Collection<Value = unknown> {
   schema: z.ZodType<Value>;
   /** Excludes the records from backups, and keeps them through a restore. */
   isDeviceOnly?: boolean;
+  /** Backs the records up, and on restore adds this phone's records to the backup's. */
+  isMergedOnRestore?: boolean;
   /** Returns the stored files that `record` refers to. */
   listFileNames?(record: Value): string[];
 }
@@ -59,4 +61,8 @@ export function parseRecord<Value>(
   } catch {
     return undefined;
   }
+}
+
+export function listDatabaseNames(collections: Collection[]): string[] {
+  return [...new Set(collections.map(collection => collection.databaseName))];
 }

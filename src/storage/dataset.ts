@@ -6,6 +6,8 @@ import { getSchemaVersion, MIGRATIONS, type Migration } from './migrations';
 
 const ROOT_DATABASE_NAME = 'mynah';
 const POINTER_KEY = 'activeDataset';
+/** Prefixes the ID of each dataset that is to be deleted unless it is the active one. */
+const DISPOSABLE_KEY_PREFIX = 'disposable:';
 
 const pointerSchema = z.object({
   datasetId: z.uuid(),
@@ -21,7 +23,7 @@ export interface Dataset {
   openDatabase(name: string): KeyValueDatabase;
 }
 
-export function getDataset(services: DatasetServices, id: string): Dataset {
+function getDataset(services: DatasetServices, id: string): Dataset {
   return {
     id,
     filesDirectory: `${services.files.documentDirectory}/${id}`,
@@ -54,19 +56,71 @@ export async function openActiveDataset(
   return dataset;
 }
 
-async function readPointer({
-  storage,
-}: DatasetServices): Promise<DatasetPointer | null> {
-  const database = storage.openDatabase(ROOT_DATABASE_NAME);
-  const json = (await database.getMany([POINTER_KEY]))[POINTER_KEY];
+/** Returns a new, empty dataset. `deleteInactiveDatasets` deletes it unless it has been activated. */
+export async function createInactiveDataset(
+  services: DatasetServices,
+): Promise<Dataset> {
+  const id = createId();
+  await openRootDatabase(services).setMany({
+    [DISPOSABLE_KEY_PREFIX + id]: id,
+  });
+  return getDataset(services, id);
+}
+
+/** Replaces the active dataset in one write. `nextDataset` must be at the current schema version. */
+export function switchDataset(
+  services: DatasetServices,
+  activeDataset: Dataset,
+  nextDataset: Dataset,
+): Promise<void> {
+  const pointer: DatasetPointer = {
+    datasetId: nextDataset.id,
+    schemaVersion: getSchemaVersion(MIGRATIONS),
+  };
+  return openRootDatabase(services).setMany({
+    [POINTER_KEY]: JSON.stringify(pointer),
+    [DISPOSABLE_KEY_PREFIX + activeDataset.id]: activeDataset.id,
+  });
+}
+
+export async function deleteInactiveDatasets(
+  services: DatasetServices,
+  databaseNames: string[],
+): Promise<void> {
+  const rootDatabase = openRootDatabase(services);
+  const keys = await rootDatabase.getAllKeys();
+  const activeId = (await readPointer(services))?.datasetId;
+  const inactiveIds = keys
+    .filter(key => key.startsWith(DISPOSABLE_KEY_PREFIX))
+    .map(key => key.slice(DISPOSABLE_KEY_PREFIX.length))
+    .filter(id => id !== activeId);
+  for (const id of inactiveIds) {
+    const dataset = getDataset(services, id);
+    for (const name of databaseNames) {
+      await dataset.openDatabase(name).clear();
+    }
+    await services.files.deletePath(dataset.filesDirectory);
+    await rootDatabase.removeMany([DISPOSABLE_KEY_PREFIX + id]);
+  }
+}
+
+function openRootDatabase({ storage }: DatasetServices): KeyValueDatabase {
+  return storage.openDatabase(ROOT_DATABASE_NAME);
+}
+
+async function readPointer(
+  services: DatasetServices,
+): Promise<DatasetPointer | null> {
+  const values = await openRootDatabase(services).getMany([POINTER_KEY]);
+  const json = values[POINTER_KEY];
   return json ? pointerSchema.parse(JSON.parse(json)) : null;
 }
 
 function writePointer(
-  { storage }: DatasetServices,
+  services: DatasetServices,
   pointer: DatasetPointer,
 ): Promise<void> {
-  return storage
-    .openDatabase(ROOT_DATABASE_NAME)
-    .setMany({ [POINTER_KEY]: JSON.stringify(pointer) });
+  return openRootDatabase(services).setMany({
+    [POINTER_KEY]: JSON.stringify(pointer),
+  });
 }

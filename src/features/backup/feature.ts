@@ -1,6 +1,7 @@
 import type { FeatureDefinition } from '../featureDefinition';
+import { backupLogCollection } from './schemas';
 
 export const backupFeature: FeatureDefinition = {
   screens: {},
-  collections: [],
+  collections: [backupLogCollection],
 };

@@ -24,6 +24,11 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactNode {
       startAction={null}
       actions={[
         {
+          icon: 'search-outline',
+          label: t('search.title'),
+          onPress: () => navigation.navigate('Search'),
+        },
+        {
           icon: 'settings-outline',
           label: t('settings'),
           onPress: () => navigation.navigate('Settings'),

@@ -1,1 +1,0 @@
-export type BackupRoutes = Record<never, undefined>;

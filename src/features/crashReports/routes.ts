@@ -1,1 +1,0 @@
-export type CrashReportsRoutes = Record<never, undefined>;
