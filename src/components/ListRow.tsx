@@ -17,6 +17,8 @@ interface ListRowProps {
   titleStyle?: StyleProp<TextStyle>;
   /** A string, or `Text` spans. */
   subtitle?: ReactNode;
+  /** A further line under `subtitle`, never truncated. */
+  detail?: string;
   /** Content inside the pressable area, such as an `IconTile` or a `Badge`. */
   startContent?: ReactNode;
   endContent?: ReactNode;
@@ -33,6 +35,7 @@ export function ListRow({
   title,
   titleStyle,
   subtitle,
+  detail,
   startContent,
   endContent,
   startControl,
@@ -55,6 +58,11 @@ export function ListRow({
           {subtitle ? (
             <AppText variant="caption" color="textMuted" numberOfLines={2}>
               {subtitle}
+            </AppText>
+          ) : null}
+          {detail ? (
+            <AppText variant="caption" color="textMuted">
+              {detail}
             </AppText>
           ) : null}
         </Column>
