@@ -1,1 +1,4 @@
-export type TodosRoutes = Record<never, undefined>;
+export type TodosRoutes = {
+  /** `todoId` opens that task's sheet over the list. */
+  Todos: { todoId: string } | undefined;
+};
