@@ -1,4 +1,5 @@
-export type DecimalSeparator = '.' | ',';
+export const DECIMAL_SEPARATORS = ['.', ','] as const;
+export type DecimalSeparator = (typeof DECIMAL_SEPARATORS)[number];
 
 // The groups are the sign, the integer part and the fraction. A grouped integer
 // ends in three digits, and its inner groups have two (India) or three.

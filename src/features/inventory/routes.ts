@@ -1,1 +1,8 @@
-export type InventoryRoutes = Record<never, undefined>;
+import type { ItemTable } from './import/itemTable';
+
+export type InventoryRoutes = {
+  Inventory: undefined;
+  InventoryItem: { itemId: string };
+  InventoryImport: undefined;
+  InventoryImportPreview: { table: ItemTable };
+};

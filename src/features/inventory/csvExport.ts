@@ -1,0 +1,84 @@
+import { formatISO9075 } from 'date-fns/formatISO9075';
+import { i18n } from '../../i18n/i18n';
+import type { Stores } from '../../storage/stores';
+import { getCalendarDate } from '../../utils/calendarDate';
+import { compareStrings } from '../../utils/compareStrings';
+import { shareCsv, type CsvRow } from '../../utils/csv';
+import { ITEM_FIELDS } from './inputSchemas';
+import { readLatestMoves } from './inventoryRepository';
+import { loadInventory } from './inventoryStore';
+import { listItems, requireItem } from './itemIndex';
+import { getMoveLabel } from './labels';
+import type { InventoryItem, StockMove } from './schemas';
+import { getSignedQuantity } from './stockRules';
+
+const MOVE_FIELDS = [
+  'date',
+  'name',
+  'sku',
+  'kind',
+  'change',
+  'balance',
+  'note',
+] as const;
+
+export async function exportItems(stores: Stores): Promise<void> {
+  const items = listItems(await loadInventory(stores));
+  const date = getCalendarDate(new Date());
+  await shareCsv(
+    stores.services,
+    i18n.t('inventory:export.itemsFile', { date }),
+    [
+      ITEM_FIELDS.map(field => i18n.t(`inventory:fields.${field}`)),
+      ...items.map(createItemRow),
+    ],
+  );
+}
+
+/** Lists every move, oldest first and in the phone's timezone. */
+export async function exportMoves(stores: Stores): Promise<void> {
+  const inventory = await loadInventory(stores);
+  const moves = await readLatestMoves(
+    stores.records,
+    listItems(inventory),
+    Infinity,
+  );
+  moves.sort(
+    (first, second) =>
+      compareStrings(first.createdAt, second.createdAt) ||
+      first.sequence - second.sequence,
+  );
+  const date = getCalendarDate(new Date());
+  await shareCsv(
+    stores.services,
+    i18n.t('inventory:export.movesFile', { date }),
+    [
+      MOVE_FIELDS.map(field => i18n.t(`inventory:fields.${field}`)),
+      ...moves.map(move =>
+        createMoveRow(move, requireItem(inventory.itemsById, move.itemId)),
+      ),
+    ],
+  );
+}
+
+function createItemRow(item: InventoryItem): CsvRow {
+  // A fraction of three digits is padded, because 1.125 could be read back as 1125.
+  const unitCost = String(item.unitCost).replace(
+    /\.\d{3}$/,
+    fraction => `${fraction}0`,
+  );
+  const cells = { ...item, unitCost };
+  return ITEM_FIELDS.map(field => cells[field]);
+}
+
+function createMoveRow(move: StockMove, { name, sku }: InventoryItem): CsvRow {
+  return [
+    formatISO9075(move.createdAt),
+    name,
+    sku,
+    getMoveLabel(move),
+    getSignedQuantity(move),
+    move.balance,
+    move.note,
+  ];
+}

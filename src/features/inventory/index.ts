@@ -1,0 +1,5 @@
+export { loadInventory } from './inventoryStore';
+export { listItems } from './itemIndex';
+export { findItems, listLowStockItems, openItem } from './itemSearch';
+export type { InventoryItem, MoveReference, StockMove } from './schemas';
+export { isLowStock } from './stockRules';
