@@ -51,6 +51,7 @@ describe('layout', () => {
       'a repeated header',
       'Name,SKU,Cost,Qty\nRice,007,1500.5,4\nName,SKU,Cost,Qty',
     ],
+    ['a line of dashes', 'Name,SKU,Cost,Qty\n-----\nRice,007,1500.5,4'],
   ])('reads %s', (_description, text) => {
     expect(planCsvImport(text)).toMatchObject({
       added: [{ draft: RICE }],

@@ -43,14 +43,19 @@ export function parseItemTable(text: string): ItemTable {
       i18n.t('inventory:import.errors.tooManyRows', { limit: MAX_ROW_COUNT }),
     );
   }
-  const headerText = header.cells.join();
   return {
     ...table,
-    rows: rows.filter(row => row.cells.join() !== headerText),
+    rows: rows.filter(row => isDataRow(row.cells, header.cells)),
     columns: ITEM_FIELDS.flatMap(
       field => findColumn(header.cells, field) ?? [],
     ),
   };
+}
+
+/** False for a repeated header, and for a row of only punctuation, such as a line of dashes. */
+function isDataRow(cells: string[], headerCells: string[]): boolean {
+  const text = cells.join();
+  return text !== headerCells.join() && /[\p{L}\p{N}]/u.test(text);
 }
 
 function scoreHeader(cells: string[]): number {
