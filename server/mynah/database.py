@@ -1,19 +1,22 @@
 """The model base class, the connection pool and the per-request transaction."""
 
 from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import datetime
+from enum import StrEnum
 from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy import URL, DateTime, MetaData, Text, make_url
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, func, make_url
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
     async_sessionmaker,
     create_async_engine,
 )
-from sqlalchemy.orm import DeclarativeBase, registry
+from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_SIZE = 10
@@ -28,12 +31,19 @@ CONSTRAINT_NAMING_CONVENTION = {
 }
 
 SessionFactory = async_sessionmaker[AsyncSession]
+# Unlike now(), clock_timestamp() is read after the transaction has acquired its locks.
+InsertionTime = Annotated[datetime, mapped_column(server_default=func.clock_timestamp())]
 
 
 class Model(DeclarativeBase):
     registry = registry(
         metadata=MetaData(naming_convention=CONSTRAINT_NAMING_CONVENTION),
-        type_annotation_map={datetime: DateTime(timezone=True), str: Text},
+        type_annotation_map={
+            datetime: DateTime(timezone=True),
+            str: Text,
+            list[str]: ARRAY(Text),
+            StrEnum: Enum(StrEnum, native_enum=False, length=20),
+        },
     )
 
 
@@ -46,15 +56,27 @@ def build_engine_url(database_url: str) -> URL:
     )
 
 
-def create_database_engine(database_url: str) -> AsyncEngine:
+def create_database_engine(
+    database_url: str, *, pool_size: int = POOL_SIZE, isolation_level: str = "READ COMMITTED"
+) -> AsyncEngine:
     return create_async_engine(
         build_engine_url(database_url),
         hide_parameters=True,
-        pool_size=POOL_SIZE,
+        isolation_level=isolation_level,
+        pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_pre_ping=True,
     )
+
+
+@asynccontextmanager
+async def open_session_factory(database_url: str) -> AsyncIterator[SessionFactory]:
+    engine = create_database_engine(database_url)
+    try:
+        yield async_sessionmaker(engine, expire_on_commit=False)
+    finally:
+        await engine.dispose()
 
 
 async def get_session_factory(connection: HTTPConnection) -> SessionFactory:

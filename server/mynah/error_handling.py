@@ -17,6 +17,7 @@ from mynah.errors import (
     DatabaseUnavailableError,
     ErrorResponse,
     InternalError,
+    InvalidCredentialsError,
     InvalidRequestError,
     MethodNotAllowedError,
     NotFoundError,
@@ -38,6 +39,8 @@ async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
 async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
     issue = error.errors()[0]
     field_name = next(part for part in reversed(issue["loc"]) if isinstance(part, str))
+    if field_name.startswith("X-Device-"):
+        return create_error_response(InvalidCredentialsError())
     return create_error_response(InvalidRequestError(f"Check {field_name!r}: {issue['msg']}."))
 
 

@@ -1,12 +1,20 @@
 """Base classes of the API's schemas: snake_case in Python and camelCase in JSON."""
 
 import re
+from datetime import UTC, datetime
+from typing import Annotated
 
-from pydantic import BaseModel, ConfigDict, field_validator
+from pydantic import UUID4, AfterValidator, BaseModel, ConfigDict, Field, field_validator
 from pydantic.alias_generators import to_camel
 
 # Valid in a JSON string, but not in PostgreSQL text.
 NUL_OR_SURROGATE_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
+
+UtcDateTime = Annotated[datetime, AfterValidator(lambda value: value.astimezone(UTC))]
+ClientGeneratedId = Annotated[
+    UUID4 | None,
+    Field(description="A request that repeats this ID returns the first result."),
+]
 
 
 class CamelCaseSchema(BaseModel):
@@ -17,6 +25,8 @@ class CamelCaseSchema(BaseModel):
 
 class RequestSchema(CamelCaseSchema):
     """A request body, or query parameters when annotated with `Query()`."""
+
+    model_config = ConfigDict(str_strip_whitespace=True)
 
     @field_validator("*")
     @classmethod
