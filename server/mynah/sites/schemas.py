@@ -1,0 +1,6 @@
+from mynah.schemas import ResponseSchema
+
+
+class SiteResponse(ResponseSchema):
+    url: str
+    management_token: str
