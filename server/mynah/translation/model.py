@@ -1,0 +1,66 @@
+"""One model, and the adaptation of text to the characters that its vocabulary has."""
+
+import unicodedata
+from pathlib import Path
+
+from fxtranslate import Translator
+
+from mynah.translation.protected_spans import build_span_pattern
+from mynah.translation.sentences import translate_text
+
+PLAIN_PUNCTUATION = {
+    **dict.fromkeys("\u2018\u2019", "'"),
+    **dict.fromkeys("“”„«»", '"'),
+    **dict.fromkeys("\u2013\u2014", "-"),
+    **dict.fromkeys("¿¡", ""),
+    "!": ".",
+}
+
+
+def read_model_file(directory: Path, *prefixes: str) -> bytes:
+    return next(path for path in directory.iterdir() if path.name.startswith(prefixes)).read_bytes()
+
+
+class TranslationModel:
+    def __init__(self, directory: Path) -> None:
+        self._source_vocabulary = read_model_file(directory, "vocab.", "srcvocab.")
+        # A lexical shortlist would halve the time, but mistranslates single words such as "Rice".
+        self._translator = Translator(
+            read_model_file(directory, "model."),
+            self._source_vocabulary,
+            read_model_file(directory, "vocab.", "trgvocab."),
+        )
+
+    def translate_text(self, text: str) -> str:
+        text = unicodedata.normalize("NFC", text)
+        substitutes = {character: self._find_substitute(character) for character in set(text)}
+        span_pattern = build_span_pattern(
+            character for character, substitute in substitutes.items() if substitute is None
+        )
+        table = str.maketrans(substitutes)
+        return translate_text(
+            text, span_pattern, lambda sentence: self._translate_sentence(sentence, table)
+        )
+
+    def _translate_sentence(self, sentence: str, substitution_table: dict[int, str | None]) -> str:
+        # Models copy a sentence in capitals instead of translating it.
+        is_uppercase = " " in sentence and all(map(str.isupper, filter(str.isalpha, sentence)))
+        source = sentence.capitalize() if is_uppercase else sentence
+        output = self._translator.translate_long(source.translate(substitution_table)).strip()
+        if sentence.endswith("!") and output.endswith("."):
+            output = output.removesuffix(".") + "!"
+        return output.upper() if is_uppercase else output
+
+    def _find_substitute(self, character: str) -> str | None:
+        """Return `character` or its nearest form in the vocabulary, or None if there is none."""
+        if not character.isprintable():
+            return character
+        candidates = [character, character.lower(), PLAIN_PUNCTUATION.get(character, character)]
+        return next(filter(self._is_in_vocabulary, candidates), None)
+
+    def _is_in_vocabulary(self, text: str) -> bool:
+        # SentencePiece applies NFKC. Its file holds a piece as: tag 0x0a, length, text, tag 0x15.
+        pieces = [character.encode() for character in unicodedata.normalize("NFKC", text).strip()]
+        return all(
+            b"\x0a%c%b\x15" % (len(piece), piece) in self._source_vocabulary for piece in pieces
+        )
