@@ -11,14 +11,15 @@ import { ensureSigningKey } from './signingKey';
 const DATABASE_HINT =
   'Start PostgreSQL with a role for your user (sudo -u postgres createuser --createdb $USER), or set DATABASE_URL.';
 
-/** Returns the command that serves the API, with `settings` as environment variables. */
-export function createApiCommand(
-  serveOptions: string,
-  settings: Record<string, string>,
+/** Returns a command of the server's CLI, with `settings` as environment variables. */
+export function createServerCommand(
+  name: string,
+  commandArguments: string,
+  settings: Record<string, string> = {},
 ): ConcurrentlyCommandInput {
   return {
-    name: 'api',
-    command: `${PYTHON_PATH} -m mynah serve ${serveOptions}`,
+    name,
+    command: `${PYTHON_PATH} -m mynah ${commandArguments}`,
     cwd: SERVER_DIRECTORY,
     env: settings,
   };
@@ -37,9 +38,10 @@ export function prepareServerCommands(): ConcurrentlyCommandInput[] {
     return [];
   }
   return [
-    createApiCommand(`--port ${getPort('API_PORT')} --reload`, {
+    createServerCommand('api', `serve --port ${getPort('API_PORT')} --reload`, {
       CORS_ORIGINS: `${getOrigin('PREVIEW_PORT')},http://localhost:${getPort('PREVIEW_PORT')}`,
     }),
+    createServerCommand('jobs', 'worker'),
   ];
 }
 

@@ -9,6 +9,11 @@ database_url = context.config.attributes.get("database_url") or load_settings().
 engine = create_engine(build_engine_url(database_url), poolclass=NullPool)
 
 with engine.connect() as connection:
-    context.configure(connection=connection, target_metadata=Model.metadata)
+    context.configure(
+        connection=connection,
+        target_metadata=Model.metadata,
+        # Celery's PostgreSQL broker manages its own tables.
+        include_name=lambda name, _type, _parents: not (name or "").startswith("kombu_"),
+    )
     with context.begin_transaction():
         context.run_migrations()

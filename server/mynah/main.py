@@ -1,27 +1,54 @@
 """Assembles the application from the features' routers."""
 
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import aclosing, asynccontextmanager, nullcontext
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
-from sqlalchemy.ext.asyncio import async_sessionmaker
 from starlette.types import ASGIApp
 
-from mynah.database import create_database_engine
+from mynah.attachments.router import router as attachments_router
+from mynah.chat.router import router as chat_router
+from mynah.chat.service import ChatModelClient
+from mynah.connect.router import router as connect_router
+from mynah.crash_reports.router import router as crash_reports_router
+from mynah.database import open_session_factory
 from mynah.error_handling import BodyLimitResponseMiddleware, register_error_handlers
 from mynah.errors import ErrorResponse
+from mynah.events.router import router as events_router
+from mynah.events.service import EventListener
+from mynah.forum.router import router as forum_router
 from mynah.health.router import router as health_router
+from mynah.ip_lookup.router import router as ip_lookup_router
 from mynah.logs import RequestLogMiddleware
+from mynah.members.router import router as members_router
+from mynah.moderation.router import router as moderation_router
+from mynah.rate_limits.service import RateLimiter
 from mynah.settings import Settings
+from mynah.shortener.router import router as shortener_router
+from mynah.sites.router import router as sites_router
+from mynah.translation.engine_pool import EnginePool
+from mynah.translation.router import router as translation_router
 
 # An upload route overrides this with its own `max_body_size`.
 DEFAULT_MAX_BODY_BYTES = 1024**2
 
 ROUTERS = [
+    attachments_router,
+    chat_router,
+    connect_router,
+    crash_reports_router,
+    events_router,
+    forum_router,
     health_router,
+    ip_lookup_router,
+    members_router,
+    moderation_router,
+    shortener_router,
+    sites_router,
+    translation_router,
 ]
 
 
@@ -29,10 +56,15 @@ ROUTERS = [
 async def manage_resources(api: FastAPI) -> AsyncIterator[None]:
     """Hold the resources that a worker's requests share, from start-up to shutdown."""
     settings: Settings = api.state.settings
-    engine = create_database_engine(settings.database_url)
-    api.state.session_factory = async_sessionmaker(engine, expire_on_commit=False)
-    yield
-    await engine.dispose()
+    chat_model = aclosing(ChatModelClient(settings)) if settings.chat_model_url else nullcontext()
+    async with (
+        open_session_factory(settings.database_url) as api.state.session_factory,
+        aclosing(RateLimiter(settings)) as api.state.rate_limiter,
+        aclosing(EventListener(settings.database_url)) as api.state.event_listener,
+        aclosing(EnginePool(settings)) as api.state.engine_pool,
+        chat_model as api.state.chat_model,
+    ):
+        yield
 
 
 def get_operation_id(route: APIRoute) -> str:

@@ -1,5 +1,6 @@
 """Fixtures for every test. A module changes a setting by overriding the `settings` fixture."""
 
+import asyncio
 import secrets
 
 import pytest
@@ -10,6 +11,8 @@ from mynah.cli import cli
 from mynah.main import create_api, wrap_in_middleware
 from mynah.settings import Settings
 from tests.support.database import get_test_database_url, reset_database, truncate_tables
+
+pytest_plugins = ["tests.support.community", "tests.support.servers"]
 
 
 @pytest.fixture(scope="session")
@@ -31,8 +34,14 @@ def unavailable_database_url(unused_tcp_port):
 
 
 @pytest.fixture
-def settings(database_url):
-    return Settings(_env_file=None, database_url=database_url, signing_key=secrets.token_hex(32))
+def settings(database_url, tmp_path):
+    return Settings(
+        _env_file=None,
+        database_url=database_url,
+        signing_key=secrets.token_hex(32),
+        media_directory=tmp_path / "media",
+        translation_model_directory=tmp_path / "models",
+    )
 
 
 @pytest.fixture
@@ -60,11 +69,18 @@ def run_command(settings):
     default_environment = {
         "DATABASE_URL": settings.database_url,
         "SIGNING_KEY": settings.signing_key.get_secret_value(),
+        "MEDIA_DIRECTORY": str(settings.media_directory),
+        "TRANSLATION_MODEL_DIRECTORY": str(settings.translation_model_directory),
     }
 
-    def run_command(*arguments, **environment):
-        return CliRunner().invoke(
-            cli, arguments, env=default_environment | environment, catch_exceptions=False
+    async def run_command(*arguments, **environment):
+        # A command starts its own event loop, so it needs a thread that has none.
+        return await asyncio.to_thread(
+            CliRunner().invoke,
+            cli,
+            arguments,
+            env=default_environment | environment,
+            catch_exceptions=False,
         )
 
     return run_command

@@ -15,31 +15,33 @@ def missing_database_url(database_url):
         connection.execute(f'DROP DATABASE IF EXISTS "{make_url(missing_database_url).database}"')
 
 
-def test_migrate_creates_missing_database_on_request(run_command, missing_database_url):
-    run_command("migrate", "--create", DATABASE_URL=missing_database_url)
+async def test_migrate_creates_missing_database_on_request(run_command, missing_database_url):
+    await run_command("migrate", "--create", DATABASE_URL=missing_database_url)
 
     with psycopg.connect(missing_database_url) as connection:
         row = connection.execute("SELECT to_regclass('alembic_version')::text").fetchone()
     assert row == ("alembic_version",)
 
 
-def test_migrate_reports_unavailable_database_in_one_line(run_command, unavailable_database_url):
-    result = run_command("migrate", DATABASE_URL=unavailable_database_url)
+async def test_migrate_reports_unavailable_database_in_one_line(
+    run_command, unavailable_database_url
+):
+    result = await run_command("migrate", DATABASE_URL=unavailable_database_url)
 
     [line] = result.output.splitlines()
     assert result.exit_code == 1
     assert line.startswith("PostgreSQL error: connection failed")
 
 
-def test_invalid_setting_is_named_without_its_value(run_command):
-    result = run_command("migrate", DATABASE_URL="mysql://user:password@database.test/mynah")
+async def test_invalid_setting_is_named_without_its_value(run_command):
+    result = await run_command("migrate", DATABASE_URL="mysql://user:password@database.test/mynah")
 
     assert result.output.startswith("Invalid settings: DATABASE_URL")
     assert "password" not in result.output
 
 
-def test_openapi_declares_refusal_schema_on_every_operation(run_command):
-    document = json.loads(run_command("openapi").output)
+async def test_openapi_declares_refusal_schema_on_every_operation(run_command):
+    document = json.loads((await run_command("openapi")).output)
 
     schema_references = {
         operation["responses"]["default"]["content"]["application/json"]["schema"]["$ref"]

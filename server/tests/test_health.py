@@ -1,5 +1,6 @@
-import psycopg
 import pytest
+
+from tests.support.database import terminate_connections
 
 
 async def test_reports_ok(client):
@@ -10,12 +11,7 @@ async def test_reports_ok(client):
 
 async def test_recovers_after_database_closes_pooled_connections(client, database_url):
     await client.get("/health")
-    async with await psycopg.AsyncConnection.connect(database_url) as connection:
-        await connection.execute(
-            "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
-            " WHERE datname = current_database() AND usename = current_user"
-            " AND pid <> pg_backend_pid()"
-        )
+    await terminate_connections(database_url)
 
     response = await client.get("/health")
 

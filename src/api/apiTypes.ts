@@ -28,13 +28,21 @@ type ParameterOptions<Parameters> = {
   ]: Parameters[Location];
 };
 
+type OptionalBodyOptions<Operation> = Operation extends { requestBody?: never }
+  ? unknown
+  : Operation extends {
+        requestBody?: { content: { 'application/json': infer Body } };
+      }
+    ? { body?: Body }
+    : never;
+
 type BodyOptions<Operation> = Operation extends {
   requestBody: { content: infer Content };
 }
   ? Content extends { 'application/json': infer Body }
     ? { body: Body }
     : { file: UploadFile }
-  : unknown;
+  : OptionalBodyOptions<Operation>;
 
 export interface CancellationOptions {
   /** Defaults to 20,000. */

@@ -30,6 +30,16 @@ def truncate_tables(database_url):
             connection.execute(f"TRUNCATE {table_names} RESTART IDENTITY")
 
 
+async def terminate_connections(database_url):
+    """Close every connection to the database, as a restart of PostgreSQL would."""
+    async with await psycopg.AsyncConnection.connect(database_url) as connection:
+        await connection.execute(
+            "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
+            " WHERE datname = current_database() AND usename = current_user"
+            " AND pid <> pg_backend_pid()"
+        )
+
+
 if __name__ == "__main__":
     end_to_end_database_url = get_test_database_url("_e2e")
     with exit_on_database_error():

@@ -1,0 +1,28 @@
+"""ASGI applications on loopback ports, for tests that need a real socket."""
+
+import socket
+from contextlib import AsyncExitStack, asynccontextmanager
+
+import pytest
+import uvicorn
+
+
+@asynccontextmanager
+async def run_server(app, **config_options):
+    config = uvicorn.Config(app, log_config=None, access_log=False, **config_options)
+    config.load()
+    server = uvicorn.Server(config)
+    server.lifespan = config.lifespan_class(config)
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        await server.startup([listener])
+        try:
+            yield f"http://127.0.0.1:{listener.getsockname()[1]}"
+        finally:
+            await server.shutdown()
+
+
+@pytest.fixture
+async def start_server():
+    """Serve an application until the test ends, and return its origin."""
+    async with AsyncExitStack() as stack:
+        yield lambda app, **options: stack.enter_async_context(run_server(app, **options))
