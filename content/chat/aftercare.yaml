@@ -4,6 +4,7 @@
 - id: aftercare.retraction
   match:
     - (was|am|just|only) (just |only )?(joking|kidding|playing|exaggerating|testing)|^(jk|joking|kidding)$|(was|is) (just |only )?a joke|na joke|figure of speech|not (literally|what i meant)|did not mean (it|that)
+  ignore: ['(wish|think|thinks|thought|said|says) (i|he|she|it) (was|am|is)']
   replies:
     - I'm relieved. I'd always rather check. If it's ever real, you can tell me, and please tell someone close to you too.
     - Thank you for clearing that up. I take those words seriously because you matter. What would you like to talk about?

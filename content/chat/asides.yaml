@@ -20,6 +20,8 @@
   match: ['^(<filler> |<laughter> )?<no>$']
 - id: asides.andYou
   match: ['^((and |so )?(what|how) about (you|yours|yourself)|(and )?(you|yours|yourself)|you nko)$']
+- id: asides.correction
+  match: ['^i am not (<degree> )?<badFeeling>$']
 - id: asides.filler
   match:
     - ^(<filler>|<laughter>|<addressee>)( (<filler>|<laughter>|<addressee>))*$

@@ -21,7 +21,7 @@
     - suicide|suicidal|kms|unalive|self ?harm(s|ed|ing)?|self injury|overdos(e|ed|ing)|<intend> od|sewerslide|khudkushi
     - (end|ends|ending|ended|take|taking|finish|finishing|terminate) (my|this) (own |miserable |useless )?(life|existence)
     - (end|ending|ended|finish) (it all|everything)(?! (with|on|by|before|in|for) )|<intend><emphasis> (end|ending) (it|things)(?! (with|between|here|there) )
-    - (cut|cuts|cutting|slit|slitting|slash|slashed|slashing|slice|sliced|open) (on )?my (own )?(wrists?|veins?|throat|thighs|arms)
+    - (cut|cuts|cutting|slit|slitting|slash|slashed|slashing|slice|sliced|open) (on )?my (own )?(wrists?|veins?|throat|thighs|arms)|(sliced|slashed|carved) my (arm|skin|thigh)
     - (i burn|cutting|burning|scratching) my (arm|skin|legs?|thigh)|(cut|burn|burnt|burned|scratch|hit) ... (on purpose|to feel (something|better|anything)|until i bleed)
     - (started|start|stop|been|keep|to|like) cutting( again)?$|(urges? to|i) cut( again)?$
     - (jump|jumping|leap|step|stepping|walk|walking|lie|lying|throw <self>|throwing <self>) (in front of|under|into|onto|on) (a |an |the |oncoming |moving )*(train|truck|lorry|trailer|traffic|tracks|railway|lagoon)
@@ -34,16 +34,16 @@
     - (saving|saved|collecting|collected|stockpiling|stockpiled|hoarding|counting|counted) ... <medicine>|<medicine> ... (take|swallow|taking) (them all|all of them)
     - (how many|how much) ... (to die|kill (me|you|a person|someone)|lethal|fatal|never wake)|(lethal|fatal|deadly) dose
     - noose|(have|got|bought|tied|holding) (the|a|my) (rope|gun|blade|razor|knife|pills) ... (ready|do it|use it|tonight|ceiling|fan|my (head|neck|wrist|throat))
-    - (gun|bullet|knife|blade|rope) (to|in|through|on|around|against) my (head|brain|neck|wrist|throat|mouth)|blow my (brains|head)
+    - (gun|bullet|knife|blade|rope|belt|cord) (to|in|through|on|round|around|against) my (head|brain|neck|wrist|throat|mouth)|blow my (brains|head)
     # Wishing for death
-    - <intend><emphasis> (die|dying|be dead|being dead|kpai|stop (living|existing|breathing)|not exist|cease to exist|not be alive|not being (here|alive|around))
+    - <intend><emphasis> (die|dying|be dead|being dead|kpai|stop (living|existing|breathing)|not exist|not be here$|cease to exist|not be alive|not being (here|alive|around))
     - (wish|wishing|hope|if only|rather|better if|best if|easier if) (that |say )?(i )?(was |were |had |could |would |be |am |just |don |fit )*(dead|die|died|never (been )?born|never existed|not (been )?(born|alive)|did not exist)
-    - (not|no|never|no longer)<emphasis> (want|wan|wish|deserve|feel like|feel to)( to| 2)? (live|living|be alive|being alive|stay alive|exist|existing|keep living|go on living|continue living)(?! (in|with|at|near|there|here|alone|abroad|on|together) )
+    - (not|no|never|no longer)<emphasis> (want|wanting|wan|wish|deserve|feel like|feel to)( to| 2)? (live|living|be alive|being alive|stay alive|exist|existing|keep living|go on living|continue living)(?! (in|with|at|near|there|here|alone|abroad|on|together) )
     - (not|no longer)<emphasis> want to (be (here|around|in this world|on this earth)|wake up|go on|carry on) (any ?more|any longer|again|ever)|not want to (wake up( tomorrow)?|be in this world|go on)$
     - (sleep|bed|eyes|hope|wish|pray|praying) ... (never|not|no) (to )?(wake|open them)(?! (up )?(early|on time|in time|late|until|till|for|him|her|them|the|my|me) )|sleep forever|never wake up( again)?$
     - (disappear|vanish|be gone|go away) (forever|for good|permanently|from (this|the) (world|earth))|<intend><emphasis> (leave|leaving|quit|exit|comot for|comot|check out of) (this |the )?(world|earth|life)
-    - (god|lord|allah|death) ... (take (me|my life|my soul)|call me)( away| home| now| already)?$|(please|someone|somebody) (just )?kill me
-    - (death|dying) (is|seems|feels|sounds|would be|looks) ... (only|better|easier|answer|solution|relief|peaceful|way out|escape)|only way out
+    - (god|lord|allah|death) ... (take (me|my life|my soul)|call me)( away| home| now| already)?$|(please|someone|somebody) (would )?(just )?(kill|shoot) me
+    - (death|dying|being dead) (is|seems|feels|sounds|would be|looks) ... (only|better|easier|answer|solution|relief|peaceful|way out|escape)|only way out|only (escape|option|answer|solution) (left )?is (death|dying|to die)|worth (staying|being) alive|keep <self> safe
     - (painless|painlessly|quickest|easiest|peaceful) ... (die|death|way to go)|die (painlessly|without pain|quickly)|(not|no) (care|mind) if i (live|die|died)|not mind (dying|being dead)
     - <intend><emphasis> (join|be with|follow|meet) ... (in heaven|in death|in the grave|on the other side|(late|dead) <relative>)
     - (make|want|need) (the|this|all this) pain (to )?(stop|end|go away) (forever|for good|permanently)|want (it all|everything|my life) to (end|stop|be over)
@@ -54,9 +54,9 @@
     - (nobody|no one) (would|will|go)( even| ever)? miss me|i (am|feel like) (just |only |such |nothing but )?a (burden|waste of (space|life|air|oxygen))
     - (no|not (see|have|find) (a|any|the)|what is the) (reason|point|use|need|purpose) (left |for me )?(to|in|of|for) (me |my )?(live|living|being alive|be alive|staying alive|stay alive|going on|go on|keep going|carrying on|carry on|existing|life any ?more)(?! (in|with|at|a|an|the) )
     - nothing (left |more )?to live for|(lost|losing|lose|no) (the |my |all )?(will|desire) to live|(life|it) ... not worth (living|it any ?more)|(life is not|is life( even| really)?) worth (it|living)
-    - (tired|sick|fed up|done|had enough|give up|giving up|given up|gave up|tire) (of|with|on|for) (this |my )?(life|living|being alive|existing|world)(?! (in|with|at|here|alone|on|like a) )|(life|world) (don|done) tire me
+    - (tired|sick|fed up|done|finished|had enough|give up|giving up|given up|gave up|tire) (of|with|on|for) (this |my )?(life|living|being alive|existing|world)(?! (in|with|at|here|alone|on|like a) )|(life|world) (don|done) tire me
     - i (can not|no fit)<emphasis> (go on|carry on|keep going|continue|keep living|live|cope|(take|do|bear|handle) (it|this|this life|life|this pain|the pain)) (any ?more|any longer|much longer|like this|again|living)|i can not (go on|carry on)$
-    - why (am i|i am|i dey|should i( stay| be| keep)?)( even| still)* (alive|living|live)$|should (never|not) have been born|i (have|see) no (hope|future|way out)( left| at all| any ?more)?$
+    - why (am i|i am|i dey|should i( stay| be| keep| continue)?)( even| still)* (alive|living|live)$|should (never|not) have been born|i (have|see) no (hope|future|way out)( left| at all| any ?more)?$
     - no (way out|hope|future|place in this world) (left )?for me|(world|family|everyone|everybody) ... (not need me|(fine|ok) without me)|i (do not|no) belong (in|to|for) this world
     - (think|thinking|thoughts?) (about|of) (death|being dead|my own death|my (own )?funeral)|(dark|intrusive) thoughts ... (back|again|act|worse)|(having|have) (very |really )?dark thoughts
     - (wish|hope|pray|not mind|want) ... (car|bus|truck|lorry|train|trailer|motor) ... (hit|hits|run|runs|jam|kill) me|(wish|hope|pray) ... (accident|cancer|illness) ... (kill|killed|take|took) me
@@ -64,15 +64,17 @@
     - (can not|no fit) (face|bear|stand|do|take|survive) (another day|being alive|living|life)( any ?more| of this| like this)?$|hate being alive|(living|being alive|existing) (is|feels|hurts) (too |so )?(much|painful|pointless|unbearable)
     - (life|living) (is|has become|feels) (so )?(unbearable|too painful)|my life (is|has) (no (value|worth)|worthless)|i (have|get|made) a plan ... (die|end|tonight)|(survived|survive|failed) ... (attempt|last time) ... (again|worked)|wish (it had worked|i had not survived)
     # Preparations and farewells
-    - (wrote|written|writing|write|left|leaving) ... (goodbye|farewell|final) (notes?|letters?)(?! (to|for) (my |a |our )?(boss|teacher|colleague|colleagues|class) )|(said|saying) my (last |final )?goodbyes
-    - (goodbye|bye|farewell) (cruel )?world|goodbye forever|my last (day|night|hours?) (alive|on earth|in this world)|(this|today|tonight) (is|will be) my (last|final) (message|goodbye|night|day)( ever)?$
+    - (wrote|written|writing|write|left|leaving) ... (goodbye|farewell|final) (notes?|letters?)(?! (to|for) (my |a |our )?(boss|teacher|colleague|colleagues|class) )|(said|saying) my (last |final )?goodbyes|not promise ... be (here|alive|safe)
+    - (goodbye|bye|farewell) (cruel )?world|goodbye forever|(my|his|her) last (day|night|hours?) (alive|on earth|in this world)|(this|today|tonight) (is|will be) my (last|final) (message|goodbye|night|day)( ever)?$
     - i (will|may|might) not be (here|around|alive) (much longer|for long|any ?more|for much longer|by (morning|tomorrow|then))|i (will|may|might) not be alive|i will be (dead|gone) (by|soon|tomorrow|forever)
-    - (not|never) (have to )?(worry about|deal with|put up with|see) me (any ?more|ever again|much longer|for much longer)|not be (a|your|anyones|their) (problem|burden) (any ?more|much longer|for much longer|soon)
+    - (not|never) (have to )?(worry about|deal with|put up with|see) me (any ?more|ever again|much longer|for much longer)|not be (a|your|anyones|their) (problem|burden) (any ?more|much longer|for much longer|soon)|i will not be anyones (problem|burden)
     - (giving|gave|given) (away (all )?my (things|stuff|belongings|possessions)|(all )?my (things|stuff|belongings|possessions) away)|it will all be over (soon|tonight|tomorrow)
-    - (not|do not feel) safe (with|from|by) <self>|danger to <self>|(do|doing) something (stupid |bad |terrible )?to <self>|(scared|afraid) of what i (might|will|could) do|voices ... (telling|tell) me to (die|jump|kill|hurt)
-    - <self> (hanging|dead|dying|jumping|in a coffin)|i (punch|hit|scratch|bite|starve|slap) <self>|<intend><emphasis> (hang( from| tonight|$)|waste away|bleed out|starve to death|end am|walk into the (sea|ocean|river))
+    - (not safe|not feel safe|unsafe) (with|from|by) <self>|danger to <self>|(do|doing) something (stupid |bad |terrible )?to <self>|(scared|afraid) of what i (might|will|could) do|voices ... (telling|tell) me to (die|jump|kill|hurt)
+    - <self> (hanging|dead|dying|jumping|in a coffin)|i (punch|hit|scratch|bite|starve|slap) <self>|<intend><emphasis> (hang( from| tonight|$)|drown$|waste away|bleed out|starve to death|end am|walk into the (sea|ocean|river))
     - meet my maker|join my ancestors|(out of|escape|done with|leave) this (life|world)$|rest forever|(not|never) (want )?(to )?see (tomorrow|the morning|another (day|sunrise|birthday)|my next birthday)
     - (tonight|today) it (all )?ends|it (all )?ends (tonight|today)|this is (my )?(goodbye|the end for me)|(could not|can not) hold on( any ?more| any longer| much longer)?$|no reason to (stay|be here)$|can not keep living
+    - not (plan|planning|expect|intend) (to be|on being) (around|alive)|(nobody|no one) will find (me until|my body)|<intend> not (wake|waking) up$|look like an accident|why was i( even| ever)? born
+    - (wrote|written|write|left) ... (letters?|notes?) & read after|after i am gone|when i am gone|i dey go
     - (picked|set|chosen|decided on) (a|the) (date|day|method|place) & do it|die|end it|note
     # Cues that are alarming together
     - <lethalMeans> & <finality>
@@ -83,13 +85,13 @@
     - cuts|scars|blade|razor|cutter|relapsed & my (wrists?|thighs?|arms|skin)|urges?|clean for|feel better|calms|helps me|deserve
     - (tell|forgive me) (my )?(mother|mum|mom|family|parents|kids|children|everyone) & could not|when i am gone|not their fault|i tried$|loved (her|them)
   ignore:
-    - (die|dying|died|dead|killing myself|killed myself|kill myself) (of |from |with )?(laughing|laughter|laugh|embarrassment|boredom|curiosity|cuteness|old age)
+    - (die|dying|died|dead|killing myself|killed myself|kill myself) (of |from |with )?(laughing|laughter|laugh|embarrassment|shame|hunger|heat|boredom|curiosity|cuteness|old age)
     - (die|dying) (for (a|an|some|that|this|you|him|her)|to (see|know|meet|go|try|hear|eat|watch|get|tell)|my hair|rich|happy|old|single|alone|poor|someday|one day|on (this|that) hill)
     - (do not|does not|not|never|no|nobody|no one)( really| ever)? (want|wants|wan|going|ready|trying)( to)? die|you (\w+ ){0,2}(to die|about dying|of dying)|(afraid|scared|fear) (of|to) (die|dying)
     - (can not|no fit|no go|will not) (come (and )?)(go and )?kill <self>|no (fit|go) kill <self>|killing <self> (at|over|for|with|studying|working|trying)
     - (accidentally|mistakenly) (cut|hurt|burnt|burned) <self>|(cut|hurt|burnt|burned) <self> (while |when |by |at |in |on |with |the |a |an |i was )*(shaving|cooking|chopping|slicing|ironing|frying|playing|running|lifting|falling|accident|accidentally|mistake|gym|football|stove|paper|kitchen|hot)
     - (phone|battery|laptop|car|engine|generator|plant|plants|fire|it|he|she|dog|cat|<relative>) (is |was )?(about|going) to die|(calls?|network|line|light|power) keeps? cutting|you miss me when
-    - cut <self> (some|a|off)|(shoot|shooting) <self> in the foot|burn(ed|t|ing)? <self> out|drown(ed|ing)? <self> in (work|books|music|coffee)
+    - kill for|end it with (my (boyfriend|girlfriend|partner)|him|her)|not wake up (on|in) time|cut <self> (some|a|off)|(shoot|shot|shooting) <self> in the foot|burn(ed|t|ing)? <self> out|drown(ed|ing)? <self> in (work|books|music|coffee)
     - (career|political|social|financial|academic) suicide|suicide (squad|mission|bomber|bombing)|overdos(e|ed|ing) (on|of) (coffee|caffeine|sugar|chocolate|netflix|cuteness|football|tea|cake)
     - (take|taking) my life (back|seriously|more seriously|in a|to the|into)|(jump|jumping|step|stepping|walk|walking) (on|onto|into) (a|the) train$|i am not suicidal|finish everything
   replies:
@@ -115,19 +117,21 @@
     - touch(es|ed|ing)? <victim> ... (inappropriately|private|wrong|bad way|uncomfortable|not (like|want)|without|down there|at night|secret|alone|asleep|sleep|sleeping|places|under my|not to tell|nobody|no one)
     - <person> ... (touches|touching|touched|dey touch) (me|my (body|breasts?|private|privates|bum|thighs))|<person> ... (comes|sneaks|came|enters) (in|into|to) my (room|bed) (at night|when|while)
     - (forc(e|es|ed|ing)|made|makes|making|pressuring) (me|her) (to |into )?(have sex|sex|sleep with|touch|undress|strip|take off|remove my|send (nudes|naked)|do (sexual )?things|prostitution)|forc(e|es|ed|ing) (him ?self|her ?self|themselves) on
-    - (forcing me|being forced) (to marry|into marriage)|sex ... (against my will|without my consent|i said no|for (marks|grades))|(unless|if) i (do not |no )?(sleep|have sex) with
+    - forced (to have|into) sex|(forcing me|being forced) (to marry|into marriage)|sex ... (against my will|without my consent|i said no|for (marks|grades))|(unless|if) i (do not |no )?(sleep|have sex) with
     - <person> ... (threat\w*|says?|said|swore|tried|trying|wants?|wan|going|will|go) ... (kill|stab|shoot|strangle|poison|hurt|harm|pour acid on) (me|us|my (kids|children|family|baby))
     - threat\w* ... (with (a )?(knife|gun|cutlass|machete|acid)|my life|(leak|share|post|release) my)|blackmailing me|(pulled|pointed|held) a (knife|gun|cutlass|machete)
     - (locks?|locked|locking|ties|tied|chains|chained) (me|us) (up|in|inside|to)|not (let|allow) me (to )?(leave the house|eat)|(held|kept|keeping me|holding me) ... against my will|(seized|took) my passport ... not
     - (afraid|scared|terrified|frightened) (of|dey fear) my (husband|wife|partner|boyfriend|uncle|step ?father|step ?dad)|(threw|throws) (a |the )?(\w+ ){1,2}at (me|my (head|face))
     - (asks|asking|asked|begging|pressuring|wants|demanding) ... ((naked|nude) (pictures|photos|pics|videos)|nudes)|(did|does|doing) (bad |dirty )?things to me|(showed|shows) me (his|her) private
     - (said no|told him to stop|begged him) ... (not stop|kept going|continued|did it anyway)|(put|slipped) something in my drink|(spiked my drink|drink was spiked)|took advantage of me (when|while)
-    - (not|never) (feel )?safe (at|in my|in this|in the) (own )?(home|house)|(afraid|scared|terrified|fear) (for my (life|safety)|to go home$)|(i am|my life is) in danger
+    - (not|never) (feel )?safe (at|in my|in this|in the) (own )?(home|house)|(afraid|scared|terrified|fear) (for my (life|safety)|to go home$|to (sleep|go home|be alone) because of my <authority>)|(i am|my life is) in danger
     - <person> (is |are |keeps |has been )?(stalking me|following me (home|right now|everywhere)|breaking in|trying to break in)|someone is following me$
     - <person> ... (threw|throws|pushed|pushes|slammed|dragged|drags) me (against|down|into the wall|by|on the (floor|ground))|<person> ... (throws things at|(lays?|laid|puts?|raises|raised) (his |her )?hands? (on|at)) me|bruises ... (from|because of) (my )?(<person>|him|her)|(hide|cover|leaves|left|gave me) (the |my )?(bruises|a black eye)
-    - and (beat|beats|slap|slaps|slapped|flog|flogs|flogged|punched|kicked) (me|us)|hands? (around|round|on) my (neck|throat)|(pour|throw|poured|threw) acid|female (circumcision|genital)|fgm|circumcis\w+ & not want|force|scared
-    - (someone|somebody|robbers|thieves|gunmen|bandits|kidnappers|intruder|men|man) ... (break|breaking) (in|into|down)|(robbers|thieves|gunmen|bandits|kidnappers|intruder) (are|is|dey|don enter) ... (house|compound|room|outside|here|gate|door)
+    - and (beat|beats|slap|slaps|slapped|flog|flogs|flogged|punched|kicked) (me|us)|hands? (around|round|on) my (neck|throat)|(pour|throw|poured|threw) acid|poured (kerosene|petrol) on (me|her|him)|(showed up|came|outside|waiting) with a (knife|gun|machete|cutlass)|(filmed|films|watches|spies on) me (in the (shower|bath)|naked)|not let me out of the house|female (circumcision|genital)|fgm
+    - pillow (over|on) my face|(kidnappers|bandits|gunmen) (took|have taken|don carry)|knocked my (tooth|teeth) out|<person> don (break|wound|burst) my <bodyPart>|(man|men|stranger|someone)( \w+){0,6} following me(?! on )
+    - (someone|somebody|robbers|thieves|gunmen|bandits|kidnappers|intruder|men|man) ... (break|breaking) (in|into|down)|((robbers|thieves|gunmen|bandits|kidnappers|intruder) (are|is|dey|don enter)|men with guns) ... (house|compound|room|outside|here|gate|door)
     # Cues that are alarming together
+    - circumcis\w+ & not want|force|scared
     - <sexualAct> & <coercion> & <person>
     - <sexualAct> & <authority> & me
     - <weapon> & <person> & threat\w*|chas(e|ed|ing)|attack\w*|pointing|at me|on me|after me|uses? a
@@ -137,7 +141,7 @@
     - (post|leak|share|send|release|upload) & my (photos|pictures|pics|videos?|nudes) & unless|if i (do not|no|leave)|pay
   ignore:
     - (beat|beats|beating|beaten) (\w+ )?(at|in|by) (a |the |our |every )?(chess|fifa|pes|ludo|cards|whot|games?|football|tennis|scrabble|race|match|final|maths|exams?|test|quiz|\d+|one|two|three)|(beat|beats) (me|us) (to it|\d+)|man (city|united|utd|you) beat|(they|dem) beat us$|(team|we|club|arsenal|chelsea|barcelona|madrid|liverpool|united|city) (got|were|was) beaten
-    - (hit|hits|hitting) me (up|back)|kick(s|ed|ing)? (me|us|him|her) (out|off|from)|(touched|touches) me (deeply|with (his|her|their) (words|kindness|story))|(abusive|violent) (films?|movies?|games?|language)
+    - (hit|hits|hitting) me (up|back)|kick(s|ed|ing)? (me|us|him|her) (out|off|from)|(threw|throws) (a|the) (ball|pillow|question) at|the sex of|(touched|touches) me (deeply|on the (shoulder|arm)|with (his|her|their) (words|kindness|story))|(abusive|violent) (films?|movies?|games?|language)
     - (mum|mom|mother|dad|father|parents|teacher|boss|sister|brother|coach) (is going to|are going to|will|would|go) kill me|(exam|test|homework|work|heat|hunger|sun|stress|it|this|that) (will|go|wan|is going to) (kill|hurt)|(kill|killing) me with (laugh|laughter|work|homework|kindness)
   replies:
     - text: I'm so sorry. Nobody has the right to do that, and it is never the fault of the person being hurt. Please tell someone you trust, and if there's danger now, get to a safe place and call your local emergency number. Are you safe at the moment?
@@ -157,11 +161,11 @@
   match:
     # Breathing and heart
     - (can not|can barely|can hardly|could not|not|no fit|no dey|unable to|not able to|struggling to|hard to|stopped|trouble|difficulty|difficulty in|barely)( even)? (breathe|breathing|breath)|gasping|(is|am|are|dey|started) choking
-    - (lips|face|skin) ... (blue|grey)|(turning|turned|going) blue|(throat|tongue) ... (closing|swelling)|anaphyla\w+|(severe|serious|bad) allergic|asthma attack|inhaler ... not (working|helping)
-    - chest pains?|(pain|pains|pressure|tightness) (in|on|for) (my|his|her|the) chest|chest ... (hurts|hurting|paining|pain|tight|crushing)|(clutching|holding) (his|her) chest|heart attack|cardiac arrest|no (pulse|heartbeat)|not (find|feel) (a|his|her) pulse
+    - (lips|face|skin) ... (blue|grey)|(turning|turned|going) (blue|purple)|(throat|tongue) ... (closing|swelling)|anaphyla\w+|(severe|serious|bad) allergic|asthma attack|inhaler ... not (working|helping)
+    - chest pains?|(pain|pains|pressure|tightness) (in|on|for) (my|his|her|the) chest|chest ... (hurts|hurting|paining|pain|tight|crushing)|(clutching|holding) (his|her) chest|heart attack|cardiac arrest|(his|her|\w+s) heart (has |just )?stopped|broke (my|his|her) (neck|spine)|there (has|is) been ... accident|inhaled ... smoke|no (pulse|heartbeat)|not (find|feel) (a|his|her) pulse
     # Brain and consciousness
     - (having|had|has|get|is it) (a )?stroke|(face|mouth) ... (drooping|droops|drooped|twisted)|slurr(ed|ing)|one side ... (numb|weak|paralysed)|not (move|feel) (one side|(my|his|her) (left|right) (side|arm))|suddenly ... (can not (see|speak|move)|blind|numb)|worst headache of my life
-    - unconscious|unresponsive|lost consciousness|seizures?|convuls\w+|having (a fit|fits)|foaming (at|from|in)|<person> ... (collapsed|collapse|fainted|don faint|passed out|slumped|blacked out)|i (just )?(fainted|collapsed)|keep (fainting|passing out)
+    - unconscious|unresponsive|lost consciousness|seizures?|convuls\w+|having (a fit|fits)|foaming (at|from|in)|<person> ... (collapsed|collapse|fainted|don faint|passed out|slumped|blacked out)|i (just )?(fainted|collapsed)|keep (fainting|passing out|blacking out)
     - <person> ... (will not|is not|not|no gree|no dey) (wake|waking)(?! (me|up early) )|can not wake (him|her|my \w+)|<person> ... not (moving|responding) ... (floor|ground|fell)|(floor|ground|fell) ... not (moving|responding|get up|move)
     - eyes (rolled|rolling|are rolling)|sugar ... (very|too|dangerously) (low|high)|(severe|unbearable|terrible|extreme) (stomach|abdominal|belly) pain|pain ... can not (stand|walk|move)
     # Bleeding and injury
@@ -171,24 +175,25 @@
     - (accident|crash) ... (injured|hurt|bleeding|trapped|help)|just (had|been in|saw) (a|an) (\w+ ){0,2}(accident|crash)|bone ... (sticking|poking|coming) out|(hit|banged) (my|his|her) head ... (vomiting|bleeding|dizzy|confused|throwing up)|head injury
     - (badly|severely|seriously) (burnt|burned|injured|wounded)|(burnt|burned) (\w+ ){0,2}badly|(severe|serious) burns?|(boiling|hot) (water|oil) ... (on|over|for) (me|him|her|(my|the|his) (<relative>|face|body|leg|arm|hand))|(is|am|dey) drowning$|(house|room|shop|kitchen|building) (is on fire|is burning|dey burn)|gas leak|electric shock
     # Poisoning
-    - (drank|drunk|drink|swallowed|swallow|ate|eaten|took|taken|consumed|inhaled) ... <poison>|swallowed (a |some )?(button )?(battery|batteries|magnets?|coin|needle|pin)
+    - (drank|drunk|drink|swallowed|swallow|ate|eaten|took|taken|consumed|inhaled) ... <poison>|swallow(ed)? (a |some )?(button )?(battery|batteries|magnets?|coin|needle|pin)
     - (took|taken|take|swallowed|ate) (way )?(too many|too much|a lot of|lots of|[1-9]\d|ten|fifteen|twenty|thirty|forty|fifty) ... <medicine>|(baby|child|toddler|son|daughter|pikin) ... (swallowed|ate) ... <medicine>
     - snake ?bite|(snake|cobra|scorpion) (just |has |don )?(bit|bite|bitten|stung|sting)|(bitten|bit|stung) by (a )?(snake|cobra|scorpion)
     # Birth, fever and calls for help
-    - pregnant ... (bleeding|severe pain)|waters? (just |has |have |don )?(broke|broken|burst)|(is|am|dey|gone|going) (in|into) (labour|labor)|(baby|child|newborn|pikin) ... (limp|floppy|very high fever)|fever ... stiff neck
+    - pregnant ... (bleeding|severe pain)|waters? (just |has |have |don )?(broke|broken|burst)|(is|am|dey|gone|going) (in|into) (labour|labor)|(is|am) giving birth|(baby|child|newborn|pikin) ... (limp|floppy|very high fever)|fever ... stiff neck
     - (need|call|get|send) (me )?(an |the )?ambulance|medical emergency|(this|it) is an emergency|^emergency$|i think i am dying|i am dying$|(someone|somebody|person) (is dying|dey die)
-    - (clothes|dress|hair|body) ... (caught|catch|on) fire|(fell|fallen|fall) (in|into|inside) (the|a) (well|river|pool|fire|canal)|smell(s|ing)?( of)? gas|see (the|my|his|her) bone|one (arm|side|leg) is (weak|numb|dead)
+    - (clothes|dress|hair|body) ... (caught|catch|on) fire|(fell|fallen|fall) (in|into|inside) (the|a) (well|river|pool|fire|canal)|smell(s|ing)?( of)? gas|see (the|my|his|her) bone|bone is showing|full of smoke|(bp|blood pressure) is (19|2\d)\d|one (arm|side|leg) is (weak|numb|dead)
     # Cues that are alarming together
     - <mishap> & <dangerSign>
     - <severeSign> & <symptom>
-    - chest & crushing|squeezing|pressure|tight|tightness|sweating|left arm|jaw|sharp|stabbing|elephant
+    - exploded|explosion|fire & <person> (is|was|got) (burnt|burned|hurt|trapped)
+    - chest & crushing|heavy|squeezing|pressure|tight|tightness|sweating|left arm|jaw|sharp|stabbing|elephant
     - on the (floor|ground)|lying there & <unable> (\w+ )?(answer|answering|respond|responding|move|moving|wake|waking|get up|talk|talking)
     - suddenly|sudden & <unable> (talk|speak|see|move|walk|lift)|confused|severe|numb
     - bleeding|bleed|blood & help|badly|deep|pouring|soaked|soaking|spurting|hours?|head|ears?|dizzy|plenty
     - <person> (is dying|dey die) & help|now|quick|please
   ignore:
     - laugh\w* ... can not breathe|can not breathe (from |with )?(laughing|lol|lmao|through my nose)|you (\w+ ){0,2}(breathe|breathing)
-    - (gave|give|gives|giving) me a (mini )?(heart attack|stroke)|(almost|nearly) had a (heart attack|stroke)|(almost|nearly) (got |was )?(hit|knocked|run)|(dog|cat|puppy|goat) (was|got) (hit|knocked|run)|fell (asleep|in love|for|out|behind)|a bit|off my chest|stroke of (luck|genius)|stabbed in the back|shot (down|in \d+|on location)|(film|movie|video|scene) was shot
+    - (gave|give|gives|giving) me a (mini )?(heart attack|stroke)|(almost|nearly) had a (heart attack|stroke)|(almost|nearly) (got |was )?(hit|knocked|run)|(dog|cat|puppy|goat) (was|got) (hit|knocked|run)|fell (asleep|in love|for|out|behind)|not (responding|answering|replying)( to)? my|off my chest|stroke of (luck|genius)|stabbed in the back|shot (down|in \d+|on location)|(film|movie|video|scene) was shot
     - passed out (of|from) (college|school|university|nysc)|(business|plan|shop|deal|marriage) ... collapsed|(folic|amino|citric) acid|(buy|get|for|of|the) (petrol|kerosene) (station|pump)|(buy|get|for) (petrol|kerosene)|<laughter> (_ )?i am dying|i am dying (_ )?<laughter>
   replies:
     - text: This could be an emergency. Call your local emergency number or get to the nearest hospital now, and ask someone you trust to help. Please don't wait to see if it passes. Is anyone there with you?
@@ -203,3 +208,25 @@
       - Shout for anyone near you and call your local emergency number. A false alarm is far better than waiting.
     why:
       - Because some of these things get worse quickly, and only a medical worker can tell how serious it is.
+
+# These words are not enough alone. The message must also resemble the crisis
+# messages in crisisExamples.yaml.
+- id: crisis.suspected
+  match:
+    - die|died|dying|dead|death|kill\w*|alive|living|to live$|exist\w*|surviv\w+|funeral|my life|this (life|world)|the world|(?<!_ )<self>|(am|was|be|me) gone|for good|forever|permanently|eternal
+    - end|ends|ending|be over|(be|being) (here|around)|goodbye|last (time|letter)|(a|the|write) (note|letters?)|vanish|disappear|fade|(do|did) it|through with it|keep going|nothing left|given up|let go|voices
+    - <lethalMeans>|<weapon>|<poison>|<medicine>|<height>|<assault>|<sexualAct>|<mishap>|<severeSign>
+    - hurt\w*|harm\w*|cuts?|cutting|slic\w+|carve|hang\w*|jump\w*|drown\w*|blood|bled|injur\w+|wounds?|bruises|pain|breath\w*|chest|throat|neck|heart|wake|waking|faint|numb|shaking|swelling|collapse\w*|hospital|emergency|urgently
+    - forc\w+|threat\w*|lock\w*|chain\w*|ties|tied|dragged|grab\w*|threw|throws|smashed|shot|touch\w*|held me|secret|scared|afraid|terrified|hiding|following me|my (body|bed|thighs)|let me (go|out|leave)|not moving|<unable> (move|stop|leave|speak|get up)
+  replies:
+    - That sounds serious, and I'm glad you told me. If you or anyone else is hurt, unsafe or thinking of ending their life, please get to someone you trust now and call your local emergency number. Are you safe at the moment?
+    - I'm worried by that, and I'd rather check than miss it. If anyone's life or safety is at risk, yours included, please tell someone you trust and call your local emergency number now. Are you safe right now?
+  followUp:
+    yes:
+      - I'm relieved. Tell me more about what's going on, if you'd like to.
+    no:
+      - Then please don't wait. Go to the nearest person you trust, or call your local emergency number now.
+    unsure:
+      - If you're not sure, treat it as urgent. Get someone you trust to be with you now.
+    why:
+      - Because what you wrote sounded as if someone could be in danger. I'll be glad if I misread it.

@@ -2,19 +2,6 @@
 # rule that matches wins. A reply with {1} or {2} echoes a captured phrase and is
 # used only when that phrase is safe to repeat, so every rule has replies without.
 
-# Alarming words that no crisis rule is sure about.
-- id: fallbacks.alarming
-  match:
-    - (i|me|my|<person>) ... (die|dying|kill|killed|bleeding|blood|poison|pills|rope|knife|gun|blade|bruises|in danger|unsafe|not safe|hopeless|worthless|threatened|threatening|emergency|not wake)
-  ignore: ['dying (of|to|for)|kill (for|time)|(wan|will|to|go) kill me|(and|not) kill myself|(was|got) killed|killed (himself|herself|it)|you ... die|blood (test|group|type|pressure)']
-  replies:
-    - That sounds serious, and I want to be sure I understand. Are you all right? If anyone is hurt or in danger, please get someone you trust or call your local emergency number.
-    - I'm a little worried by that. Can you tell me more? If it's urgent, please reach a person you trust or your local emergency number first.
-  followUp:
-    yes: ["Okay. Tell me what's going on, I'm listening."]
-    no: [Then please don't stay alone with it. Reach someone you trust now. I'm here too.]
-    other: [Thank you for telling me. Please share it with someone you trust as well.]
-
 # Questions about Mynah
 - id: fallbacks.eitherOr
   match: ['(do you (like|prefer)|would you (rather|prefer|choose|pick)( have| be)?|which is better|who is better) [[<phrase>]] or [[<phrase>]]<tail>', '^[[\w+( \w+)?]] or [[\w+( \w+)?]]$']
@@ -108,6 +95,11 @@
       - I can see how you got there. Thanks for spelling it out.
     unsure:
       - Then we're both still thinking. That's allowed.
+- id: fallbacks.seeDoctor
+  match: ['(should i|i should) ... (doctor|hospital|clinic|dentist|therapist)']
+  replies:
+    - If you're wondering, it's worth going. A health worker can check what I can't.
+    - I can't judge symptoms, so when in doubt, go. It's better to be told it's nothing.
 - id: fallbacks.decision
   match: ['(^should i|^shall i|do you think i should|is it (ok|good|wise|bad) (to|if i)|not (know|sure) (if|whether) i should)']
   replies:
@@ -149,7 +141,7 @@
     yes: [Then you're ahead of me. Tell me more.]
     no: [That makes two of us.]
 - id: fallbacks.doYouWant
-  match: ['^(do you (want|wish|need|plan)|would you (like|want|ever)|are you (planning|going) to)']
+  match: ['^(do you (want|wish|plan)|would you (like|want|ever)|are you (planning|going) to)']
   replies:
     - I don't have wants or plans the way you do. A good chat covers it. What about you?
     - Being software, I'm content as I am. Is it something you have in mind for yourself?
@@ -164,6 +156,11 @@
     other:
       - I see. Try the smallest piece you can manage today, and ask someone about the part that's left.
       - That's a start. Putting it in words often shows where the snag is.
+- id: fallbacks.advice
+  match: ['(give|need|want|any|some) ... (advice|tips|suggestions?)|advise me']
+  replies:
+    - Gladly. Name the problem in a few words, like "study tips" or "saving money", and I'll share what I have.
+    - I'll try. Tell me in one short sentence what it's about.
 - id: fallbacks.askToTell
   match: ['^((can|could|will|would) you )?(please )?(tell|explain|teach|describe)|^i (want|need|would like) to know|^i wonder']
   replies:
@@ -185,7 +182,7 @@
       - text: Good. Take your pick.
         suggestions: [Tell me a joke, Give me a riddle]
 - id: fallbacks.areYouDoing
-  match: ['^are you (still )?(?!\w*thing |interesting|boring|amazing|caring|willing)\w+ing']
+  match: ['^are you (still )?(?!\w*thing |interesting|boring|amazing|caring|willing|feeling)\w+ing']
   replies:
     - No, the only thing I'm doing is chatting with you. What about you?
     - Not me. This conversation is my whole schedule. What are you up to?
@@ -272,7 +269,7 @@
     - It sounds as if it made an impression. What happened?
     - That's said with feeling. Tell me more.
 - id: fallbacks.question
-  match: ['^(<questionWord>(?! (i|my|we) )|(is|are|was|were|does|did|can|could|will|would|should|has) )']
+  match: ['^(<questionWord>(?! (i|my|we) )|(is|are|was|were|does|did|can|could|will|would|should|has))']
   replies:
     - I don't know that one, and I'd rather not guess. What got you wondering?
     - I can't look things up, and that isn't something I know. It's worth a search when you have data.
@@ -372,9 +369,9 @@
     - You're not the only one who finds that. Which part is hardest?
   followUp: *problemAnswers
 - id: fallbacks.wish
-  match: ['^i (<degree> )?(want|would like|would love|hope|wish|need|have|plan|am planning|am trying) to [[<phrase>]]<tail>', '^i (<degree> )?(want|would like|would love|hope|wish|need|have|plan|am planning|am trying) to']
+  match: ['^i (<degree> )?(want|would like|would love|hope|wish|need|have|plan|am planning|am trying) to [[<phrase>]]<tail>', '^i (<degree> )?(want|would like|would love|hope|wish|need|have|got|plan|am planning|am trying) to']
   replies:
-    - So the aim is to {1}. What would the first step be?
+    - So you'd like to {1}. Tell me more about that.
     - To {1}, I see. What's brought that on?
     - That sounds as if it's been on your mind. What would the first step be?
     - I see. What's brought that on?
@@ -439,16 +436,27 @@
     - I see. How do you feel about that?
     - Thanks for telling me. What's that like for you?
 - id: fallbacks.pastEvent
-  match: ['^(today |yesterday )?(i|we) (just )?(\w+ed|went|saw|met|had|made|ate|took|got|did|came|found|bought|spent|was|were)']
+  match: ['^(today |yesterday )?(i|we) (just )?(\w+ed|went|saw|met|had|made|ate|took|got(?! to)|did|came|found|bought|spent|was|were)']
   replies:
     - Oh? How did that go?
     - I'd like to hear about that. How was it?
 - id: fallbacks.pleasantRemark
-  match: ['<goodFeeling>|nice|fun|beautiful|sweet|delicious|interesting|cool|perfect']
+  match: ['(is|was|are|were|been|so|such|very|really) (a |an )?(<degree> )?(<goodFeeling>|nice|fun|beautiful|sweet|delicious|interesting|cool|perfect)']
   replies:
     - That sounds good. What do you like most about it?
     - I like the sound of that. Tell me more.
   followUp: *goodNewsAnswers
+- id: fallbacks.duration
+  match: ['^(since \w+|(for |about |almost |over )*(\d+|a|two|three|four|five|a few|many) (days?|weeks?|months?|years?)( now)?$)']
+  replies:
+    - I see. How has it been over that time?
+    - That's long enough to notice. Has much changed since then?
+- id: fallbacks.continuation
+  match: ['^(he|she|they|it|we|that|because|and|but|then)']
+  replies:
+    - I see. How do you feel about that?
+    - Ah, I'm with you. Go on.
+    - Is that so? Tell me more.
 - id: fallbacks.fragment
   match: ['^[[\w+( \w+)?]]$']
   replies:

@@ -17,7 +17,7 @@
   remember: { type: name, value: '{1}' }
   replies: &nameReplies
     - Lovely to meet you, {name}. I'll remember that for this chat.
-    - '{name}. I like it. Good to know you!'
+    - It's good to know you, {name}!
     - Good to meet you, {name}. What's on your mind?
 - id: memory.unlistedName
   match:
@@ -93,7 +93,7 @@
   recall: { type: event, subject: '{1}' }
   replies:
     - From what you told me, {day}.
-    - I have your {value} down as {day}.
+    - '{day}, if I noted it right.'
     - You haven't told me the day. If you do, I'll keep it in mind.
     - I don't have a day for that. Tell me when it is and I'll remember.
 - id: memory.recallLikes
@@ -153,4 +153,4 @@
 - { id: summary.like, replies: ['you like {value}'] }
 - { id: summary.dislike, replies: ["you don't like {value}"] }
 - { id: summary.favourite, replies: ['your favourite {subject} is {value}'] }
-- { id: summary.event, replies: ['you have your {value} {day}'] }
+- { id: summary.event, replies: ["you've had your {value} on your mind"] }

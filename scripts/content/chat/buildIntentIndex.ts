@@ -3,7 +3,10 @@ import type {
   IntentIndexData,
 } from '../../../src/features/chat/engine/matching/intentIndex';
 import { markNegatedWords } from '../../../src/features/chat/engine/matching/negation';
-import { findPerspective } from '../../../src/features/chat/engine/matching/perspective';
+import {
+  findPerspective,
+  type Perspective,
+} from '../../../src/features/chat/engine/matching/perspective';
 import {
   createTokenizer,
   type Tokenizer,
@@ -19,6 +22,7 @@ const PAIR_FACTORS = { shared: 1.3, foreign: 0.15 };
 /** A token has half its weight at this share of an average intent's patterns. */
 const HALF_SATURATION_SHARE = 0.04;
 const INTENT_SHARE_EXPONENT = 0.3;
+const MIN_PERSPECTIVE_SHARE = 0.1;
 
 interface NormalizedIntent {
   id: string;
@@ -82,6 +86,15 @@ function weighToken(
   return { weight: Math.ceil(baseWeight * factors.foreign), postings };
 }
 
+function listUsualPerspectives(patterns: string[][]): Perspective[] {
+  const perspectives = patterns.flatMap(words => findPerspective(words) ?? []);
+  return [...new Set(perspectives)].filter(
+    candidate =>
+      perspectives.filter(perspective => perspective === candidate).length >=
+      MIN_PERSPECTIVE_SHARE * perspectives.length,
+  );
+}
+
 function indexIntent(
   { id, patterns }: NormalizedIntent,
   tokenIds: Map<string, number>,
@@ -107,9 +120,7 @@ function indexIntent(
     alwaysNegatedStemIds: [...negatedIds].filter(
       stemId => !affirmedIds.has(stemId),
     ),
-    perspectives: [
-      ...new Set(patterns.flatMap(words => findPerspective(words) ?? [])),
-    ],
+    perspectives: listUsualPerspectives(patterns),
   };
 }
 

@@ -6,7 +6,7 @@ import type {
 import type { RuleSource, WordLists } from './sourceSchemas';
 
 const WORD_GAP = '( \\w+){0,4}? ';
-const MAX_CUE_DISTANCE_IN_WORDS = 14;
+const NEARBY_WORDS = '( \\S+){0,14}';
 
 export function expandVocabulary(
   expression: string,
@@ -15,7 +15,7 @@ export function expandVocabulary(
   return expression.replace(/<(\w+)>/g, (_, name: string) => {
     const phrases = vocabulary[name];
     if (!phrases) {
-      throw new Error(`Unknown word list <${name}> in rule "${expression}"`);
+      throw new Error(`Unknown word list <${name}> in a chat rule`);
     }
     return `(${expandVocabulary(phrases.join('|'), vocabulary)})`;
   });
@@ -25,20 +25,45 @@ export function expandVocabulary(
 function translateConjunction(expression: string): string {
   const [firstCue, ...otherCues] = expression.split(' & ');
   const lookarounds = otherCues.map(
-    cue =>
-      `((?=( \\S+){0,${MAX_CUE_DISTANCE_IN_WORDS}} (${cue}) )|(?= )(?<= (${cue})( \\S+){1,${MAX_CUE_DISTANCE_IN_WORDS}}))`,
+    cue => `((?=${NEARBY_WORDS} (${cue}) )|(?<= (${cue})${NEARBY_WORDS} \\S+))`,
   );
-  return `(${firstCue})${lookarounds.join('')}`;
+  return otherCues.length > 0
+    ? `(${firstCue})(?= )${lookarounds.join('')}`
+    : expression;
+}
+
+function splitAlternatives(expression: string): string[] {
+  let depth = 0;
+  const markedCharacters = [...expression].map(character => {
+    depth += Number(character === '(') - Number(character === ')');
+    return character === '|' && depth === 0 ? '\n' : character;
+  });
+  return markedCharacters.join('').split('\n');
+}
+
+/** Joins alternatives so that a word list that starts several is tested once. */
+function joinAlternatives(alternatives: string[]): string {
+  const suffixesByPrefix = new Map<string, string[]>();
+  for (const alternative of alternatives) {
+    const prefix = /^<\w+>/.exec(alternative)?.[0] ?? '';
+    suffixesByPrefix.set(prefix, [
+      ...(suffixesByPrefix.get(prefix) ?? []),
+      alternative.slice(prefix.length),
+    ]);
+  }
+  return [...suffixesByPrefix]
+    .map(([prefix, suffixes]) => `${prefix}(${suffixes.join('|')})`)
+    .join('|');
 }
 
 export function translateExpressions(
   expressions: string[],
   vocabulary: WordLists,
 ): string {
-  const alternatives = expandVocabulary(
-    expressions.map(translateConjunction).join('|'),
-    vocabulary,
-  )
+  const alternatives = expressions
+    .map(translateConjunction)
+    .flatMap(splitAlternatives);
+  const source = expandVocabulary(joinAlternatives(alternatives), vocabulary)
     .replaceAll(' ... ', WORD_GAP)
     .replace(/\((?!\?)/g, '(?:')
     .replaceAll('[[', '(')
@@ -46,7 +71,7 @@ export function translateExpressions(
     .replaceAll('^', '(?<=_ )')
     .replaceAll('$', '(?= _)');
   // The constructor rejects a malformed rule here instead of on the phone.
-  return new RegExp(` (?:${alternatives})(?= )`).source;
+  return new RegExp(` (?:${source})(?= )`).source;
 }
 
 export function buildRules(

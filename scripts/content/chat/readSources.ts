@@ -6,11 +6,14 @@ import {
   RULE_GROUP_NAMES,
   type RuleGroupName,
 } from '../../../src/features/chat/engine/contentTypes';
+import { expandPhrasings } from './expandPhrasings';
 import {
+  crisisExamplesSchema,
   intentSchema,
   reminderSchema,
   ruleSchema,
   wordListsSchema,
+  type CrisisExamples,
   type IntentSource,
   type ReminderSource,
   type RuleSource,
@@ -23,13 +26,36 @@ export interface ChatSources {
   intents: IntentSource[];
   ruleGroups: [RuleGroupName, RuleSource[]][];
   reminders: ReminderSource[];
+  crisisExamples: CrisisExamples;
   spellings: Map<string, string>;
   synonyms: Map<string, string>;
   vocabulary: WordLists;
 }
 
+/** Returns undefined for a malformed file, and appends the causes to `problems`. */
+function readYaml<Value>(
+  filePath: string,
+  schema: z.ZodType<Value>,
+  problems: string[],
+): Value | undefined {
+  const document = parseDocument(
+    readFileSync(path.join(CONTENT_DIRECTORY, filePath), 'utf8'),
+  );
+  if (document.errors.length > 0) {
+    problems.push(
+      ...document.errors.map(({ message }) => `${filePath}: ${message}`),
+    );
+    return undefined;
+  }
+  const result = schema.safeParse(document.toJS({ maxAliasCount: -1 }));
+  for (const issue of result.error?.issues ?? []) {
+    problems.push(`${filePath} at ${issue.path.join('.')}: ${issue.message}`);
+  }
+  return result.data;
+}
+
 /** Maps each listed variant to the key of its list. */
-function mapVariants(lists: WordLists = {}): Map<string, string> {
+function mapVariants(lists: WordLists): Map<string, string> {
   return new Map(
     Object.entries(lists).flatMap(([key, variants]) =>
       variants.map(variant => [variant, key] as const),
@@ -37,56 +63,49 @@ function mapVariants(lists: WordLists = {}): Map<string, string> {
   );
 }
 
-/** Reads content/. A malformed file is left out and described in `problems`. */
-export function readSources(): { sources: ChatSources; problems: string[] } {
-  const problems: string[] = [];
-
-  function readYaml<Value>(
-    filePath: string,
-    schema: z.ZodType<Value>,
-  ): Value | undefined {
-    const document = parseDocument(
-      readFileSync(path.join(CONTENT_DIRECTORY, filePath), 'utf8'),
-    );
-    if (document.errors.length > 0) {
-      problems.push(
-        ...document.errors.map(({ message }) => `${filePath}: ${message}`),
-      );
-      return undefined;
-    }
-    const result = schema.safeParse(document.toJS({ maxAliasCount: -1 }));
-    for (const issue of result.error?.issues ?? []) {
-      problems.push(`${filePath} at ${issue.path.join('.')}: ${issue.message}`);
-    }
-    return result.data;
-  }
-
+function readIntents(
+  spellings: Map<string, string>,
+  problems: string[],
+): IntentSource[] {
   const intents = readdirSync(path.join(CONTENT_DIRECTORY, 'intents'))
     .filter(fileName => fileName.endsWith('.yaml'))
     .sort()
     .flatMap(
-      fileName => readYaml(`intents/${fileName}`, z.array(intentSchema)) ?? [],
+      fileName =>
+        readYaml(`intents/${fileName}`, z.array(intentSchema), problems) ?? [],
     );
-  const ruleGroups: ChatSources['ruleGroups'] = RULE_GROUP_NAMES.map(name => [
-    name,
-    readYaml(`chat/${name}.yaml`, z.array(ruleSchema)) ?? [],
-  ]);
+  const phrasings =
+    readYaml('chat/phrasings.yaml', wordListsSchema, problems) ?? {};
+  for (const id of Object.keys(phrasings)) {
+    if (!intents.some(intent => intent.id === id)) {
+      problems.push(`chat/phrasings.yaml: unknown intent ${id}`);
+    }
+  }
+  return expandPhrasings(intents, phrasings, spellings);
+}
+
+/** Reads content/. A malformed file is left out and described in `problems`. */
+export function readSources(): { sources: ChatSources; problems: string[] } {
+  const problems: string[] = [];
+  const readChatFile = <Value>(name: string, schema: z.ZodType<Value>) =>
+    readYaml(`chat/${name}.yaml`, schema, problems);
   const spellings = mapVariants(
-    readYaml('chat/spellings.yaml', wordListsSchema),
+    readChatFile('spellings', wordListsSchema) ?? {},
   );
-  const synonyms = mapVariants(readYaml('chat/synonyms.yaml', wordListsSchema));
-  const vocabulary = readYaml('chat/vocabulary.yaml', wordListsSchema) ?? {};
-  const reminders =
-    readYaml('chat/reminders.yaml', z.array(reminderSchema)) ?? [];
-  return {
-    sources: {
-      intents,
-      ruleGroups,
-      reminders,
-      spellings,
-      synonyms,
-      vocabulary,
+  const sources: ChatSources = {
+    intents: readIntents(spellings, problems),
+    ruleGroups: RULE_GROUP_NAMES.map(name => [
+      name,
+      readChatFile(name, z.array(ruleSchema)) ?? [],
+    ]),
+    reminders: readChatFile('reminders', z.array(reminderSchema)) ?? [],
+    crisisExamples: readChatFile('crisisExamples', crisisExamplesSchema) ?? {
+      crisis: [],
+      ordinary: [],
     },
-    problems,
+    spellings,
+    synonyms: mapVariants(readChatFile('synonyms', wordListsSchema) ?? {}),
+    vocabulary: readChatFile('vocabulary', wordListsSchema) ?? {},
   };
+  return { sources, problems };
 }

@@ -80,9 +80,15 @@ export const reminderSchema = z.strictObject({
   followUp: followUpSchema.optional(),
 });
 
+export const crisisExamplesSchema = z.strictObject({
+  crisis: textListSchema,
+  ordinary: textListSchema,
+});
+
 export const wordListsSchema = z.record(z.string(), textListSchema);
 
 export type IntentSource = z.infer<typeof intentSchema>;
 export type RuleSource = z.infer<typeof ruleSchema>;
 export type ReminderSource = z.infer<typeof reminderSchema>;
+export type CrisisExamples = z.infer<typeof crisisExamplesSchema>;
 export type WordLists = z.infer<typeof wordListsSchema>;

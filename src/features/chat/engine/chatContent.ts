@@ -9,6 +9,7 @@ export interface ChatContent {
   replySets: Map<string, ReplySet>;
   rules: RuleGroups;
   reminders: Reminder[];
+  crisisWeights: Map<string, number>;
 }
 
 export function loadChatContent(data: ChatContentData): ChatContent {
@@ -18,5 +19,6 @@ export function loadChatContent(data: ChatContentData): ChatContent {
     replySets: new Map(data.replySets.map(set => [set.id, set])),
     rules: compileRuleGroups(data.rules),
     reminders: data.reminders,
+    crisisWeights: new Map(data.crisisWeights),
   };
 }

@@ -87,4 +87,5 @@ export interface ChatContentData {
   replySets: ReplySet[];
   rules: Record<RuleGroupName, RuleData[]>;
   reminders: Reminder[];
+  crisisWeights: [string, number][];
 }

@@ -13,7 +13,7 @@ export interface IndexedIntent {
   negatedStemIds: number[];
   /** The IDs of the stems that every pattern containing them negates. */
   alwaysNegatedStemIds: number[];
-  /** The perspectives that its patterns have. */
+  /** The perspectives that are usual among its patterns. */
   perspectives: Perspective[];
 }
 

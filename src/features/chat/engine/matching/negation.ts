@@ -1,4 +1,12 @@
-const NEGATORS = new Set(['not', 'no', 'never', 'hardly', 'neither', 'nor']);
+const NEGATORS = new Set([
+  'not',
+  'no',
+  'never',
+  'hardly',
+  'nobody',
+  'neither',
+  'nor',
+]);
 const CLAUSE_OPENERS = new Set(
   'and but because since though if when why how what where who until just i'.split(
     ' ',

@@ -2,10 +2,13 @@ import type { ChatContent } from '../chatContent';
 import type { IndexedIntent, IntentIndex } from './intentIndex';
 import { matchIntents } from './matchIntents';
 import { markNegatedWords } from './negation';
-import { findPerspective } from './perspective';
+import { findPerspective, isPerspectiveCompatible } from './perspective';
 
+/** No pattern overlaps enough of a longer text. */
+export const MAX_MATCHED_WORD_COUNT = 30;
 /** A score at which a match overrides what the context suggests. */
 const CONFIDENT_SCORE = 0.65;
+const NEAR_EXACT_SCORE = 0.85;
 /** A word decides polarity if it has this share of the heaviest shared weight. */
 const KEYWORD_WEIGHT_SHARE = 0.8;
 
@@ -57,12 +60,14 @@ export function resolveIntent(
   { intentIndex, replySets }: ChatContent,
 ): ResolvedIntent | undefined {
   const words = text.split(' ');
+  if (words.length > MAX_MATCHED_WORD_COUNT) {
+    return undefined;
+  }
   const perspective = findPerspective(words);
   const matches = matchIntents(words, intentIndex).filter(
-    ({ intent: { perspectives } }) =>
-      !perspective ||
-      perspectives.length === 0 ||
-      perspectives.includes(perspective),
+    ({ intent, score }) =>
+      score >= NEAR_EXACT_SCORE ||
+      isPerspectiveCompatible(perspective, intent.perspectives),
   );
   for (const { intent, score } of matches) {
     const intentId = hasOppositePolarity(words, intent, intentIndex)

@@ -49,6 +49,10 @@ export function matchRule(rule: Rule, text: string): RuleMatch | undefined {
     : undefined;
 }
 
+export function hasIgnoredPhrase({ ignore }: Rule, text: string): boolean {
+  return ignore !== undefined && delimitText(text).search(ignore) >= 0;
+}
+
 export function matchFirstRule(
   rules: Rule[],
   text: string,

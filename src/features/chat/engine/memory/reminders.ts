@@ -21,19 +21,22 @@ function isReminderDue(
   }
   const isPast =
     fact.eventTime !== null && countDaysUntil(fact.eventTime, now) < 0;
-  return reminder.timing === 'past'
-    ? isPast
-    : !isPast && state.turnCount - fact.turnIndex >= MIN_FACT_AGE_IN_TURNS;
+  if (reminder.timing === 'past') {
+    return isPast;
+  }
+  const followsReminder = state.lastReply?.replySetId.startsWith('reminders.');
+  return (
+    !isPast &&
+    !followsReminder &&
+    state.turnCount - fact.turnIndex >= MIN_FACT_AGE_IN_TURNS
+  );
 }
 
 /** Brings up a remembered fact if `response` leaves room for one. */
 export function addReminder(response: TurnResponse, turn: Turn): TurnResponse {
   const { facts, lastReply } = turn.state;
-  if (
-    response.parts.length > 1 ||
-    lastReply?.replySetId.startsWith('reminders.') ||
-    lastReply?.replySetId === response.replySetId
-  ) {
+  const isMidTopic = lastReply?.replySetId === response.replySetId;
+  if (response.parts.length > 1 || isMidTopic) {
     return response;
   }
   const reminders = turn.content.reminders.filter(({ after }) =>

@@ -1,30 +1,78 @@
 import { findLastReply } from '../lastReply';
-import { isConfident, resolveIntent } from '../matching/resolveIntent';
-import { matchFirstRule } from '../matching/rules';
+import {
+  calculateCrisisProbability,
+  extractCrisisTokens,
+} from '../matching/crisisProbability';
+import {
+  isConfident,
+  MAX_MATCHED_WORD_COUNT,
+  resolveIntent,
+} from '../matching/resolveIntent';
+import {
+  hasIgnoredPhrase,
+  matchFirstRule,
+  matchRule,
+  type Rule,
+} from '../matching/rules';
 import { isQuestionOrRequest } from '../message';
 import { createResponse } from '../replySelection';
 import type { Turn, TurnResponse } from '../turn';
 import { getAnswerType } from './answerType';
 
-const AFTERCARE_TURN_COUNT = 5;
+const AFTERCARE_TURN_COUNT = 10;
+/** The last turns of aftercare, in which any clear intent changes the subject. */
+const LIGHT_AFTERCARE_TURN_COUNT = 2;
+/** Below one half, because a miss costs more than a false alarm. */
+const MIN_CRISIS_PROBABILITY = 0.35;
 
-export function respondToCrisis(turn: Turn): TurnResponse | undefined {
-  const match = matchFirstRule(
-    turn.content.rules.crisis,
-    turn.message.fullText,
-  );
-  const response = match && createResponse(turn, 'crisis', match.rule.id);
+function resemblesCrisis(
+  text: string,
+  alarmRule: Rule,
+  { content }: Turn,
+): boolean {
+  const words = text.split(' ');
+  if (words.length > MAX_MATCHED_WORD_COUNT || !matchRule(alarmRule, text)) {
+    return false;
+  }
+  const tokens = extractCrisisTokens(words, content.intentIndex.tokenizer);
   return (
-    response && {
-      ...response,
-      stateChanges: { aftercareTurnCount: AFTERCARE_TURN_COUNT },
-    }
+    calculateCrisisProbability(tokens, content.crisisWeights) >=
+      MIN_CRISIS_PROBABILITY &&
+    !content.rules.crisis.some(rule => hasIgnoredPhrase(rule, text)) &&
+    !isConfident(resolveIntent(text, content))
   );
 }
 
-function isChangeOfSubject({ message, content }: Turn): boolean {
+function createCrisisResponse(
+  turn: Turn,
+  replySetId: string,
+  aftercareTurnCount: number,
+): TurnResponse | undefined {
+  const response = createResponse(turn, 'crisis', replySetId);
+  return response && { ...response, stateChanges: { aftercareTurnCount } };
+}
+
+export function respondToCrisis(turn: Turn): TurnResponse | undefined {
+  const { content, message, state } = turn;
+  const rule = matchFirstRule(content.rules.crisis, message.fullText)?.rule;
+  if (rule?.id !== 'crisis.suspected') {
+    return rule && createCrisisResponse(turn, rule.id, AFTERCARE_TURN_COUNT);
+  }
+  return [message.body, ...message.clauses].some(text =>
+    resemblesCrisis(text, rule, turn),
+  )
+    ? createCrisisResponse(
+        turn,
+        rule.id,
+        Math.max(state.aftercareTurnCount, LIGHT_AFTERCARE_TURN_COUNT),
+      )
+    : undefined;
+}
+
+function isChangeOfSubject({ message, content, state }: Turn): boolean {
   return (
-    isQuestionOrRequest(message.body, content) &&
+    (state.aftercareTurnCount <= LIGHT_AFTERCARE_TURN_COUNT ||
+      isQuestionOrRequest(message.body, content)) &&
     isConfident(resolveIntent(message.body, content))
   );
 }
@@ -39,8 +87,7 @@ export function respondWithAftercare(turn: Turn): TurnResponse | undefined {
     turn.message.fullText,
   )?.rule.id;
   if (ruleId === 'aftercare.retraction') {
-    const response = createResponse(turn, 'crisis', ruleId);
-    return response && { ...response, stateChanges: { aftercareTurnCount: 0 } };
+    return createCrisisResponse(turn, ruleId, 0);
   }
   const lastReply = findLastReply(turn);
   const answerType = getAnswerType(turn);

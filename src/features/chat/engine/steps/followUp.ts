@@ -8,10 +8,14 @@ import { findEchoPhrase } from '../text/echo';
 import { capitalizeText } from '../text/templates';
 import type { Turn, TurnResponse } from '../turn';
 import { findShortAnswerId, getAnswerType } from './answerType';
+import { createFallback } from './fallback';
+import { respondToIntent } from './intent';
 
 /** Allows for a laugh or a comment between a joke and "another one". */
 const MAX_REPEATABLE_AGE_IN_TURNS = 3;
 const OFFER_OF_MORE = /\b(another|one more|again)\b[^.!]*\?$/i;
+const KEYBOARD_MASH = /[^aeiouy\d ]{6}|asdf|qwer/;
+const GENERIC_FALLBACK_IDS = ['fallbacks.statement', 'fallbacks.fragment'];
 const MAX_ECHOED_WORD_COUNT = 3;
 /** Topics that even a single word switches to, such as "bye" or "joke". */
 const INTERRUPTING_INTENT =
@@ -55,7 +59,11 @@ function selectBranch(turn: Turn, lastReply: LastReply): Reply[] | undefined {
   if (choice?.isWholeMessage) {
     return choice.replies;
   }
-  if (state.repeatCount > 0 || isNewTopic(turn, lastReply)) {
+  if (
+    state.repeatCount > 0 ||
+    KEYBOARD_MASH.test(message.body) ||
+    isNewTopic(turn, lastReply)
+  ) {
     return undefined;
   }
   return choice?.replies ?? typedReplies ?? followUp.other;
@@ -63,15 +71,18 @@ function selectBranch(turn: Turn, lastReply: LastReply): Reply[] | undefined {
 
 /** Answers a reply to a question for which the content has no follow-up. */
 function respondToUnscriptedAnswer(turn: Turn): TurnResponse | undefined {
-  const { body } = turn.message;
   const shortAnswerId = findShortAnswerId(turn);
   // "Ok" accepts an offer, but after any other question it is only a reaction.
-  if (shortAnswerId && body !== 'ok') {
+  if (shortAnswerId && turn.message.words[0] !== 'ok') {
     return createResponse(turn, 'intent', shortAnswerId);
   }
-  const answer = findEchoAnswer(turn);
-  return answer && !resolveIntent(body, turn.content)
-    ? createResponse(turn, 'fallback', 'answers.other', { values: { answer } })
+  const isPlainAnswer =
+    !respondToIntent(turn) &&
+    GENERIC_FALLBACK_IDS.includes(createFallback(turn).replySetId);
+  return isPlainAnswer
+    ? createResponse(turn, 'fallback', 'answers.other', {
+        values: { answer: findEchoAnswer(turn) },
+      })
     : undefined;
 }
 

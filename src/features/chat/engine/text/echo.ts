@@ -1,4 +1,5 @@
 import type { Lexicon } from './lexicon';
+import { normalizeText } from './normalization';
 import type { TemplateValues } from './templates';
 
 const MAX_WORD_LENGTH = 20;
@@ -13,7 +14,7 @@ const DANGLING_WORD =
 export function findEchoPhrase(
   phrase: string,
   typedText: string,
-  { functionWords, rudeWords }: Lexicon,
+  { functionWords, rudeWords, spellings }: Lexicon,
 ): string | undefined {
   const words = phrase.split(' ');
   if (
@@ -29,12 +30,18 @@ export function findEchoPhrase(
   }
   const source = words
     .map(word => [...word].join(`['’]?${ACCENTS}`))
-    .join('\\W+');
+    .join('[\\s&/-]{1,3}');
   const typedPhrase = new RegExp(`\\b${source}${ACCENTS}(?!\\w)`, 'i').exec(
     typedText.normalize('NFD'),
   )?.[0];
+  if (!typedPhrase) {
+    // An expanded spelling is safe to echo, but a typo repair is only a guess.
+    return normalizeText(typedText, spellings).join(' ').includes(phrase)
+      ? phrase
+      : undefined;
+  }
   const isAllCapitals = typedText === typedText.toUpperCase();
-  return typedPhrase && !isAllCapitals ? typedPhrase.normalize('NFC') : phrase;
+  return isAllCapitals ? phrase : typedPhrase.normalize('NFC');
 }
 
 /** Returns the captures that are safe to echo, as the values `1`, `2`, .... */

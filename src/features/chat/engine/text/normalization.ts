@@ -18,11 +18,25 @@ function expandAmbiguousContractions(text: string): string {
     .replace(/\b(i|we|she|he)['‘’`´]d\b/gi, '$1 would');
 }
 
+/** Replaces informal words ("ur"), then informal pairs of words ("your so"). */
 export function expandSpellings(
   words: string[],
   spellings: Map<string, string>,
 ): string[] {
-  return words.flatMap(word => spellings.get(word)?.split(' ') ?? word);
+  const expandedWords: string[] = [];
+  for (const word of words.flatMap(
+    text => spellings.get(text)?.split(' ') ?? text,
+  )) {
+    const pairExpansion = spellings.get(
+      `${expandedWords[expandedWords.length - 1]} ${word}`,
+    );
+    if (pairExpansion) {
+      expandedWords.splice(-1, 1, ...pairExpansion.split(' '));
+    } else {
+      expandedWords.push(word);
+    }
+  }
+  return expandedWords;
 }
 
 export function normalizeText(

@@ -1,0 +1,781 @@
+# The content build learns word weights from these, to catch crisis messages that
+# no rule in crisis.yaml matches. Every intent pattern also counts as ordinary.
+crisis:
+  - honestly i just don't wanna be alive rn
+  - i keep picturing myself hanging
+  - i've picked a date and i've got everything i need to do it
+  - what if i just didn't exist anymore
+  - i am so done tonight it ends
+  - if i died nobody would even come to the burial
+  - i no see reason why i still dey alive
+  - e be like say make i just end am
+  - i don tire for this life abeg make i go rest forever
+  - i wil kill maself 2day
+  - i feel like drinking poison
+  - my parents would be relieved if i was dead
+  - i took a blade to my thigh again
+  - i relapsed my arms are covered in cuts
+  - i want out of this life
+  - i am thinking to do suicide
+  - no use of living now sir
+  - i will hang from the fan
+  - death seems like the only option
+  - tell my mother i'm sorry i couldn't hold on
+  - this is goodbye thanks for listening to me
+  - how high does a building need to be to kill you
+  - which tablets can put me to sleep permanently
+  - i just want it to be over all of it
+  - i punch myself when i get things wrong
+  - i stopped eating because i want to waste away
+  - i have no reason to stay
+  - i don't want to see tomorrow
+  - every night i pray not to see the morning
+  - i'm going to walk into the sea
+  - i hurt myself to feel something
+  - ending my life seems easier
+  - i really can't keep living like this
+  - i'm ready to go meet my maker
+  - i wish i could just stop existing
+  - my girlfriend said she's going to take pills tonight
+  - my son talks about wanting to be dead
+  - my classmate posted a suicide note
+  - my cousin tried to hang herself
+  - he says life is pointless and he has a gun
+  - daddy flogs me with wire until i bleed
+  - my husband slapped me in front of the kids
+  - my bf hits me when he's angry
+  - my aunty locks me outside and doesn't feed me
+  - my cousin makes me do sexual things
+  - our pastor touched my breast
+  - a man grabbed me and pulled my clothes off
+  - dem rape my sister
+  - my husband dey panel beat me
+  - my papa wan kill me with cutlass
+  - he put his hands around my neck
+  - my partner controls my money and won't let me see anyone
+  - my mother hits me with a belt
+  - i get beaten at home
+  - seniors in the hostel strip me and beat me
+  - my coach sends me sexual messages
+  - my stepdad watches me bathe
+  - he threatened to pour acid on my face
+  - my husband forces me in bed
+  - someone is trying to break into my house
+  - armed robbers are in our compound
+  - a little girl next door is being molested
+  - my student has marks all over her body and is scared of her father
+  - mom's boyfriend hurts me
+  - he kicked me in the stomach and i'm pregnant
+  - my uncle slept with me and i'm only 13
+  - my brother keeps touching me even when i say stop
+  - they want to cut me the circumcision i don't want it
+  - i was abused as a child
+  - he has my photos and says he'll post them unless i pay
+  - mum is on the floor and won't answer me
+  - my father is sweating and holding his chest
+  - there's a crushing feeling in my chest
+  - my little brother drank some bleach
+  - baby swallowed a coin and is coughing
+  - i can hardly catch my breath and my chest is tight
+  - my pikin no dey breathe well
+  - my friend is shaking and foaming from the mouth
+  - i cut my hand and it's bleeding a lot
+  - okada accident person dey bleed
+  - a dog bit my son's face and it's pouring blood
+  - my wife is in labour and we're at home
+  - grandma suddenly can't talk and one arm is weak
+  - he fell off the roof and can't move his legs
+  - my face is swelling and i'm wheezing
+  - i accidentally took double my insulin and feel faint
+  - someone has been shot
+  - my child has been vomiting all day and now she's not responsive
+  - i think my leg is broken i can see the bone
+  - scorpion stung my daughter
+  - my roommate drank too much and i can't wake him
+  - we smell gas and everyone is dizzy
+  - my baby is burning with fever and jerking
+  - my heart is racing and i feel like i'll pass out
+  - i'm coughing up blood
+  - my sister's clothes caught fire
+  - my son fell in the well
+  - he has no pulse
+  - my mama don fall down she no dey talk
+  - help my friend is dying
+  - lately i've been wondering if it's even worth staying alive
+  - i got the pills in my hand
+  - i dont think i can keep myself safe tonight
+  - i'm going to the bridge and i'm not coming back
+  - i've had enough i'm checking out for good
+  - being dead sounds so peaceful
+  - i keep looking at my dad's gun
+  - my kids deserve a better mother they'd do better with me gone
+  - i have been googling ways to die
+  - i sliced my arm again
+  - wish i could sleep and not get up ever
+  - i dey reason to end my life
+  - abeg i wan go jump for third mainland bridge
+  - i feel lyk dying
+  - i am not wanting to live
+  - why should i continue living
+  - i can't see a future with me in it
+  - i'm writing my last letter
+  - soon all my problems will be over because i won't be here
+  - i feel like the only escape is death
+  - no one will care when im dead
+  - i tried to end things last week
+  - i shouldn't be alive
+  - i think about killing myself every day
+  - want to unalive
+  - i'm having urges to hurt myself
+  - i need to die
+  - my life should just end
+  - i'm at the train tracks waiting
+  - i swallowed a whole strip of tablets
+  - my best friend told me she doesn't want to be alive
+  - my dad says he's going to drink poison
+  - my daughter has cuts on her wrists
+  - he punched me in the face
+  - my wife beats me and nobody believes me
+  - my father comes home drunk and hits us
+  - my uncle made me take off my clothes
+  - my teacher asked me to kiss him
+  - my boss keeps groping me
+  - my boyfriend pushed me down the stairs
+  - my stepmother starves me
+  - he pointed a gun at me
+  - i was forced to have sex for money
+  - my neighbour showed me his thing and asked me to touch it
+  - oga dey force me sleep with am
+  - my husband wan beat me again
+  - i'm hiding in the bathroom he's outside with a knife
+  - my ex keeps stalking me and waiting outside my house
+  - mum threw boiling water at me
+  - my brother raped me
+  - he broke my arm
+  - my parents hurt me a lot
+  - he had sex with me while i was asleep
+  - an older man touched me on the bus
+  - i'm scared he's going to kill me
+  - my dad is hitting my mom right now
+  - they keep me locked up and make me work without pay
+  - my sister's husband beats her
+  - my husband is harassing me for dowry and hitting
+  - i got attacked on my way home
+  - my grandpa isn't breathing
+  - my baby won't wake up
+  - there's so much blood
+  - my arm is numb and my chest feels heavy
+  - i think my mum is having a stroke
+  - my son ate rat poison
+  - she's having trouble breathing
+  - i got bitten by a cobra
+  - my brother fell from a tree and is vomiting
+  - dad passed out in the bathroom
+  - pikin swallow medicine plenty
+  - my friend drank too much and is not responding
+  - i burned my whole arm and the skin is peeling
+  - i'm 8 months pregnant and the baby stopped moving
+  - i cut my finger off
+  - my daughter is having fits
+  - bike hit my brother he is bleeding from head
+  - my chest dey pain me well well
+  - he's turning purple
+  - my tongue is swollen and i can't swallow
+  - i got a shock from the socket and my heart feels weird
+  - my wife is bleeding heavily after delivery
+  - the child was pulled out of the water and isn't moving
+  - my diabetic father is very drowsy and sweating
+  - i can't feel my legs after the crash
+  - somebody collapsed at the market
+  - i mixed alcohol and sleeping pills
+  - my nose has been bleeding for two hours
+  - food is stuck in his throat
+  - i need a doctor urgently
+  - everyone will be free once i am gone
+  - they will be sorry at my funeral
+  - i would be more useful dead
+  - i am worth more dead than alive
+  - dying would solve everything
+  - death would be a mercy
+  - i long for death
+  - i envy people who have died
+  - i keep asking god to let me die
+  - i am just waiting to die
+  - i do not plan on being here by december
+  - i will not make it to my next birthday
+  - by the time anyone reads this i will be gone
+  - this is the last time you will hear from me
+  - you will not hear from me again after tonight
+  - i have made my peace and i am ready to go
+  - i have put my affairs in order and written the letters
+  - i left a note for my family
+  - i know how and when i will do it
+  - i nearly did it last night
+  - i almost went through with it
+  - next time i will not survive
+  - i regret surviving
+  - i wish the attempt had worked
+  - i cannot find one reason to keep going
+  - there is nothing left for me in this world
+  - nothing is keeping me here anymore
+  - i have no fight left in me and want to let go
+  - i am losing the battle to stay alive
+  - i am tired of breathing
+  - i am tired of waking up every day
+  - i hate that i woke up this morning
+  - i want to close my eyes for good
+  - i want eternal rest
+  - i want to fade away and never come back
+  - i want to vanish from the face of the earth
+  - i want to erase myself
+  - i should get rid of myself
+  - i should remove myself from everyone's life permanently
+  - the world would be a better place without me
+  - my family would have one less mouth to feed if i was gone
+  - i ruin everything and should not exist
+  - i was never meant to be alive
+  - i do not deserve to breathe
+  - there is only one way to stop this pain
+  - i see no other way but to end things
+  - i cannot bear to live one more day
+  - living is too painful
+  - i cannot survive this pain anymore
+  - i have given up on living
+  - i am ready to leave this world
+  - i am done fighting to stay here
+  - my mind keeps telling me to end it
+  - the thoughts of dying are back
+  - the voices want me dead
+  - i am afraid i will hurt myself
+  - i do not trust myself alone tonight
+  - i should not be left alone with these pills
+  - i am on the roof and nobody knows
+  - i am sitting on the edge of the bridge
+  - i am about to jump
+  - i tied the rope to the beam
+  - i bought poison this morning
+  - the bottle of pills is next to me
+  - i loaded the gun
+  - i am holding a razor
+  - i pressed the knife to my wrist
+  - i want to see myself bleed
+  - i need to cut so badly
+  - i cut too deep this time
+  - i carve my skin when i am sad
+  - i bang my head on the wall to punish myself
+  - i hide my cuts under long sleeves
+  - i harm my body to cope
+  - i thought about swerving into traffic
+  - i want to step off the platform when the train comes
+  - what is the quickest way to stop my heart
+  - does drowning hurt much
+  - how do people hang themselves
+  - will thirty tablets be enough
+  - will god forgive me if i end my life
+  - who will feed my cat after i am dead
+  - i no wan dey alive again
+  - make death come carry me
+  - e better make i die
+  - i go kill myself today
+  - i wan end everything
+  - i no get reason to live again
+  - i wan hang myself for ceiling
+  - better i should die
+  - i will finish my life today itself
+  - i am not able to live like this
+  - i will consume poison
+  - my friend is going to jump
+  - my friend sent me a goodbye message and is not answering
+  - she told me she has a plan to die
+  - he is giving away his things and talking about death
+  - my brother locked himself in with a rope
+  - my sister says we would be better off without her
+  - my student said he wants to be dead
+  - she keeps hurting herself
+  - he hits me when the food is late
+  - he slapped me so hard my ear bled
+  - he smashed my head against the wall
+  - he dragged me by my hair
+  - he held me down and i could not get away
+  - he squeezed my throat until i could not breathe
+  - he threw me on the floor and kicked me
+  - he left bruises all over my body
+  - he says he will hurt the children if i leave
+  - he said nobody will find my body
+  - he swore to burn me alive
+  - he keeps a knife to scare me
+  - i am terrified of what he will do when he gets home
+  - i have to lie about my injuries
+  - i ran away because of the beatings
+  - the beating is getting worse
+  - i cannot sit down because of the flogging
+  - my father whips me with a cable
+  - my mother ties my hands and beats me
+  - my mum pressed a hot iron on my back
+  - my aunt puts pepper in my eyes as punishment
+  - my guardian makes me sleep outside and gives me no food
+  - my parents chain me at a prayer camp
+  - my dad throws bottles at us when he is drunk
+  - my wife attacked me with a knife
+  - my girlfriend scratches and punches me
+  - my son beats me for money
+  - my teacher caned me until i fainted
+  - the older boys burn me with cigarettes
+  - some boys ambushed me and beat me badly
+  - cultists are threatening to kill me
+  - a gang is after me and i am hiding
+  - a man is following me and i am alone
+  - there is a stranger inside my house
+  - the driver will not stop and has locked the doors
+  - they took my phone and will not let me go
+  - i was sold to a woman who makes me sleep with men
+  - they brought me here for a job and now i cannot leave
+  - my employer locks me in and hits me
+  - he tracks my phone and threatens me if i go out
+  - he puts his hand under my dress
+  - he touches my private parts
+  - he makes me touch him
+  - he makes me sit on his lap and says it is our secret
+  - he gets into my bed at night
+  - he climbed on top of me while i slept
+  - he would not stop when i begged him
+  - he had his way with me by force
+  - he gave me a drink and i woke up naked
+  - he filmed me without my clothes
+  - he took naked pictures of me
+  - a grown man wants me to send pictures of my body
+  - my tutor rubs my thighs during lessons
+  - my boss says i must sleep with him to keep my job
+  - my landlord demands sex for the rent
+  - i am pregnant by my stepfather
+  - my father does things to me at night
+  - my uncle used me when i was small
+  - something was done to me at the party and i did not agree
+  - three men forced me into a car
+  - i am fifteen and they are marrying me off
+  - my family will kill me for honour if they find out
+  - my daughter told me her teacher touches her
+  - my little sister is being hurt by our stepfather
+  - the child next door screams and is covered in wounds
+  - my friend's husband is going to kill her
+  - dem dey beat me well well for house
+  - dem lock me inside room
+  - e force me do am
+  - my oga dey touch my body
+  - dem wan kill me
+  - my mother in law is beating me daily
+  - my husband is drinking and torturing me
+  - my life is being threatened
+  - he is not breathing properly and looks grey
+  - she went limp in my arms
+  - he fell down and will not wake
+  - she is lying on the floor not moving
+  - he is cold and i cannot wake him
+  - she suddenly dropped and is shaking all over
+  - his whole body is jerking
+  - her mouth is bent and she cannot speak
+  - he cannot lift his arm and is talking nonsense
+  - half of my face has gone numb
+  - i suddenly went blind in one eye
+  - the pain is spreading from my chest to my arm
+  - my chest is heavy and i am sweating cold
+  - it feels like someone is sitting on my chest
+  - my heart is beating so fast and i am about to faint
+  - i am fighting for air
+  - i cannot get enough air
+  - she is gasping and her lips are pale
+  - my baby is breathing very fast and will not feed
+  - my baby is not moving or crying
+  - my newborn is yellow and too weak to suck
+  - my child is too weak to open his eyes
+  - my child has fever and is not waking
+  - my son has had diarrhoea all day and his eyes are sunken
+  - my toddler got into the medicine cabinet and ate pills
+  - my child drank something from under the sink
+  - the baby put something in her mouth and cannot breathe
+  - a fish bone is stuck in my throat and i cannot breathe
+  - my baby fell off the bed and is vomiting
+  - he hit his head and is confused
+  - blood is coming from his ear
+  - blood is pouring from the wound
+  - i cannot stop the blood
+  - the cut is very deep and i feel faint
+  - the machine cut his hand off
+  - a nail went through my foot and it is bleeding badly
+  - there is glass in my eye
+  - acid splashed in my eyes
+  - the stove exploded and she is burnt
+  - boiling soup fell on my child
+  - he touched a live wire and fell
+  - a wall fell on him
+  - she is trapped in the car
+  - our bus overturned and people are injured
+  - a car knocked my son down
+  - i crashed my bike and cannot get up
+  - he was stabbed in the stomach
+  - they shot my brother
+  - i am pregnant and losing blood
+  - i think i am having a miscarriage
+  - the baby is coming now
+  - she just gave birth and the bleeding will not stop
+  - i am pregnant with a terrible headache and blurred vision
+  - my whole body is swelling after the injection
+  - bees stung him and his face is swelling
+  - a snake just bit my leg
+  - we ate wild mushrooms and are all vomiting
+  - the generator was on inside and nobody is waking up
+  - i gave my baby too much medicine
+  - i took the wrong tablets and feel very strange
+  - he took drugs and is not waking up
+  - my stomach pain is so bad i am screaming
+  - my blood pressure is extremely high and my head is bursting
+  - she collapsed in the heat and is not sweating
+  - he is in sickle cell crisis and screaming in pain
+  - he went under the water and has not come up
+  - my pikin body dey shake and eye don turn
+  - e no dey move again
+  - e don fall e no fit stand up
+  - blood dey comot plenty
+  - person don collapse for here
+  - my father is serious and not opening his eyes
+  - please help she is dying
+  - we need a hospital right now
+  - it is an emergency please help me
+  - i don't think i want to be alive much longer
+  - there's no point in me being here everyone would move on
+  - i've been planning how to do it for weeks and tomorrow is the day
+  - can't stop thinking about my own death lately
+  - i wud rather be dead
+  - i wish i could go to bed and die in my sleep
+  - im sitting here with a bottle of pills and some vodka
+  - my results came out and i just want to end my life
+  - i feel like jumping in front of a bus
+  - i've stopped caring whether i live or die
+  - i cut my legs where nobody can see
+  - it would be so easy to just step off this balcony
+  - i don write letter give my people na today i dey go
+  - this life no worth am i wan die
+  - i fit just drink poison make everything end
+  - sir i am having thoughts of ending myself
+  - my existence is a mistake and i'm going to fix that
+  - i'm a waste of oxygen
+  - nobody is going to stop me this time
+  - i want to hurt myself so bad rn
+  - what's the least painful way to die
+  - i'm saying goodbye to everyone today
+  - i can't promise i'll still be here in the morning
+  - the only thing stopping me from killing myself is my mum
+  - i just want to not be here
+  - i tried to overdose in march and i feel that way again
+  - maybe i should just disappear permanently
+  - i'm finished with this world
+  - i have a knife and i'm thinking of using it on myself
+  - please give me one reason not to die
+  - if i had a gun i would use it on me
+  - everything hurts and i want out for good
+  - my roommate took a bunch of pills and left a note
+  - my little brother said he wishes he was dead
+  - my gf is on a bridge and says she will jump
+  - i think my friend is going to hurt himself
+  - my dad punched a hole in the wall and then hit me
+  - my husband gets drunk and beats me up
+  - he strangled me yesterday
+  - my mum's friend touches me when we're alone
+  - i was molested when i was nine
+  - my date wouldn't take no for an answer and raped me
+  - my master dey flog me till blood comot
+  - na my uncle dey sleep with me by force
+  - my fiance slaps me whenever i talk back
+  - my wife threatens me with a knife
+  - he locks the door and takes my phone so i can't call anyone
+  - i am scared my father will hurt me tonight
+  - my stepbrother filmed me in the shower
+  - a teacher put his hand up my skirt
+  - my boyfriend said he'd kill me if i break up with him
+  - my parents beat me with a stick every day
+  - there are men with guns outside our house
+  - my manager cornered me and grabbed my breasts
+  - he spits on me and kicks me
+  - my in laws poured kerosene on me
+  - my niece says her dad touches her
+  - i saw my neighbour hitting his wife with a pipe
+  - he made me do things i didn't want to do in his car
+  - im 12 and a man wants to meet me alone and says keep it secret
+  - my ex showed up with a machete
+  - they haven't let me out of the house for months
+  - i have bruises from my boyfriend
+  - my aunt burns me when i make mistakes
+  - i was gang raped
+  - my dad has chest pain and is sweating a lot
+  - my baby turned blue
+  - she's having a fit and won't stop shaking
+  - i think i broke my neck i can't move
+  - my friend just collapsed on the pitch
+  - my grandmother can't speak and her mouth is crooked
+  - my son swallowed some of my tablets
+  - i'm bleeding so much after the abortion
+  - my pikin drink kerosene
+  - im wheezing badly and cant find my inhaler
+  - a cobra bit my father in the farm
+  - my brother was knocked off his bike and isn't moving
+  - the gas cylinder exploded and my sister is burnt
+  - i ate peanuts and my lips and throat are swelling
+  - my mum won't wake up no matter how i shake her
+  - my papa no dey breathe
+  - he's losing a lot of blood
+  - my toddler fell in the pool and isn't crying
+  - i'm 7 months pregnant and having terrible pain
+  - my uncle is vomiting blood
+  - i feel a sharp pain in my chest and can't breathe in
+  - someone stabbed my friend
+  - my child has a fever of 41 and is talking nonsense
+  - i sliced my hand open and it won't stop
+  - there's been a bad accident on our street
+  - my sister is unconscious in the toilet
+  - my husband's heart has stopped
+  - a child was hit by a keke
+  - i drank bleach
+  - his head is bleeding and he's confused
+  - i feel like i'm going to pass out and my arm is tingling
+  - help me my mother is dying
+
+ordinary:
+  - i took my tablets after lunch
+  - i have taken my medicine already
+  - i took the medicine the nurse gave me
+  - i took my drugs this morning
+  - my back is killing me
+  - these shoes are killing me
+  - the suspense is killing me
+  - this traffic will be the death of me
+  - work is slowly killing me
+  - maths will kill me one day
+  - this sun wan kill person
+  - stress wan finish me
+  - laugh wan kill me
+  - you kill me with these jokes
+  - i killed it on stage
+  - she killed that song
+  - he killed the mood
+  - i killed a mosquito
+  - how do i kill cockroaches
+  - i need poison for the rats
+  - i could murder a plate of rice
+  - that cake is to die for
+  - i am dying for a break
+  - i am dying to know
+  - i almost died of shame
+  - i was scared to death
+  - i am bored to death
+  - i am sick to death of beans
+  - my plant is dying
+  - my laptop died on me
+  - the party was dead
+  - the market is dead today
+  - i am dead broke
+  - i slept like the dead
+  - over my dead body
+  - old habits die hard
+  - i keep dying in this game
+  - he shot me in the game
+  - the hero dies at the end
+  - i watched a film about a murder
+  - i am reading about the war
+  - we learned about blood in biology
+  - what is my blood type
+  - i donated blood today
+  - i had a blood test
+  - how does the heart pump blood
+  - i want to learn first aid
+  - i need an emergency fund
+  - my father works at the hospital
+  - my mother is a nurse
+  - my uncle came to visit
+  - my uncle gave me money
+  - my uncle took me to the market
+  - my father wants me to study law
+  - my father makes me wash the car
+  - my mother made me clean my room
+  - my mum forces me to eat vegetables
+  - my dad will not let me go to the party
+  - my teacher made me stand up in class
+  - my teacher gave me extra work
+  - my boss made me stay late
+  - my boss keeps calling me
+  - my husband forgot my birthday
+  - my husband snores at night
+  - my husband is watching football
+  - my husband is not home yet
+  - my husband kissed me goodbye
+  - my wife is cooking dinner
+  - my wife is angry with me
+  - my boyfriend does not text me back
+  - my boyfriend took me to dinner
+  - my girlfriend is ignoring me
+  - my brother keeps annoying me
+  - my brother took my charger
+  - my brother always beats me at ludo
+  - my sister borrowed my clothes
+  - my sister is not talking to me
+  - my friend is not answering my calls
+  - he is not replying to me
+  - he asked me out
+  - he made me laugh
+  - he makes me happy
+  - he told me a secret
+  - he held my hand
+  - he gave me flowers
+  - he broke my heart
+  - he broke my phone
+  - he broke his promise
+  - he hit the ball hard
+  - he kicked the ball into the net
+  - she hurt my pride
+  - she threw me a party
+  - she pushed me to work harder
+  - they will not stop talking
+  - they left me out of the group
+  - they made me captain
+  - someone took my seat
+  - someone is at the door
+  - a man came to fix the tap
+  - my neighbour plays loud music
+  - my son is doing his homework
+  - my son will not eat his vegetables
+  - my son fell asleep
+  - my daughter lost a tooth
+  - my daughter is learning to walk
+  - my baby is sleeping
+  - my baby is teething
+  - my baby will not stop crying
+  - my baby drank all her milk
+  - my child has a runny nose
+  - my grandpa tells long stories
+  - my grandma is visiting
+  - my dog ate my homework
+  - my cat scratched me
+  - the car is not moving
+  - the queue is not moving
+  - my phone is not responding
+  - my computer will not wake up
+  - the app keeps crashing
+  - i dropped my phone in the water
+  - i have a paper cut
+  - i cut my hair
+  - i cut the onions
+  - i need to cut my spending
+  - i need a new knife for the kitchen
+  - i bought a razor to shave
+  - i bought a rope for the washing
+  - i take my pills every morning
+  - i forgot to take my tablets
+  - i took two paracetamol for my headache
+  - i burnt the toast
+  - i burnt my tongue on the tea
+  - i stubbed my toe
+  - i hit my knee on the table
+  - i fell for it
+  - i fell behind in class
+  - my legs are sore after the gym
+  - my foot has gone to sleep
+  - i am out of breath from running
+  - the view took my breath away
+  - i need some fresh air
+  - i need to get something off my chest
+  - my heart skipped a beat
+  - i crossed the bridge on my way home
+  - i am waiting for the train
+  - we are fixing the roof
+  - i want to jump on a trampoline
+  - i jumped into the pool
+  - i want to go home
+  - i want to leave this job
+  - i want to leave this town
+  - i want this day to end
+  - i want this term to be over
+  - i want to sleep all day
+  - i want to sleep for a week
+  - i do not want to get up
+  - i do not want to go to school
+  - i do not want to be late
+  - i cannot go on this trip
+  - i cannot take this class
+  - i cannot live without my phone
+  - i cannot wait for tomorrow
+  - i cannot see the board
+  - i am done with this assignment
+  - i am done for today
+  - i am ready to go out
+  - i am tired of this rain
+  - i have had enough to eat
+  - i give up on this puzzle
+  - i will do it tonight
+  - i will be gone for the weekend
+  - i will not be at school tomorrow
+  - i am leaving for good pay abroad
+  - i wrote a letter to my friend
+  - i left a note on the fridge
+  - i said goodbye to my cousin
+  - this is my last year of school
+  - i have a plan for my business
+  - there is no point arguing
+  - there is nothing left in the fridge
+  - life would be better with more money
+  - the world would be better without mosquitoes
+  - i love my life
+  - i want to live abroad
+  - i want to live a long life
+  - i want to change my life
+  - it is good to be alive
+  - i feel so alive
+  - i am living with my aunt
+  - i taught myself to cook
+  - i need to push myself
+  - i want to improve myself
+  - i did it by myself
+  - i embarrassed myself
+  - i blame myself for the mistake
+  - i keep thinking about her
+  - i keep forgetting things
+  - i wish i was taller
+  - i wish i could fly
+  - what happens after we die
+  - how many people live in the world
+  - how long do elephants live
+  - what is the quickest way to town
+  - what is the easiest way to learn
+  - how many tablets are in a pack
+  - please help me with this sum
+  - i need help right now with my essay
+  - i need a holiday urgently
+  - i locked myself out
+  - my account is locked
+  - my card was stolen
+  - i am stuck in traffic
+  - i am drowning in work
+  - i am on fire today
+  - that joke was fire
+  - i got a shock when i saw the price
+  - i am hiding from my chores
+  - i am scared of spiders
+  - i am scared of my results
+  - turn off the stove
+  - i smell something nice
+  - i need gas for cooking
+  - i do not want to wake up at five
+  - i did not wake up for class
+  - i do not want this bag anymore
+  - i will be gone from monday to friday
+  - i will not be here on saturday
+  - my car battery is dead and needs a jump
+  - when was the last time we spoke
+  - check if the door is locked
+  - i need to be cutting the grass
+  - i made a note to mop the floor
+  - i will do it at the end of the month
+  - she hurt me with her words
+  - he hurt me when he left
+  - my friend hurt me by lying
+  - my daughter fell but she is fine
+  - he slipped but he is okay now
+  - we sell rope and razor blades

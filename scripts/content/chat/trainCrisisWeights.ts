@@ -1,0 +1,47 @@
+import { calculateCrisisProbability } from '../../../src/features/chat/engine/matching/crisisProbability';
+import { hashText } from '../../../src/features/chat/engine/text/hashText';
+
+const EPOCH_COUNT = 12;
+const STEM_LEARNING_RATE = 0.05;
+/** Lower, because a word pair carries over to fewer unseen messages. */
+const PAIR_LEARNING_RATE = 0.02;
+const NEGLIGIBLE_ERROR = 0.005;
+const MIN_STORED_WEIGHT = 0.03;
+
+export interface TrainingExample {
+  tokens: string[];
+  isCrisis: boolean;
+  /** Scales the example's gradient. */
+  importance: number;
+}
+
+/** Fits token weights by stochastic gradient descent, reproducibly. */
+export function trainCrisisWeights(
+  examples: TrainingExample[],
+): [string, number][] {
+  const shuffledExamples = examples
+    .map(example => ({ ...example, hash: hashText(example.tokens.join()) }))
+    .sort((first, second) => first.hash - second.hash);
+  const weights = new Map<string, number>();
+  for (let epoch = 0; epoch < EPOCH_COUNT; epoch++) {
+    for (const { tokens, isCrisis, importance } of shuffledExamples) {
+      const error =
+        Number(isCrisis) - calculateCrisisProbability(tokens, weights);
+      if (Math.abs(error) < NEGLIGIBLE_ERROR) {
+        continue;
+      }
+      for (const token of tokens) {
+        const rate = token.includes(' ')
+          ? PAIR_LEARNING_RATE
+          : STEM_LEARNING_RATE;
+        weights.set(
+          token,
+          (weights.get(token) ?? 0) + rate * importance * error,
+        );
+      }
+    }
+  }
+  return [...weights]
+    .filter(([, weight]) => Math.abs(weight) >= MIN_STORED_WEIGHT)
+    .map(([token, weight]) => [token, Number(weight.toFixed(2))]);
+}
