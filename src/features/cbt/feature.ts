@@ -1,3 +1,36 @@
+import { i18n } from '../../i18n/i18n';
 import type { FeatureDefinition } from '../featureDefinition';
+import {
+  attemptCollection,
+  questionCollection,
+  sessionCollection,
+  snapshotCollection,
+  testCollection,
+} from './schemas';
 
-export const cbtFeature: FeatureDefinition = { screens: {}, collections: [] };
+export const cbtFeature: FeatureDefinition = {
+  screens: {
+    CbtTests: () => require('./screens/TestListScreen').TestListScreen,
+    CbtTest: () => require('./screens/TestScreen').TestScreen,
+    CbtQuestion: () => require('./screens/QuestionScreen').QuestionScreen,
+    CbtImport: () => require('./screens/ImportScreen').ImportScreen,
+    CbtSession: () => require('./screens/SessionScreen').SessionScreen,
+    CbtScore: () => require('./screens/ScoreScreen').ScoreScreen,
+    CbtResults: () => require('./screens/ResultsScreen').ResultsScreen,
+  },
+  collections: [
+    testCollection,
+    questionCollection,
+    snapshotCollection,
+    sessionCollection,
+    attemptCollection,
+  ],
+  tile: {
+    icon: 'timer-outline',
+    tone: 'learning',
+    getLabel: () => i18n.t('cbt:title'),
+    openTool: navigation => navigation.navigate('CbtTests'),
+  },
+  findSearchResults: (query, stores) =>
+    require('./search').findTests(query, stores),
+};

@@ -1,0 +1,2 @@
+export { useBestQuizScore, useStartQuiz } from './hooks/useQuiz';
+export type { Quiz } from './schemas';

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import type { RouteProps } from '../../../navigation/routes';
+import { combineLoadStates } from '../../../storage/combineLoadStates';
+import { useLoadState } from '../../../storage/StoresContext';
+import { PendingScreen } from '../../../components/PendingScreen';
+import { LockedExam } from '../components/LockedExam';
+import { TestEditor } from '../components/TestEditor';
+import { useTest } from '../hooks/useRecords';
+import { getQuestionStoreFactory } from '../questionStore';
+import { createSessionStore } from '../sessionStore';
+
+export function TestScreen({ route }: RouteProps<'CbtTest'>): ReactNode {
+  const { testId } = route.params;
+  const loadState = combineLoadStates(
+    useLoadState(getQuestionStoreFactory(testId)),
+    useLoadState(createSessionStore),
+  );
+  const test = useTest(testId);
+  if (!test || loadState.status !== 'ready') {
+    return <PendingScreen title={test?.title} loadState={loadState} />;
+  }
+  return test.isLocked ? (
+    <LockedExam test={test} />
+  ) : (
+    <TestEditor test={test} />
+  );
+}
