@@ -7,6 +7,7 @@ from fxtranslate import Translator
 
 from mynah.translation.protected_spans import build_span_pattern
 from mynah.translation.sentences import translate_text
+from mynah.translation.vocabulary import parse_vocabulary
 
 PLAIN_PUNCTUATION = {
     **dict.fromkeys("\u2018\u2019", "'"),
@@ -23,11 +24,11 @@ def read_model_file(directory: Path, *prefixes: str) -> bytes:
 
 class TranslationModel:
     def __init__(self, directory: Path) -> None:
-        self._source_vocabulary = read_model_file(directory, "vocab.", "srcvocab.")
+        self._vocabulary = parse_vocabulary(read_model_file(directory, "vocab.", "srcvocab."))
         # A lexical shortlist would halve the time, but mistranslates single words such as "Rice".
         self._translator = Translator(
             read_model_file(directory, "model."),
-            self._source_vocabulary,
+            self._vocabulary.content,
             read_model_file(directory, "vocab.", "trgvocab."),
         )
 
@@ -59,8 +60,5 @@ class TranslationModel:
         return next(filter(self._is_in_vocabulary, candidates), None)
 
     def _is_in_vocabulary(self, text: str) -> bool:
-        # SentencePiece applies NFKC. Its file holds a piece as: tag 0x0a, length, text, tag 0x15.
-        pieces = [character.encode() for character in unicodedata.normalize("NFKC", text).strip()]
-        return all(
-            b"\x0a%c%b\x15" % (len(piece), piece) in self._source_vocabulary for piece in pieces
-        )
+        # SentencePiece normalises its input to NFKC, and encodes whitespace separately.
+        return self._vocabulary.characters.issuperset(unicodedata.normalize("NFKC", text).strip())

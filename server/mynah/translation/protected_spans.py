@@ -28,12 +28,14 @@ AMOUNT = (
     rf"(?:{CURRENCY_SIGN}\s?|\b(?:{CURRENCY_CODE})\s?|\b[NR]){NUMBER}(?:(?i:k|m|bn)\b)?"
     rf"|{NUMBER}\s?(?:{CURRENCY_SIGN}|(?:{CURRENCY_CODE})\b)(?!\s?\d)"
 )
+PHONE_NUMBER = r"\+\d[\d -]{5,18}\d"
 # The models take minutes over long runs that are not words.
-LONG_TOKEN = r"[!-~]{40,}|(?P<repeated>\S)(?P=repeated){15,}"
+LONG_TOKEN = r"[!-~\u00c0-\u024f]{40,}|(?P<repeated>\S)(?P=repeated){15,}"
 LATIN_LETTERS = r"A-Za-z\u00c0-\u024f\u0300-\u036f\u1e00-\u1eff"
+WORD_CHARACTER_PATTERN = re.compile(r"[\w\u0300-\u036f@#]")
 
 PROTECTED_SPAN_PATTERN = re.compile(
-    "|".join([URL, DOMAIN_OR_EMAIL, AMOUNT, CURRENCY_SIGN, f"{EMOJI}+", LONG_TOKEN])
+    "|".join([URL, DOMAIN_OR_EMAIL, AMOUNT, CURRENCY_SIGN, PHONE_NUMBER, f"{EMOJI}+", LONG_TOKEN])
 )
 
 # The models copy a number more reliably than any markup, but may add a thousands separator.
@@ -45,11 +47,14 @@ Translate = Callable[[str], str]
 
 def build_span_pattern(unknown_characters: Iterable[str]) -> re.Pattern[str]:
     """Extend `PROTECTED_SPAN_PATTERN` to words with characters that a model would drop."""
-    unknown = re.escape("".join(sorted(unknown_characters)))
-    if not unknown:
-        return PROTECTED_SPAN_PATTERN
-    unknown_word = f"[{LATIN_LETTERS}]{{0,40}}[{unknown}][{LATIN_LETTERS}{unknown}]*"
-    return re.compile(f"{PROTECTED_SPAN_PATTERN.pattern}|{unknown_word}")
+    characters = sorted(unknown_characters)
+    letters = re.escape("".join(filter(WORD_CHARACTER_PATTERN.match, characters)))
+    alternatives = [PROTECTED_SPAN_PATTERN.pattern]
+    if letters:
+        alternatives.append(f"[{LATIN_LETTERS}]{{0,40}}[{letters}][{LATIN_LETTERS}{letters}]*")
+    if characters:
+        alternatives.append(f"[{re.escape(''.join(characters))}]")
+    return re.compile("|".join(alternatives))
 
 
 def has_letter(text: str) -> bool:

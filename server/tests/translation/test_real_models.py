@@ -35,6 +35,7 @@ async def translate_text(client, source, target, text):
         ("es", "en", "¿Cuánto cuesta?", "How much does it cost?"),
         ("es", "en", "Él tiene un perro.", "He's got a dog."),
         ("es", "en", "Mi hermano tiene un perro.", "My brother has a dog."),
+        ("cs", "en", "Kde je nádraží?", "Where's the station?"),
         ("cs", "es", "Můj bratr má psa.", "Mi hermano tiene un perro."),
     ],
 )

@@ -21,6 +21,7 @@ def translate_with(translate, text):
         "example.com.ng",
         "wa.me/2348000000",
         "shop@example.com",
+        "+234 803 123 4567",
         "₦5,000",
         "N5,000",
         "US$1,250.50",
