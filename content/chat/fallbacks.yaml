@@ -399,7 +399,7 @@
     - That sounds like a plan. How are you feeling about it?
     - I see. Is it something you're looking forward to?
 - id: fallbacks.activity
-  match: ['^(i am|we are|am) (just |still |currently )?(?!\w*thing |being )\w+ing']
+  match: ['^(i am|we are|am) (just |still |currently )?(?!\w*thing |being |doing <wellbeing>)\w+ing']
   replies:
     - Thanks for fitting me in. How's it going so far?
     - Ah, so that's what you're up to. How is it going?

@@ -20,10 +20,12 @@ farewells.mustGo:
   - (got to|time to|i better) (skedaddle|scoot|bounce|split|dash|head out|take off|get going|hit the road|sign off)
 farewells.goodNight:
   - (time to|i should|going to|i must) (hit the hay|hit the sack|turn in|call it a night|get some shut eye)
+  - (wishing you a|i wish you a|have a) good night
   - (sleep tight|night night) (mind the bedbugs|do not let them bite)
 courtesy.thanks:
   - i (appreciate|am grateful for|am thankful for) (the answer|the information|your effort|your time)
   - (great|perfect|cool|right on|good stuff) thanks
+  - (i want to|i must|let me) thank you
   - (much obliged|you have my gratitude|i owe you one|i wanted to say thanks)
 courtesy.sorry:
   - (no offence|no offense) (meant|intended|to you)
@@ -159,16 +161,18 @@ compliments.userLooks:
 compliments.looks:
   - who is (more beautiful|cuter|better looking) (you or me|than you are)
 friendship.likeMe:
+  - i (hope you|wish you would) like me
   - do you (think i am|find me) (likeable|likable|interesting|funny|smart|annoying|cool|nice)
 friendship.areWeFriends:
   - (are you|you are) (my good|still my|truly my) friend
+  - are we (good|close|best) friends
 friendship.likeYou:
   - you (are|have become) (special|important|dear|precious) to me
 flirting.loveMe:
   - (are you|i think you are|you are) (smitten|infatuated|obsessed|in love) with me now
   - do you (adore|fancy|have a crush on|have feelings for) me
 flirting.marry:
-  - (be|will you be|i want you as|let me make you) my (husband|wife|spouse|bride)
+  - (be|will you be|let me make you) my (husband|wife|spouse|bride)
   - (i want to|let me|i am about to) propose to you
   - (do you want|would you like) to (get married to me|elope|tie the knot)
 rudeness.boring:
@@ -219,6 +223,8 @@ feelings.angry:
   - (i am|that makes me|i have never been so) (ticked off|cheesed off|hopping mad|cross|angry with everyone)
 feelings.tired:
   - i (am|feel) (beat|wiped out|spent|bushed|shattered|dead on my feet|running on empty|tuckered out)
+sleep.sleepy:
+  - (all i want is|i need|i would love) to go to sleep
 feelings.lost:
   - i (need to|have to|can not) (figure out|work out|decide) what to do with my life
 feelings.overthinking:
@@ -236,7 +242,7 @@ daily.fromElsewhere:
 daily.busy:
   - (my day|today|this week) (was|has been) (busy|hectic|packed)
 advice.decision:
-  - do you think i should (go|stay|try|go for it|accept|tell them|buy it)
+  - do you think i should (stay|try|go for it|accept|tell them|buy it)
   - should i (go out|stay home|go or stay|do it or not|say yes)
 exams.studyTips:
   - i want to (make progress|improve|do better) in my studies
@@ -245,7 +251,7 @@ love.findLove:
 love.crush:
   - i (like|love|am in love with) (this boy|this girl|a guy|a girl|a boy in my class)
 love.argument:
-  - i (have a problem|am having trouble|have issues) with my (girlfriend|boyfriend|wife|husband)
+  - i (am having trouble|have issues) with my (girlfriend|boyfriend|wife|husband)
 work.quit:
   - i (have quit|resigned from|left) my job (and i regret it|and i am not sure about it|yesterday)
 grief.pet:

@@ -8,7 +8,8 @@ import { findPerspective, isPerspectiveCompatible } from './perspective';
 export const MAX_MATCHED_WORD_COUNT = 30;
 /** A score at which a match overrides what the context suggests. */
 const CONFIDENT_SCORE = 0.65;
-const NEAR_EXACT_SCORE = 0.85;
+/** A score at which the message is a pattern, whatever its perspective. */
+const NEAR_EXACT_SCORE = 0.95;
 /** A word decides polarity if it has this share of the heaviest shared weight. */
 const KEYWORD_WEIGHT_SHARE = 0.8;
 
