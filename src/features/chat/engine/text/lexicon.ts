@@ -30,7 +30,7 @@ export function loadLexicon(data: LexiconData): Lexicon {
   };
 }
 
-export function isDictionaryWord(word: string, lexicon: Lexicon): boolean {
+function isDictionaryWord(word: string, lexicon: Lexicon): boolean {
   const words = lexicon.dictionary.get(word.slice(0, DICTIONARY_PREFIX_LENGTH));
   return words?.includes(` ${word} `) ?? false;
 }
