@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../App';
 import { createPreviewControls } from './previewControls';
 import { createPreviewServices } from './standIns/previewServices';
+import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 
 const rootElement = document.getElementById('root');
 if (!rootElement?.dataset.apiUrl) {
@@ -12,4 +13,5 @@ if (!rootElement?.dataset.apiUrl) {
 
 const services = createPreviewServices(rootElement.dataset.apiUrl);
 window.previewControls = createPreviewControls(services);
+suppressClickAfterDrag();
 createRoot(rootElement).render(<App services={services} />);

@@ -14,6 +14,7 @@ import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
 import { Overlay } from './OverlayProvider';
 import { Row } from './Stack';
+import { useToast } from './ToastProvider';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
@@ -43,6 +44,9 @@ export function SheetFrame({
   const isScreenFocused = useIsFocused();
   // A keyboard opened by the screen beneath would cover the sheet.
   useLayoutEffect(() => Keyboard.dismiss(), []);
+  // An earlier action's Undo would lie over the sheet's fields.
+  const { hideToast } = useToast();
+  useLayoutEffect(hideToast, [hideToast]);
   if (!isScreenFocused) {
     return null;
   }
