@@ -1,0 +1,3 @@
+export type { SiteProject } from './schemas';
+export { writeSiteFiles } from './siteExport';
+export { createSiteStore, sortSites } from './siteStore';

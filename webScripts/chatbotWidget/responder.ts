@@ -1,0 +1,103 @@
+import {
+  CONTENT_WEIGHT,
+  splitWords,
+  tokenizeText,
+  type TokenWeights,
+} from './tokenize';
+import { GREETINGS } from './vocabulary';
+
+const MESSAGE_COVERAGE_SHARE = 0.6;
+/** Above 0.5, so that "How much is rice?" does not match "How much is delivery?". */
+const MIN_ANSWER_SCORE = 0.54;
+const MAX_SUGGESTION_COUNT = 5;
+
+export interface QuestionPair {
+  q: string;
+  a: string;
+}
+
+export interface StandardReplies {
+  greeting: string;
+  fallback: string;
+}
+
+export interface Reply {
+  text: string;
+  /** Known questions to offer, closest first. Empty when `text` is an answer. */
+  suggestions: string[];
+}
+
+interface IndexedPair extends QuestionPair {
+  questionTokens: TokenWeights;
+  answerTokens: TokenWeights;
+}
+
+/** Returns a function that replies to a visitor's message. An empty message gets the greeting. */
+export function createResponder(
+  pairs: QuestionPair[],
+  { greeting, fallback }: StandardReplies,
+): (message: string) => Reply {
+  const indexedPairs = pairs.map(pair => ({
+    ...pair,
+    questionTokens: tokenizeText(pair.q),
+    answerTokens: tokenizeText(pair.a),
+  }));
+
+  return message => {
+    const messageTokens = tokenizeText(message);
+    const matches = indexedPairs
+      .map(pair => ({
+        pair,
+        score: pair.q === message ? Infinity : scorePair(pair, messageTokens),
+      }))
+      .sort((first, second) => second.score - first.score);
+    const [best, runnerUp] = matches;
+    const isAmbiguous =
+      best?.pair.q !== message && best?.score === runnerUp?.score;
+    if (best && best.score >= MIN_ANSWER_SCORE && !isAmbiguous) {
+      return { text: best.pair.a, suggestions: [] };
+    }
+    const isGreeting = splitWords(message).every(word =>
+      GREETINGS.includes(word),
+    );
+    return {
+      text: isGreeting ? greeting : fallback,
+      suggestions: matches
+        .slice(0, MAX_SUGGESTION_COUNT)
+        .map(({ pair }) => pair.q),
+    };
+  };
+}
+
+/** Blends how much of the message the pair contains with how much of its question the message contains. */
+function scorePair(
+  { questionTokens, answerTokens }: IndexedPair,
+  messageTokens: TokenWeights,
+): number {
+  const messageCoverage = measureCoverage(
+    messageTokens,
+    token =>
+      questionTokens.has(token) || answerTokens.get(token) === CONTENT_WEIGHT,
+  );
+  const questionCoverage = measureCoverage(questionTokens, token =>
+    messageTokens.has(token),
+  );
+  return (
+    MESSAGE_COVERAGE_SHARE * messageCoverage +
+    (1 - MESSAGE_COVERAGE_SHARE) * questionCoverage
+  );
+}
+
+/** Returns the covered fraction of the total weight of `tokens`. */
+function measureCoverage(
+  tokens: TokenWeights,
+  isCovered: (token: string) => boolean,
+): number {
+  let totalWeight = 0;
+  let coveredWeight = 0;
+  tokens.forEach((weight, token) => {
+    totalWeight += weight;
+    coveredWeight += isCovered(token) ? weight : 0;
+  });
+  return totalWeight === 0 ? 0 : coveredWeight / totalWeight;
+}

@@ -1,0 +1,51 @@
+import { FUNCTION_WORDS, GREETINGS, SYNONYM_GROUPS } from './vocabulary';
+
+/** The weight of each distinct token of a text. */
+export type TokenWeights = Map<string, number>;
+
+export const CONTENT_WEIGHT = 1;
+/** Enough to separate questions that differ only in function words or in the choice of synonym. */
+const MINOR_WEIGHT = 0.02;
+/** Thai, kana and Han are written without spaces, so each character is one word. */
+const UNSPACED_CHARACTER = /[\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff]/g;
+
+const functionWords = new Set([...FUNCTION_WORDS, ...GREETINGS]);
+const synonymTokens = new Map<string, string>();
+SYNONYM_GROUPS.forEach((words, groupIndex) =>
+  words.forEach(word => synonymTokens.set(stemWord(word), `#${groupIndex}`)),
+);
+
+export function splitWords(text: string): string[] {
+  const plainText = text
+    .normalize('NFKD')
+    .replace(/\p{M}/gu, '')
+    .replace(UNSPACED_CHARACTER, ' $& ')
+    .toLowerCase();
+  return plainText.match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+/** Removes the Arabic article and the common English endings. */
+function stemWord(word: string): string {
+  return word
+    .replace(/^ال(.{3,})/, '$1')
+    .replace(/(..)ies$/, '$1y')
+    .replace(/(..[^s])s$/, '$1')
+    .replace(/(...)(ing|ed|e)$/, '$1');
+}
+
+export function tokenizeText(text: string): TokenWeights {
+  const weights: TokenWeights = new Map();
+  for (const word of splitWords(text)) {
+    if (functionWords.has(word)) {
+      weights.set(word, MINOR_WEIGHT);
+    } else {
+      const stem = stemWord(word);
+      const synonymToken = synonymTokens.get(stem);
+      weights.set(stem, synonymToken ? MINOR_WEIGHT : CONTENT_WEIGHT);
+      if (synonymToken) {
+        weights.set(synonymToken, CONTENT_WEIGHT);
+      }
+    }
+  }
+  return weights;
+}
