@@ -1,1 +1,4 @@
-export type AppBuilderRoutes = Record<never, undefined>;
+export type AppBuilderRoutes = {
+  AppList: undefined;
+  AppEditor: { appId: string };
+};

@@ -1,0 +1,12 @@
+<?xml version="1.0" encoding="utf-8"?>
+<adaptive-icon xmlns:android="http://schemas.android.com/apk/res/android">
+    <background android:drawable="@color/brand" />
+    <foreground>
+        <inset
+            android:drawable="@drawable/launcher_image"
+            android:insetBottom="{{verticalInsetPercent}}%"
+            android:insetLeft="{{horizontalInsetPercent}}%"
+            android:insetRight="{{horizontalInsetPercent}}%"
+            android:insetTop="{{verticalInsetPercent}}%" />
+    </foreground>
+</adaptive-icon>
