@@ -3,7 +3,7 @@
   - Asking the price of a new oven
   - Planning next week's cakes
   - Hearing of a new rival
-  - Taking flour on credit
+  - Taking flour that she will pay for later
   correctIndex: 3
   explanation: The baker now has flour and owes money for it, even though no cash has moved.
 - prompt: A grocer takes rice from her shelf for the family dinner. How is it recorded?

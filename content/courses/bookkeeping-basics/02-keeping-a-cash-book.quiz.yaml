@@ -18,7 +18,7 @@
   options:
   - A bus fare was not recorded
   - Too much change was given
-  - A sale was not recorded
+  - A cash sale was not written down
   - A coin was lost
   correctIndex: 2
   explanation: An unrecorded sale adds money to the box without raising the book's balance.

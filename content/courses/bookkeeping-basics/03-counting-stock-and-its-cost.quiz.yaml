@@ -24,7 +24,7 @@
   explanation: 'Stock is valued at cost: 10 × 200 = 2,000.'
 - prompt: Why count the shelf before reading the stock card?
   options:
-  - So the card cannot influence you
+  - So the expected number cannot influence you
   - So the card needs no more updating
   - So prices can be raised
   - So the count takes less time

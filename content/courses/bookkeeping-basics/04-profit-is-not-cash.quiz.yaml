@@ -19,7 +19,7 @@
   - Its supplier allows late payment
   - It has just taken a loan
   - It has sold off its old stock
-  - Many customers have not paid
+  - Many of its customers have not yet paid
   correctIndex: 3
   explanation: Credit sales count towards profit before any money arrives.
 - prompt: A chair is delivered in March and paid for in April. When does the sale count towards profit?

@@ -16,7 +16,7 @@
   explanation: 'January uses one month of the six: 6,000 ÷ 6 = 1,000.'
 - prompt: Which belongs in this month's sales?
   options:
-  - Goods sold today on credit
+  - Goods delivered today but not paid for
   - Payment of last month's debt
   - A loan from a relative
   - Savings added by the owner

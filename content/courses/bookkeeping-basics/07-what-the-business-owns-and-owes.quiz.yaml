@@ -8,7 +8,7 @@
   explanation: 'Equity is what remains after debts: 14,000 − 5,000 = 9,000.'
 - prompt: Which of these is an asset of a shop?
   options:
-  - Money a customer owes it
+  - Money that a customer owes it
   - Money it owes a wholesaler
   - The room that it rents
   - Its unpaid power bill
@@ -32,7 +32,7 @@
   explanation: 'Taking more than the profit shrinks the owner''s share: 6,000 + 2,000 − 3,000 = 5,000.'
 - prompt: A tailor holds a deposit for a dress she has not started. Why is it a liability?
   options:
-  - She owes the dress or a refund
+  - She owes the customer a dress or a refund
   - She has not yet banked the money
   - It is less than the full price
   - It counts as drawings

@@ -24,7 +24,7 @@
   explanation: 'The opening cash covers part of the gap: 6,000 − 4,000 − 1,500 = 500.'
 - prompt: Your forecast shows cash falling every month for a year. What is the best response?
   options:
-  - Take a short loan at the end of each month
+  - Take a short loan each month
   - Raise the sales estimates
   - Give customers longer to pay
   - Review prices, costs and drawings
