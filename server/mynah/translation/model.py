@@ -48,6 +48,8 @@ class TranslationModel:
         is_uppercase = " " in sentence and all(map(str.isupper, filter(str.isalpha, sentence)))
         source = sentence.capitalize() if is_uppercase else sentence
         output = self._translator.translate_long(source.translate(substitution_table)).strip()
+        # Models trained on subtitles start some short sentences with a dialogue dash.
+        output = output.removeprefix("- ")
         if sentence.endswith("!") and output.endswith("."):
             output = output.removesuffix(".") + "!"
         return output.upper() if is_uppercase else output
