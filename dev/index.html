@@ -48,6 +48,11 @@
       [style*='drop-shadow'] {
         box-shadow: none !important;
       }
+      /* A covered screen keeps its layout, as on a phone. Otherwise a list measures each row as 0 and renders them all. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* On a desktop, the body is a phone-sized frame. The transform contains fixed elements. */
       @media (min-width: 900px) and (hover: hover) {
         html {
