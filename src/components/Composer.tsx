@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useServices } from '../services/ServicesContext';
 import type { Colors } from '../theme/colors';
 import { FLOATING_CONTROL_SIZE } from '../theme/layout';
@@ -39,6 +40,7 @@ export function Composer({
   const inputAppearance = useInputAppearance(styles.input);
   const [text, setText] = useState('');
   const excessLength = text.trim().length - maxLength;
+  useDiscardGuard(text.trim() !== '');
 
   const sendAction = useAsyncAction(async () => {
     haptics.triggerLightImpact();
