@@ -34,7 +34,7 @@ export function ColorField({
   const isCustom = !Object.values(BRAND_COLORS).includes(value);
   return (
     <Field label={label}>
-      <Row isWrapping gap={6} role="radiogroup" aria-label={label}>
+      <Row isWrapping gap={4} role="radiogroup" aria-label={label}>
         {COLOR_NAMES.map(name => (
           <Swatch
             key={name}

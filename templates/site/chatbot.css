@@ -48,6 +48,13 @@
   white-space: pre-line;
 }
 
+.chatbot-log .chatbot-match {
+margin-bottom: -0.35rem;
+padding: 0 0.25rem;
+color: var(--muted);
+font-size: 0.82rem;
+}
+
 .chatbot-answer {
   align-self: flex-start;
   border: 1px solid var(--border);

@@ -40,7 +40,10 @@ function startChatbot(root: HTMLElement): void {
   const { greeting = '', fallback = '' } = root.dataset;
   const getReply = createResponder(readPairs(pairList), { greeting, fallback });
 
-  function showReply({ text, suggestions }: Reply): void {
+  function showReply({ text, matchedQuestion, suggestions }: Reply): void {
+    if (matchedQuestion) {
+      appendText(log, 'p', 'chatbot-match', matchedQuestion);
+    }
     appendText(log, 'p', 'chatbot-answer', text);
     suggestionList.textContent = '';
     for (const question of suggestions) {

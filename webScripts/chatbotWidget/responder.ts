@@ -1,3 +1,4 @@
+import { alignTokens } from './alignTokens';
 import {
   CONTENT_WEIGHT,
   splitWords,
@@ -7,8 +8,8 @@ import {
 import { GREETINGS } from './vocabulary';
 
 const MESSAGE_COVERAGE_SHARE = 0.6;
-/** Above 0.5, so that "How much is rice?" does not match "How much is delivery?". */
-const MIN_ANSWER_SCORE = 0.54;
+/** Above the score of "How much is rice?" against "How much is delivery?". */
+const MIN_ANSWER_SCORE = 0.5;
 const MAX_SUGGESTION_COUNT = 5;
 
 export interface QuestionPair {
@@ -23,6 +24,8 @@ export interface StandardReplies {
 
 export interface Reply {
   text: string;
+  /** The known question that a rewording matched. Showing it keeps a mismatched "Yes" from misleading. */
+  matchedQuestion?: string;
   /** Known questions to offer, closest first. Empty when `text` is an answer. */
   suggestions: string[];
 }
@@ -43,8 +46,15 @@ export function createResponder(
     answerTokens: tokenizeText(pair.a),
   }));
 
+  const knownTokens: TokenWeights = new Map(
+    indexedPairs.flatMap(pair => [
+      ...pair.questionTokens,
+      ...pair.answerTokens,
+    ]),
+  );
+
   return message => {
-    const messageTokens = tokenizeText(message);
+    const messageTokens = alignTokens(tokenizeText(message), knownTokens);
     const matches = indexedPairs
       .map(pair => ({
         pair,
@@ -55,7 +65,12 @@ export function createResponder(
     const isAmbiguous =
       best?.pair.q !== message && best?.score === runnerUp?.score;
     if (best && best.score >= MIN_ANSWER_SCORE && !isAmbiguous) {
-      return { text: best.pair.a, suggestions: [] };
+      const { q, a } = best.pair;
+      return {
+        text: a,
+        matchedQuestion: q === message ? undefined : q,
+        suggestions: [],
+      };
     }
     const isGreeting = splitWords(message).every(word =>
       GREETINGS.includes(word),

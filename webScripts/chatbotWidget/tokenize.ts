@@ -1,9 +1,15 @@
-import { FUNCTION_WORDS, GREETINGS, SYNONYM_GROUPS } from './vocabulary';
+import {
+  FUNCTION_WORDS,
+  GENERIC_WORDS,
+  GREETINGS,
+  SYNONYM_GROUPS,
+} from './vocabulary';
 
 /** The weight of each distinct token of a text. */
 export type TokenWeights = Map<string, number>;
 
 export const CONTENT_WEIGHT = 1;
+const GENERIC_WEIGHT = 0.45;
 /** Enough to separate questions that differ only in function words or in the choice of synonym. */
 const MINOR_WEIGHT = 0.02;
 /** Thai, kana and Han are written without spaces, so each character is one word. */
@@ -14,6 +20,12 @@ const synonymTokens = new Map<string, string>();
 SYNONYM_GROUPS.forEach((words, groupIndex) =>
   words.forEach(word => synonymTokens.set(stemWord(word), `#${groupIndex}`)),
 );
+
+const genericTokens = new Set(GENERIC_WORDS.map(stemWord).map(getToken));
+
+function getToken(stem: string): string {
+  return synonymTokens.get(stem) ?? stem;
+}
 
 export function splitWords(text: string): string[] {
   const plainText = text
@@ -40,11 +52,12 @@ export function tokenizeText(text: string): TokenWeights {
       weights.set(word, MINOR_WEIGHT);
     } else {
       const stem = stemWord(word);
-      const synonymToken = synonymTokens.get(stem);
-      weights.set(stem, synonymToken ? MINOR_WEIGHT : CONTENT_WEIGHT);
-      if (synonymToken) {
-        weights.set(synonymToken, CONTENT_WEIGHT);
-      }
+      const token = getToken(stem);
+      weights.set(stem, MINOR_WEIGHT);
+      weights.set(
+        token,
+        genericTokens.has(token) ? GENERIC_WEIGHT : CONTENT_WEIGHT,
+      );
     }
   }
   return weights;

@@ -31,3 +31,9 @@ export const SYNONYM_GROUPS = [
   'enrol enroll enrolment enrollment register registration admission apply application inscrire inscription inscribir inscripcion inscribo تسجيل اسجل',
   'child children kid daughter enfant hijo hija طفل طفلي ابني',
 ].map(words => words.split(' '));
+
+/** Words that give a question's kind but not its subject. Each also stands for its synonyms. */
+export const GENERIC_WORDS = (
+  'price when where order long many take make sell offer available work ' +
+  'vendez proposez disponible venden ofrecen كم تبيعون متاح متوفر'
+).split(' ');

@@ -77,6 +77,16 @@ describe('blocks', () => {
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
+  test('does not mark the site as changed when a block is only opened', async () => {
+    const site = buildBakerySite();
+    const services = await renderSiteEditor(site);
+
+    await pressButton(/Order now/);
+    await pressButton('Done');
+
+    expect(await readSite(services)).toEqual(site);
+  });
+
   test('reorders blocks', async () => {
     const services = await renderSiteEditor(buildTextSite());
 

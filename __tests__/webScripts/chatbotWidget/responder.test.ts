@@ -19,6 +19,8 @@ test.each([
   ["what's your address", '14 Market Road'],
   ['payment methods', 'cash or transfer'],
   ['cash?', 'cash or transfer'],
+  ['do u delivr', 'anywhere in town'],
+  ['brithday', '₦12,000'],
 ])('answers the reworded question "%s"', (message, expectedText) => {
   expect(getReply(message).text).toContain(expectedText);
 });
@@ -40,6 +42,12 @@ test('offers the known questions when it has no answer', () => {
 
 test('offers the closest question first', () => {
   expect(getReply('how much is a bicycle').suggestions[0]).toBe(
+    'How much is a birthday cake?',
+  );
+});
+
+test('names the question that a rewording matched', () => {
+  expect(getReply('price of cakes').matchedQuestion).toBe(
     'How much is a birthday cake?',
   );
 });

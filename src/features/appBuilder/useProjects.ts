@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { combineLoadStates } from '../../storage/combineLoadStates';
 import {
   useAppStore,
   useLoadState,
@@ -31,6 +32,6 @@ export function useProjects(): Projects {
       [apps],
     ),
     sites: useMemo(() => sortSites(sites), [sites]),
-    loadState: appLoadState.status === 'ready' ? siteLoadState : appLoadState,
+    loadState: combineLoadStates(appLoadState, siteLoadState),
   };
 }

@@ -1,6 +1,9 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createResponder } from '../../../../webScripts/chatbotWidget/responder';
+import {
+  createResponder,
+  type Reply,
+} from '../../../../webScripts/chatbotWidget/responder';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { Composer } from '../../../components/Composer';
 import { MessageBubble } from '../../../components/MessageBubble';
@@ -11,10 +14,8 @@ import { SiteLoader } from '../components/SiteLoader';
 import { getWidgetText } from '../rendering/renderSite';
 import { MAX_QUESTION_LENGTH, type SiteProject } from '../schemas';
 
-interface Message {
-  text: string;
+interface Message extends Reply {
   isQuestion?: boolean;
-  suggestions?: string[];
 }
 
 export function ChatbotTestScreen({
@@ -40,7 +41,7 @@ function Conversation({ site }: { site: SiteProject }): ReactNode {
   async function askQuestion(text: string): Promise<void> {
     setMessages(current => [
       getReply(text),
-      { text, isQuestion: true },
+      { text, suggestions: [], isQuestion: true },
       ...current,
     ]);
   }
@@ -56,7 +57,7 @@ function Conversation({ site }: { site: SiteProject }): ReactNode {
           onHeightChange={setComposerHeight}
         >
           <ChipRow>
-            {messages[0]?.suggestions?.map((question, index) => (
+            {messages[0]?.suggestions.map((question, index) => (
               <Chip
                 key={index}
                 label={question}
@@ -74,7 +75,9 @@ function Conversation({ site }: { site: SiteProject }): ReactNode {
         renderItem={({ item }) => (
           <MessageBubble
             text={item.text}
-            senderName={item.isQuestion ? undefined : site.name}
+            senderName={
+              item.isQuestion ? undefined : (item.matchedQuestion ?? site.name)
+            }
           />
         )}
       />

@@ -4,6 +4,7 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { ScreenList } from '../../../components/ScreenList';
+import { combineLoadStates } from '../../../storage/combineLoadStates';
 import { useAppStore, useLoadState } from '../../../storage/StoresContext';
 import { NewSiteSheet } from '../components/NewSiteSheet';
 import { OrphanedPublications } from '../components/OrphanedPublications';
@@ -31,9 +32,7 @@ export function SiteListScreen(): ReactNode {
   return (
     <Screen
       title={t('title')}
-      loadState={
-        siteLoadState.status === 'ready' ? publicationLoadState : siteLoadState
-      }
+      loadState={combineLoadStates(siteLoadState, publicationLoadState)}
       footer={
         <Button
           isExpanded

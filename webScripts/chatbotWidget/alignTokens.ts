@@ -1,0 +1,60 @@
+import { CONTENT_WEIGHT, type TokenWeights } from './tokenize';
+
+/** A token that no pair contains is more often detail than a different subject. */
+const UNKNOWN_TOKEN_FACTOR = 0.45;
+const MIN_VARIANT_LENGTH = 5;
+
+/** Replaces each misspelt or inflected token with the known one, and reduces the weight of unknown tokens. */
+export function alignTokens(
+  messageTokens: TokenWeights,
+  knownTokens: TokenWeights,
+): TokenWeights {
+  const alignedTokens: TokenWeights = new Map();
+  messageTokens.forEach((weight, token) => {
+    const knownToken = knownTokens.has(token)
+      ? token
+      : findVariant(token, knownTokens);
+    alignedTokens.set(
+      knownToken ?? token,
+      knownToken ? weight : weight * UNKNOWN_TOKEN_FACTOR,
+    );
+  });
+  return alignedTokens;
+}
+
+function findVariant(
+  token: string,
+  knownTokens: TokenWeights,
+): string | undefined {
+  if (token.length < MIN_VARIANT_LENGTH || /\d/.test(token)) {
+    return undefined;
+  }
+  for (const [knownToken, weight] of knownTokens) {
+    const isCandidate =
+      weight === CONTENT_WEIGHT &&
+      knownToken.length >= MIN_VARIANT_LENGTH &&
+      knownToken[0] === token[0];
+    if (isCandidate && areVariants(token, knownToken)) {
+      return knownToken;
+    }
+  }
+  return undefined;
+}
+
+/** Returns whether one token is a prefix of the other, or one insertion, substitution or transposition away. */
+function areVariants(first: string, second: string): boolean {
+  let index = 0;
+  while (index < first.length && first[index] === second[index]) {
+    index++;
+  }
+  const firstRest = first.slice(index);
+  const secondRest = second.slice(index);
+  return (
+    firstRest === '' ||
+    secondRest === '' ||
+    firstRest.slice(1) === secondRest ||
+    firstRest === secondRest.slice(1) ||
+    firstRest.slice(1) === secondRest.slice(1) ||
+    firstRest.replace(/^(.)(.)/, '$2$1') === secondRest
+  );
+}
