@@ -1,4 +1,4 @@
-import { CONTENT_WEIGHT, type TokenWeights } from './tokenize';
+import { getToken, type TokenWeights } from './tokenize';
 
 /** A token that no pair contains is more often detail than a different subject. */
 const UNKNOWN_TOKEN_FACTOR = 0.45;
@@ -11,13 +11,17 @@ export function alignTokens(
 ): TokenWeights {
   const alignedTokens: TokenWeights = new Map();
   messageTokens.forEach((weight, token) => {
-    const knownToken = knownTokens.has(token)
-      ? token
-      : findVariant(token, knownTokens);
-    alignedTokens.set(
-      knownToken ?? token,
-      knownToken ? weight : weight * UNKNOWN_TOKEN_FACTOR,
-    );
+    if (knownTokens.has(token)) {
+      alignedTokens.set(token, weight);
+      return;
+    }
+    const variant = findVariant(token, knownTokens);
+    if (variant) {
+      const variantToken = getToken(variant);
+      alignedTokens.set(variantToken, knownTokens.get(variantToken) ?? weight);
+    } else {
+      alignedTokens.set(token, weight * UNKNOWN_TOKEN_FACTOR);
+    }
   });
   return alignedTokens;
 }
@@ -29,11 +33,9 @@ function findVariant(
   if (token.length < MIN_VARIANT_LENGTH || /\d/.test(token)) {
     return undefined;
   }
-  for (const [knownToken, weight] of knownTokens) {
+  for (const knownToken of knownTokens.keys()) {
     const isCandidate =
-      weight === CONTENT_WEIGHT &&
-      knownToken.length >= MIN_VARIANT_LENGTH &&
-      knownToken[0] === token[0];
+      knownToken.length >= MIN_VARIANT_LENGTH && knownToken[0] === token[0];
     if (isCandidate && areVariants(token, knownToken)) {
       return knownToken;
     }

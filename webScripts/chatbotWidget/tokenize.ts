@@ -23,7 +23,8 @@ SYNONYM_GROUPS.forEach((words, groupIndex) =>
 
 const genericTokens = new Set(GENERIC_WORDS.map(stemWord).map(getToken));
 
-function getToken(stem: string): string {
+/** Returns the token that `stem` shares with its synonyms, or else `stem`. */
+export function getToken(stem: string): string {
   return synonymTokens.get(stem) ?? stem;
 }
 
