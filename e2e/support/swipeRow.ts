@@ -1,15 +1,23 @@
 import type { Locator } from '@playwright/test';
 
-const SWIPE_DISTANCE = 140;
+const STEP_COUNT = 10;
+const STEP_DISTANCE = 14;
 
-/** Drags `row` towards the start of a left-to-right layout, which reveals its actions. */
+/** Swipes `row` to the left by touch, which reveals its actions. Playwright's own API can only tap. */
 export async function swipeRow(row: Locator) {
-  const { mouse } = row.page();
-  await row.hover();
+  await row.scrollIntoViewIfNeeded();
   const { x, y, width, height } = await row.boundingBox();
-  await mouse.down();
-  await mouse.move(x + width / 2 - SWIPE_DISTANCE, y + height / 2, {
-    steps: 10,
+  const session = await row.page().context().newCDPSession(row.page());
+  for (let stepIndex = 0; stepIndex <= STEP_COUNT; stepIndex++) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: stepIndex === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [
+        { x: x + width / 2 - stepIndex * STEP_DISTANCE, y: y + height / 2 },
+      ],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
   });
-  await mouse.up();
 }

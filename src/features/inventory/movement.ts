@@ -2,7 +2,7 @@ import { subDays } from 'date-fns/subDays';
 import { getCalendarDate, parseCalendarDate } from '../../utils/calendarDate';
 import type { DailyMovement, StockMove } from './schemas';
 
-export const CHART_DAY_COUNT = 14;
+const CHART_DAY_COUNT = 14;
 
 export function createEmptyDay(date: string): DailyMovement {
   return { date, in: 0, out: 0 };

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '../../../components/OptionSheet';
+import { useToast } from '../../../components/ToastProvider';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCurrencyCode } from '../../../settings/useCurrencyCode';
+import type { Stores } from '../../../storage/stores';
 import { useStores } from '../../../storage/StoresContext';
 import { exportItems, exportMoves } from '../csvExport';
 
@@ -22,8 +24,14 @@ export function InventoryMenuSheet({
   const { t } = useTranslation(['inventory', 'common']);
   const stores = useStores();
   const currencyCode = useCurrencyCode();
-  const exportItemsAction = useAsyncAction(() => exportItems(stores));
-  const exportMovesAction = useAsyncAction(() => exportMoves(stores));
+  const { showToast, hideToast } = useToast();
+  const exportAction = useAsyncAction(
+    async (exportFile: (stores: Stores) => Promise<void>) => {
+      showToast(t('export.preparing'));
+      await exportFile(stores);
+      hideToast();
+    },
+  );
   return (
     <OptionSheet
       title={t('title')}
@@ -37,13 +45,13 @@ export function InventoryMenuSheet({
           icon: 'share-outline',
           label: t('export.items'),
           isDisabled: !hasItems,
-          onPress: exportItemsAction.run,
+          onPress: () => exportAction.run(exportItems),
         },
         {
           icon: 'swap-vertical-outline',
           label: t('export.moves'),
           isDisabled: !hasItems,
-          onPress: exportMovesAction.run,
+          onPress: () => exportAction.run(exportMoves),
         },
         {
           icon: 'cash-outline',

@@ -12,6 +12,9 @@ import type { InventoryItem } from '../schemas';
 import { useFormatMoney } from '../useFormatMoney';
 import { StockBadge } from './StockBadge';
 
+/** The screen's header can truncate a longer name, so the card repeats it. */
+const MAX_HEADER_TITLE_LENGTH = 14;
+
 export function ItemCard({ item }: { item: InventoryItem }): ReactNode {
   const { t } = useTranslation('inventory');
   const styles = useStyles(createStyles);
@@ -27,6 +30,9 @@ export function ItemCard({ item }: { item: InventoryItem }): ReactNode {
   ];
   return (
     <Card>
+      {item.name.length > MAX_HEADER_TITLE_LENGTH && (
+        <AppText variant="bodyStrong">{item.name}</AppText>
+      )}
       <View accessible>
         <Row style={styles.labelRow}>
           <AppText variant="caption" color="textMuted">

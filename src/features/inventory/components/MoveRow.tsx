@@ -30,6 +30,10 @@ export function MoveRow({ move }: { move: StockMove }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { kind, status, qty, balance, createdAt, note } = move;
   const isCancelled = status === 'undone' || status === 'reversal';
+  const changeText = t(
+    getSignedQuantity(move) > 0 ? 'formats.increase' : 'formats.decrease',
+    { qty },
+  );
   const details = joinDetails([formatTimestamp(createdAt), note]);
   const actions: SwipeAction[] | undefined =
     status === 'regular'
@@ -59,12 +63,7 @@ export function MoveRow({ move }: { move: StockMove }): ReactNode {
               variant="bodyStrong"
               color={isCancelled ? 'textMuted' : 'text'}
             >
-              {t(
-                getSignedQuantity(move) > 0
-                  ? 'formats.increase'
-                  : 'formats.decrease',
-                { qty },
-              )}
+              {changeText}
             </AppText>
             <AppText variant="metadata" color="textMuted">
               {t('move.balance', { balance })}
@@ -76,7 +75,7 @@ export function MoveRow({ move }: { move: StockMove }): ReactNode {
       />
       {isSheetOpen && (
         <OptionSheet
-          title={getMoveLabel(move)}
+          title={joinDetails([getMoveLabel(move), changeText])}
           description={details}
           options={actions ?? []}
           onClose={() => setIsSheetOpen(false)}

@@ -1,27 +1,26 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import Svg, { G, Rect } from 'react-native-svg';
 import { AppText } from '../../../components/AppText';
 import { Column, Row } from '../../../components/Stack';
 import { useLayoutDirection } from '../../../i18n/useLayoutDirection';
+import type { ColorName } from '../../../theme/colors';
 import { useTheme } from '../../../theme/ThemeProvider';
 import type { DailyMovement } from '../schemas';
 
 const CHART_HEIGHT = 56;
 const MIN_BAR_HEIGHT = 3;
-/** The share of a day's width that each of its two bars takes. */
-const BAR_WIDTH_RATIO = 0.4;
-const SERIES = [
-  { kind: 'in', color: 'textMuted', opacity: 0.45 },
-  { kind: 'out', color: 'work', opacity: 1 },
-] as const;
+/** The share of a day's width that its bar takes. */
+const BAR_WIDTH_RATIO = 0.76;
+const SERIES_COLORS = { out: 'work', in: 'border' } as const;
+const LEGEND_ORDER = ['out', 'in'] as const;
 
-/** The units that came in and went out on each of `days`, which are oldest first. */
+/** The units that came in, stacked on those that went out, for each of `days`, which are oldest first. */
 export function MovementChart({ days }: { days: DailyMovement[] }): ReactNode {
   const { t } = useTranslation('inventory');
   const { colors } = useTheme();
-  const maxQty = Math.max(...days.flatMap(day => [day.in, day.out]));
+  const maxQty = Math.max(...days.map(day => day.in + day.out));
   if (maxQty === 0) {
     return (
       <AppText variant="caption" color="textMuted">
@@ -36,12 +35,12 @@ export function MovementChart({ days }: { days: DailyMovement[] }): ReactNode {
         <AppText variant="metadata" color="textMuted" style={styles.period}>
           {t('chart.period', { dayCount: days.length })}
         </AppText>
-        {SERIES.map(({ kind, color, opacity }) => (
+        {LEGEND_ORDER.map(kind => (
           <Row key={kind} gap={5}>
             <View
               style={[
                 styles.swatch,
-                { backgroundColor: colors[color], opacity },
+                { backgroundColor: colors[SERIES_COLORS[kind]] },
               ]}
             />
             <AppText variant="metadata" color="textSecondary">
@@ -65,29 +64,36 @@ function Bars({
 }): ReactNode {
   const { colors } = useTheme();
   const isMirrored = useLayoutDirection() === 'rtl';
-  const dayPercent = 100 / (days.length - 1 + SERIES.length * BAR_WIDTH_RATIO);
+  const dayPercent = 100 / (days.length - 1 + BAR_WIDTH_RATIO);
+
+  function renderBar(
+    dayIndex: number,
+    qty: number,
+    color: ColorName,
+  ): ReactNode {
+    const height =
+      MIN_BAR_HEIGHT + (qty / maxQty) * (CHART_HEIGHT - MIN_BAR_HEIGHT);
+    return (
+      <Rect
+        x={`${dayIndex * dayPercent}%`}
+        y={CHART_HEIGHT - height}
+        width={`${BAR_WIDTH_RATIO * dayPercent}%`}
+        height={height}
+        rx={3}
+        fill={colors[color]}
+      />
+    );
+  }
+
   return (
     <View aria-hidden style={isMirrored && styles.mirrored}>
       <Svg width="100%" height={CHART_HEIGHT}>
-        {days.flatMap((day, dayIndex) =>
-          SERIES.map(({ kind, color, opacity }, seriesIndex) => {
-            const qty = day[kind];
-            const height =
-              MIN_BAR_HEIGHT + (qty / maxQty) * (CHART_HEIGHT - MIN_BAR_HEIGHT);
-            return (
-              <Rect
-                key={`${day.date}-${kind}`}
-                x={`${(dayIndex + seriesIndex * BAR_WIDTH_RATIO) * dayPercent}%`}
-                y={CHART_HEIGHT - height}
-                width={`${BAR_WIDTH_RATIO * dayPercent}%`}
-                height={height}
-                rx={2.5}
-                fill={qty === 0 ? colors.softFill : colors[color]}
-                opacity={qty === 0 ? 1 : opacity}
-              />
-            );
-          }),
-        )}
+        {days.map((day, dayIndex) => (
+          <G key={day.date}>
+            {renderBar(dayIndex, day.in + day.out, SERIES_COLORS.in)}
+            {day.out > 0 && renderBar(dayIndex, day.out, SERIES_COLORS.out)}
+          </G>
+        ))}
       </Svg>
     </View>
   );

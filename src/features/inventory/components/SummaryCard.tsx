@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
+import { Row } from '../../../components/Stack';
 import { useToday } from '../../../hooks/useToday';
 import { unscaleAmount } from '../money';
 import { listChartDays } from '../movement';
@@ -24,10 +26,18 @@ export function SummaryCard({
   const totalText = formatMoney(unscaleAmount(summary.totalValue));
   return (
     <Card>
-      <View accessible>
-        <AppText variant="caption" color="textMuted">
-          {t('totalValue')}
-        </AppText>
+      <View>
+        <Row isWrapping style={styles.labelRow}>
+          <AppText variant="caption" color="textMuted">
+            {t('totalValue')}
+          </AppText>
+          {summary.lowStockCount > 0 && (
+            <Badge
+              tone="danger"
+              label={t('badges.lowCount', { itemCount: summary.lowStockCount })}
+            />
+          )}
+        </Row>
         <AppText
           variant={totalText.length > MAX_METRIC_LENGTH ? 'heading' : 'metric'}
         >
@@ -38,3 +48,7 @@ export function SummaryCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  labelRow: { justifyContent: 'space-between' },
+});

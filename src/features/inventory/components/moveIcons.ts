@@ -2,7 +2,7 @@ import type { IconName } from '../../../components/Icon';
 import type { StockMove } from '../schemas';
 
 export const MOVE_ICONS: Record<StockMove['kind'], IconName> = {
-  in: 'arrow-down-outline',
-  out: 'arrow-up-outline',
+  in: 'add-circle-outline',
+  out: 'remove-circle-outline',
   adjust: 'calculator-outline',
 };

@@ -33,7 +33,7 @@ const NAME_TIERS: Record<ItemField, string[]> = {
   ],
 };
 
-export interface ColumnMatch {
+interface ColumnMatch {
   field: ItemField;
   tier: number;
 }

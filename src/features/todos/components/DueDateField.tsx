@@ -1,9 +1,9 @@
 import { addDays } from 'date-fns/addDays';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../../components/Chip';
+import { Chip, ChipRow } from '../../../components/Chip';
 import { DateField } from '../../../components/DateField';
-import { Column, Row } from '../../../components/Stack';
+import { Column } from '../../../components/Stack';
 import { getCalendarDate } from '../../../utils/calendarDate';
 
 const SHORTCUTS = [
@@ -25,7 +25,7 @@ export function DueDateField({
   return (
     <Column gap={4}>
       <DateField label={t('fields.due')} value={value} onChange={onChange} />
-      <Row isWrapping gap={6}>
+      <ChipRow>
         {SHORTCUTS.map(({ labelKey, dayCount }) => {
           const date = getCalendarDate(addDays(new Date(), dayCount));
           return (
@@ -37,7 +37,7 @@ export function DueDateField({
             />
           );
         })}
-      </Row>
+      </ChipRow>
     </Column>
   );
 }

@@ -16,6 +16,8 @@ import { createTodo, createTodoStore } from '../todoStore';
 import { useDeleteTodos } from '../useDeleteTodos';
 import { DueDateField } from './DueDateField';
 
+const MAX_SINGLE_LINE_LENGTH = 32;
+
 interface TodoSheetProps {
   /** The task to edit. Omit it to add one. */
   todo?: Todo;
@@ -60,6 +62,8 @@ export function TodoSheet({ todo, onClose }: TodoSheetProps): ReactNode {
         label={t('fields.title')}
         placeholder={t('titlePlaceholder')}
         autoFocus={!todo}
+        multiline={todo && todo.title.length > MAX_SINGLE_LINE_LENGTH}
+        submitBehavior="blurAndSubmit"
         enterKeyHint="done"
         onSubmitEditing={() => saveAction.run()}
       />
