@@ -170,3 +170,14 @@ test('leaves a task open when its completion cannot be stored', async () => {
 
   expect(screen.getByRole('checkbox', { name: 'Pay rent' })).not.toBeChecked();
 });
+
+test('opens the sheet of a task chosen in search', async () => {
+  await renderTodos([buildTodo()]);
+  await pressButton('Back');
+  await pressButton('Search');
+  await fillField('Search Mynah', 'pay rent');
+
+  await pressButton(/^Pay rent/);
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Pay rent');
+});
