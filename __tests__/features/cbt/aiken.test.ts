@@ -28,6 +28,8 @@ test.each([
   ['no blank lines', `${FIRST_TEXT}\n${SECOND_TEXT}`],
   ['double spacing', STRICT_TEXT.replaceAll('\n', '\n\n')],
   ['indentation', STRICT_TEXT.replaceAll('\n', ' \n\t')],
+  ['no-break spaces', STRICT_TEXT.replaceAll(' ', '\u00a0')],
+  ['direction marks', STRICT_TEXT.replaceAll('\n', '\n\u200f')],
   ['numbered questions', `1. ${FIRST_TEXT}\n2) ${SECOND_TEXT}`],
   ['labelled numbers', `Q1: ${FIRST_TEXT}\nQuestion 2\n${SECOND_TEXT}`],
   ['a) options', STRICT_TEXT.replaceAll('A. ', 'a) ').replaceAll('B. ', '(b)')],

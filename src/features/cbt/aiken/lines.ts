@@ -31,7 +31,7 @@ export interface OptionText {
 }
 
 export function readLines(source: string): Line[] {
-  const texts = source.split(/\r\n|[\n\r\u2028]/).map(text => text.trim());
+  const texts = source.split(/\r\n|[\n\r\u2028]/).map(normalizeLine);
   return texts.flatMap((text, index) =>
     text === ''
       ? []
@@ -62,6 +62,14 @@ export function getLetterIndex(letter: string): number {
 /** Returns false for a line that may be the wrapped remainder of the line above. */
 export function startsParagraph(line: Line): boolean {
   return line.isAfterBlankLine || line.numbered !== undefined;
+}
+
+/** Removes the tabs, no-break spaces and invisible marks that word processors insert. */
+function normalizeLine(text: string): string {
+  return text
+    .replace(/^[\s\p{Cf}]+/u, '')
+    .replace(/\s/g, ' ')
+    .trimEnd();
 }
 
 function parseNumberedText(source: string): Line['numbered'] {

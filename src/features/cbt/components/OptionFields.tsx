@@ -85,6 +85,9 @@ export function OptionFields({
             <Column isExpanded>
               <TextField
                 isLabelHidden
+                multiline
+                submitBehavior="blurAndSubmit"
+                style={styles.input}
                 label={t('question.option', { letter })}
                 placeholder={t('question.option', { letter })}
                 autoFocus={index === addedIndex}
@@ -134,5 +137,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     justifyContent: 'center',
   },
+  input: { minHeight: 48 },
   addRow: { marginStart: MIN_TARGET_SIZE },
 });

@@ -11,6 +11,7 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { Column, Row } from '../../../components/Stack';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { formatNumber } from '../../../i18n/formatters';
 import { useAppStore } from '../../../storage/StoresContext';
 import { findIncompleteQuestion, findQuestionProblem } from '../questions';
 import { getQuestionStoreFactory } from '../questionStore';
@@ -52,6 +53,14 @@ export function QuestionCards({
 
   function openQuestion(questionId: string): void {
     navigation.navigate('CbtQuestion', { testId, questionId });
+  }
+
+  function formatPageRange(pageOffset: number): string {
+    const first = pageOffset + 1;
+    const last = Math.min(pageOffset + PAGE_SIZE, questions.length);
+    return first === last
+      ? formatNumber(first)
+      : t('editor.pageRange', { first, last });
   }
 
   function createCard(question: Question, index: number): ReorderableCard {
@@ -106,10 +115,7 @@ export function QuestionCards({
               {pageOffsets.map(pageOffset => (
                 <Chip
                   key={pageOffset}
-                  label={t('editor.pageRange', {
-                    first: pageOffset + 1,
-                    last: Math.min(pageOffset + PAGE_SIZE, questions.length),
-                  })}
+                  label={formatPageRange(pageOffset)}
                   isSelected={pageOffset === offset}
                   onPress={() => setSelectedOffset(pageOffset)}
                 />

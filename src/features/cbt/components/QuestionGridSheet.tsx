@@ -115,7 +115,11 @@ function createStyles(colors: Colors) {
       borderColor: colors.learning,
       backgroundColor: colors.learning,
     },
-    currentCell: { borderWidth: 2, borderColor: colors.text },
+    currentCell: {
+      borderWidth: 2,
+      borderRadius: RADIUS.pill,
+      borderColor: colors.text,
+    },
     flag: {
       position: 'absolute',
       top: -5,

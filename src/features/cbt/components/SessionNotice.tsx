@@ -5,7 +5,7 @@ import { Notice } from '../../../components/Notice';
 import { useToast } from '../../../components/ToastProvider';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useAppStore } from '../../../storage/StoresContext';
-import { formatDuration, getCandidateLabel } from '../formatters';
+import { getCandidateLabel } from '../formatters';
 import { useCountdown } from '../hooks/useCountdown';
 import { useSession } from '../hooks/useRecords';
 import type { Session } from '../schemas';
@@ -31,13 +31,15 @@ function CountdownNotice({ session }: { session: Session }): ReactNode {
     showToast(t('session.autoSubmitted'));
   });
   const remainingSeconds = useCountdown(session, submitAction.run);
+  // A screen reader announces each change of a Notice, so it shows no seconds.
+  const minutes = Math.ceil(remainingSeconds / 60);
   return (
     <Notice
       tone="learning"
       icon="timer-outline"
       message={t('session.inProgress', {
         name: getCandidateLabel(session),
-        time: formatDuration(remainingSeconds),
+        time: t('minutes', { minutes }),
       })}
     />
   );

@@ -5,7 +5,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { getLoadedState } from '../../../storage/loadingSlice';
 import { useStores } from '../../../storage/StoresContext';
-import { useSession } from '../hooks/useRecords';
+import { useHasSession } from '../hooks/useRecords';
 import { assertQuestionsComplete } from '../questions';
 import { getQuestionStoreFactory } from '../questionStore';
 import type { Test } from '../schemas';
@@ -16,7 +16,7 @@ export function TakeTestButton({ test }: { test: Test }): ReactNode {
   const { t } = useTranslation('cbt');
   const stores = useStores();
   const navigation = useAppNavigation();
-  const session = useSession(test.id);
+  const hasSession = useHasSession(test.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const openSheetAction = useAsyncAction(async () => {
@@ -37,8 +37,9 @@ export function TakeTestButton({ test }: { test: Test }): ReactNode {
       <Button
         isExpanded
         icon="play"
-        label={t(session ? 'start.continueTest' : 'start.takeTest')}
-        onPress={session ? openSession : openSheetAction.run}
+        variant={test.questionIds.length > 0 ? 'primary' : 'secondary'}
+        label={t(hasSession ? 'start.continueTest' : 'start.takeTest')}
+        onPress={hasSession ? openSession : openSheetAction.run}
       />
       {isSheetOpen && (
         <StartSessionSheet

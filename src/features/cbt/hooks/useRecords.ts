@@ -20,6 +20,14 @@ export function useSession(testId: string): Session | undefined {
   return useAppStore(createSessionStore, state => findSession(state, testId));
 }
 
+/** Unlike `useSession`, it does not render its caller at each answer. */
+export function useHasSession(testId: string): boolean {
+  return useAppStore(
+    createSessionStore,
+    state => findSession(state, testId) !== undefined,
+  );
+}
+
 export function useAttempts(testId: string): {
   attempts: Attempt[];
   loadState: LoadState;

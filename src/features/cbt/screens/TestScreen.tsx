@@ -3,9 +3,10 @@ import type { RouteProps } from '../../../navigation/routes';
 import { combineLoadStates } from '../../../storage/combineLoadStates';
 import { useLoadState } from '../../../storage/StoresContext';
 import { PendingScreen } from '../../../components/PendingScreen';
+import { ExamInProgress } from '../components/ExamInProgress';
 import { LockedExam } from '../components/LockedExam';
 import { TestEditor } from '../components/TestEditor';
-import { useTest } from '../hooks/useRecords';
+import { useHasSession, useTest } from '../hooks/useRecords';
 import { getQuestionStoreFactory } from '../questionStore';
 import { createSessionStore } from '../sessionStore';
 
@@ -16,11 +17,15 @@ export function TestScreen({ route }: RouteProps<'CbtTest'>): ReactNode {
     useLoadState(createSessionStore),
   );
   const test = useTest(testId);
+  const hasSession = useHasSession(testId);
   if (!test || loadState.status !== 'ready') {
     return <PendingScreen title={test?.title} loadState={loadState} />;
   }
-  return test.isLocked ? (
-    <LockedExam test={test} />
+  if (test.isLocked) {
+    return <LockedExam test={test} />;
+  }
+  return test.isExamMode && hasSession ? (
+    <ExamInProgress test={test} />
   ) : (
     <TestEditor test={test} />
   );
