@@ -25,6 +25,19 @@ export async function deleteChildRecords(
   await records.deleteRecords(collection, keys);
 }
 
+/** Returns the number of records by parent ID, reading only their keys. */
+export async function countRecordsByParent(
+  records: RecordStorage,
+  collection: Collection,
+): Promise<Record<string, number>> {
+  const counts: Record<string, number> = {};
+  for (const key of await records.listKeys(collection)) {
+    const parentId = decodeURIComponent(key.slice(0, key.indexOf('/')));
+    counts[parentId] = (counts[parentId] ?? 0) + 1;
+  }
+  return counts;
+}
+
 async function listChildKeys(
   records: RecordStorage,
   collection: Collection,

@@ -1,0 +1,106 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/EmptyState';
+import { Notice } from '../../../components/Notice';
+import { PendingScreen } from '../../../components/PendingScreen';
+import { Screen } from '../../../components/Screen';
+import { useConfirmDiscard } from '../../../components/useConfirmDiscard';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useAutosave } from '../../../hooks/useAutosave';
+import type { RouteProps } from '../../../navigation/routes';
+import { useLoadState, useStores } from '../../../storage/StoresContext';
+import { ResponseForm } from '../components/ResponseForm';
+import { getDraftStoreFactory } from '../draftStore';
+import { useResponseCount, useStoredForm } from '../hooks/useRecords';
+import type { Answers, Form } from '../schemas';
+
+export function FillScreen({
+  route,
+  navigation,
+}: RouteProps<'FormFill'>): ReactNode {
+  const { t } = useTranslation('forms');
+  const { formId } = route.params;
+  const loadState = useLoadState(getDraftStoreFactory(formId));
+  const form = useStoredForm(formId);
+  const responseCount = useResponseCount(formId);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  if (!form || loadState.status !== 'ready') {
+    return <PendingScreen title={form?.title} loadState={loadState} />;
+  }
+  if (!isSubmitted) {
+    return <DraftForm form={form} onSubmitted={() => setIsSubmitted(true)} />;
+  }
+  return (
+    <Screen title={form.title}>
+      <EmptyState
+        icon="checkmark"
+        title={t('fill.saved')}
+        description={t('fill.total', { total: responseCount })}
+        action={{
+          label: t('fill.fillAnother'),
+          onPress: () => setIsSubmitted(false),
+        }}
+        secondaryAction={{
+          label: t('responses.title'),
+          onPress: () => navigation.popTo('FormResponses', { formId }),
+        }}
+      />
+    </Screen>
+  );
+}
+
+function DraftForm({
+  form,
+  onSubmitted,
+}: {
+  form: Form;
+  onSubmitted(): void;
+}): ReactNode {
+  const { t } = useTranslation(['forms', 'common']);
+  const confirmDiscard = useConfirmDiscard();
+  const { scheduleSave, flushSave } = useAutosave();
+  // Not subscribed, so that an autosave renders no field.
+  const { inputs, saveDraft, submitDraft } = useStores()
+    .getStore(getDraftStoreFactory(form.id))
+    .getState();
+  const [isRestored, setIsRestored] = useState(() =>
+    form.fields.some(({ id }) => inputs[id]),
+  );
+
+  const clearAction = useAsyncAction(async () => {
+    if (await confirmDiscard()) {
+      await flushSave();
+      await saveDraft({});
+      setIsRestored(false);
+    }
+  });
+
+  async function handleSubmit(answers: Answers): Promise<void> {
+    // An autosave that ran after the submission would bring the draft back.
+    await flushSave();
+    await submitDraft(answers);
+    onSubmitted();
+  }
+
+  return (
+    <ResponseForm
+      key={isRestored ? 'restored' : 'blank'}
+      title={form.title}
+      fields={form.fields}
+      initialValues={inputs}
+      submitLabel={t('common:save')}
+      onChange={changedInputs => scheduleSave(() => saveDraft(changedInputs))}
+      onSubmit={handleSubmit}
+    >
+      {isRestored && (
+        <Notice
+          tone="work"
+          icon="time-outline"
+          message={t('fill.restored')}
+          action={{ label: t('fill.clear'), onPress: clearAction.run }}
+        />
+      )}
+    </ResponseForm>
+  );
+}
