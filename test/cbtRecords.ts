@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { DEFAULT_TEST_SETTINGS } from '../src/features/cbt/schemas';
+import {
+  DEFAULT_TEST_SETTINGS,
+  type Question,
+} from '../src/features/cbt/schemas';
 import { createAttempt } from '../src/features/cbt/scoring';
 import { createSession } from '../src/features/cbt/session';
 
@@ -26,12 +29,14 @@ export function buildTestSettings(overrides = {}) {
   };
 }
 
-export function buildAttempt(questions, answers, overrides = {}) {
+export function buildAttempt(
+  questions: Question[],
+  answers: (number | null)[],
+) {
   const source = { id: randomUUID(), ...buildTestSettings() };
   const session = {
     ...createSession(source, questions, ''),
     answers,
-    ...overrides,
   };
   return createAttempt(session, session.startedAt);
 }
