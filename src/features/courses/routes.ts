@@ -1,1 +1,6 @@
-export type CoursesRoutes = Record<never, undefined>;
+export type CoursesRoutes = {
+  Courses: undefined;
+  Course: { courseId: string };
+  CourseLesson: { lessonId: string };
+  CourseFinished: { courseId: string };
+};

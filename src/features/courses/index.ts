@@ -1,0 +1,4 @@
+export type { LessonQuestion } from './content/contentTypes';
+export { findKeyTerm, type KeyTermMatch } from './content/keyTerms';
+export { listQuizQuestions } from './content/subjects';
+export { openLesson } from './openLesson';
