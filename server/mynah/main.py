@@ -5,6 +5,7 @@ from contextlib import aclosing, asynccontextmanager, nullcontext
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 from starlette.types import ASGIApp
@@ -23,6 +24,7 @@ from mynah.forum.router import router as forum_router
 from mynah.health.router import router as health_router
 from mynah.ip_lookup.router import router as ip_lookup_router
 from mynah.logs import RequestLogMiddleware
+from mynah.media import MEGABYTE
 from mynah.members.router import router as members_router
 from mynah.moderation.router import router as moderation_router
 from mynah.rate_limits.service import RateLimiter
@@ -33,7 +35,8 @@ from mynah.translation.engine_pool import EnginePool
 from mynah.translation.router import router as translation_router
 
 # An upload route overrides this with its own `max_body_size`.
-DEFAULT_MAX_BODY_BYTES = 1024**2
+DEFAULT_MAX_BODY_BYTES = MEGABYTE
+GZIP_LEVEL = 5
 
 ROUTERS = [
     attachments_router,
@@ -101,7 +104,7 @@ def wrap_in_middleware(api: FastAPI) -> ASGIApp:
         allow_methods=["*"],
         allow_headers=["*"],
     )
-    return RequestLogMiddleware(app)
+    return RequestLogMiddleware(GZipMiddleware(app, compresslevel=GZIP_LEVEL))
 
 
 def create_app() -> ASGIApp:

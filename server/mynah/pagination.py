@@ -15,6 +15,7 @@ from mynah.errors import InvalidRequestError
 from mynah.schemas import RequestSchema, ResponseSchema, UtcDateTime
 
 ItemT = TypeVar("ItemT")
+SortColumns = tuple[InstrumentedAttribute[datetime], InstrumentedAttribute[UUID]]
 
 SORT_KEY_ADAPTER = TypeAdapter(tuple[UtcDateTime, UUID])
 
@@ -46,21 +47,33 @@ def decode_cursor(cursor: str) -> tuple[datetime, UUID]:
         raise InvalidRequestError("Check 'cursor': it must be a page's nextCursor.") from error
 
 
+def sort_from_cursor(
+    statement: Select[ItemT],
+    cursor: str | None,
+    sort_columns: SortColumns,
+    *,
+    is_ascending: bool = False,
+) -> Select[ItemT]:
+    if cursor:
+        sort_key, cursor_key = tuple_(*sort_columns), decode_cursor(cursor)
+        statement = statement.where(
+            sort_key > cursor_key if is_ascending else sort_key < cursor_key
+        )
+    return statement.order_by(
+        *(column.asc() if is_ascending else column.desc() for column in sort_columns)
+    )
+
+
 async def fetch_page(
     session: AsyncSession,
     statement: Select[ItemT],
     query: PageQuery,
-    sort_columns: tuple[InstrumentedAttribute[datetime], InstrumentedAttribute[UUID]],
+    sort_columns: SortColumns,
     *,
     is_ascending: bool = False,
 ) -> Page[ItemT]:
-    if query.cursor:
-        sort_key, cursor_key = tuple_(*sort_columns), decode_cursor(query.cursor)
-        statement = statement.where(
-            sort_key > cursor_key if is_ascending else sort_key < cursor_key
-        )
-    ordering = [column.asc() if is_ascending else column.desc() for column in sort_columns]
-    rows = list(await session.scalars(statement.order_by(*ordering).limit(query.limit + 1)))
+    statement = sort_from_cursor(statement, query.cursor, sort_columns, is_ascending=is_ascending)
+    rows = list(await session.scalars(statement.limit(query.limit + 1)))
     if len(rows) <= query.limit:
         return Page(rows, None)
     items = rows[: query.limit]

@@ -5,7 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter, Path, Query
 
 from mynah.database import SessionDependency
-from mynah.forum import deletion, posts, service
+from mynah.forum import deletion, listing, posts, service
 from mynah.forum.schemas import (
     ReplyCreate,
     ReplyPage,
@@ -34,7 +34,7 @@ async def list_topics(
     session: SessionDependency,
 ) -> TopicPage:
     """Latest activity first. With credentials, omits the topics of blocked members."""
-    return TopicPage.model_validate(await service.list_topics(session, viewer, query))
+    return TopicPage.model_validate(await listing.list_topics(session, viewer, query))
 
 
 @router.post("/topics", status_code=HTTPStatus.CREATED, dependencies=[rate_limit])
@@ -70,7 +70,7 @@ async def list_replies(
     session: SessionDependency,
 ) -> ReplyPage:
     """Oldest first. With credentials, omits the replies of blocked members."""
-    return ReplyPage.model_validate(await service.list_replies(session, viewer, topic_id, query))
+    return ReplyPage.model_validate(await listing.list_replies(session, viewer, topic_id, query))
 
 
 @router.post("/topics/{topicId}/replies", status_code=HTTPStatus.CREATED, dependencies=[rate_limit])

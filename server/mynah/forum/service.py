@@ -1,53 +1,17 @@
 from datetime import datetime
-from typing import TypeVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mynah.attachments.service import lock_unused_attachment
 from mynah.errors import ForbiddenError
 from mynah.forum.errors import TopicLockedError
-from mynah.forum.models import LockOwner, Post, Reply, Topic, TopicStatus
+from mynah.forum.models import LockOwner, Reply, Topic, TopicStatus
 from mynah.forum.posts import check_author, get_visible_topic
-from mynah.forum.schemas import ReplyCreate, TopicCreate, TopicQuery, TopicUpdate
+from mynah.forum.schemas import ReplyCreate, TopicCreate, TopicUpdate
 from mynah.idempotency import find_existing_row, insert_row
-from mynah.members.blocks import has_blocked
 from mynah.members.models import Member
-from mynah.pagination import Page, PageQuery, fetch_page
-
-PostT = TypeVar("PostT", bound=Post)
-
-
-def select_visible_posts(model: type[PostT], viewer: Member | None) -> Select[PostT]:
-    statement = select(model).where(~model.is_removed)
-    return statement.where(~has_blocked(viewer.id, model.author_id)) if viewer else statement
-
-
-def build_prefix_query(search: str) -> str:
-    """Return tsquery source in which each word of `search` is a quoted prefix."""
-    words = search.replace("\\", " ").replace("'", " ").split()
-    return " & ".join(f"'{word}':*" for word in words)
-
-
-async def list_topics(
-    session: AsyncSession, viewer: Member | None, query: TopicQuery
-) -> Page[Topic]:
-    statement = select_visible_posts(Topic, viewer)
-    if query.search:
-        prefix_query = func.to_tsquery("simple", build_prefix_query(query.search))
-        statement = statement.where(Topic.search_vector.bool_op("@@")(prefix_query))
-    return await fetch_page(session, statement, query, (Topic.last_activity_at, Topic.id))
-
-
-async def list_replies(
-    session: AsyncSession, viewer: Member | None, topic_id: UUID, query: PageQuery
-) -> Page[Reply]:
-    await get_visible_topic(session, topic_id)
-    statement = select_visible_posts(Reply, viewer).where(Reply.topic_id == topic_id)
-    return await fetch_page(
-        session, statement, query, (Reply.created_at, Reply.id), is_ascending=True
-    )
 
 
 async def read_database_clock(session: AsyncSession) -> datetime:

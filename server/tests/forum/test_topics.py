@@ -40,6 +40,14 @@ async def test_next_page_is_unaffected_by_a_new_topic(author):
     assert get_item_values(response, "title") == ["First"]
 
 
+async def test_page_is_compressed(author):
+    await author.create_topic(body="Revise daily. " * 100)
+
+    response = await author.get("/topics")
+
+    assert response.headers["Content-Encoding"] == "gzip"
+
+
 async def test_last_page_has_no_cursor(author, topic_id):
     response = await author.get("/topics", limit=1)
 
@@ -72,6 +80,24 @@ async def test_search_matches_word_prefixes_in_title_and_body(author, search, ex
     response = await author.get("/topics", search=search)
 
     assert get_item_values(response, "title") == expected_titles
+
+
+async def test_search_pages_through_recent_and_older_topics(author, monkeypatch):
+    monkeypatch.setattr("mynah.forum.listing.RECENT_TOPIC_COUNT", 2)
+    for title in ["Rice one", "Beans", "Beans", "Rice two", "Rice three"]:
+        await author.create_topic(title)
+
+    first_page = await author.get("/topics", search="rice", limit=1)
+    second_page = await author.get("/topics", search="rice", cursor=first_page.json()["nextCursor"])
+
+    assert get_item_values(first_page, "title") == ["Rice three"]
+    assert get_item_values(second_page, "title") == ["Rice two", "Rice one"]
+
+
+async def test_search_omits_removed_topic(reader, topic_id, report_post):
+    await report_post(topic_id, 3)
+
+    assert get_item_values(await reader.get("/topics", search="exam"), "id") == []
 
 
 async def test_repeated_id_creates_one_topic(author):
