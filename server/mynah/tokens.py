@@ -42,6 +42,6 @@ def verify_token(settings: Settings, audience: TokenAudience, token: str) -> str
             audience=audience,
             options={"require_aud": True, "require_sub": True},
         )
-    except JOSEError as error:
+    except (JOSEError, RecursionError) as error:
         raise InvalidTokenError from error
     return str(claims["sub"])

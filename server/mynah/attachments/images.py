@@ -28,9 +28,10 @@ def decode_image(content: bytes) -> Image.Image:
                 raise ImageTooLargeError
             image.thumbnail(MAX_OUTPUT_SIZE)
             return ImageOps.exif_transpose(image).convert("RGBA")
-    except Image.DecompressionBombError as error:
+    except (ImageTooLargeError, Image.DecompressionBombError) as error:
         raise ImageTooLargeError from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except Exception as error:
+        # Pillow reports a damaged file with many types, including KeyError and struct.error.
         raise InvalidImageError from error
 
 
@@ -39,6 +40,8 @@ def reencode_image(content: bytes) -> EncodedImage:
     if len(content) > MAX_IMAGE_BYTES:
         raise ImageTooLargeError
     image = decode_image(content)
+    if 0 in image.size:
+        raise InvalidImageError
     canvas = Image.new("RGB", image.size, "white")
     canvas.paste(image, mask=image)
     output = io.BytesIO()

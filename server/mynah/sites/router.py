@@ -1,3 +1,4 @@
+import mimetypes
 from http import HTTPStatus
 from typing import Annotated
 from uuid import uuid4
@@ -30,6 +31,9 @@ SITE_FILE_HEADERS = {
     "Referrer-Policy": "no-referrer",
     "X-Content-Type-Options": "nosniff",
 }
+
+# Python 3.11 knows this type only if the operating system lists it.
+mimetypes.add_type("image/webp", ".webp")
 
 router = APIRouter(tags=["sites"])
 rate_limit = limit_per_address(policies.SITE_WRITES)

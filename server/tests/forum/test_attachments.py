@@ -8,10 +8,16 @@ from tests.support.files import build_image, list_media_files
 from tests.support.responses import get_item_values, get_refusal
 
 
-def build_photo(tag, value):
+def build_photo(value_by_tag):
     exif = Image.Exif()
-    exif[tag] = value
+    exif.update(value_by_tag)
     return build_image((40, 20), exif=exif, comment="private comment")
+
+
+def build_photo_with_damaged_exif():
+    """Give the text of the Model tag (0x0110) to XResolution (0x011a), which must be a number."""
+    photo = build_photo({ExifTags.Base.Orientation: 6, ExifTags.Base.Model: "camera"})
+    return photo.replace(b"\x01\x10\x00\x02", b"\x01\x1a\x00\x02")
 
 
 @pytest.fixture
@@ -25,13 +31,13 @@ def post_and_download_image(client, reader, topic_id):
 
 
 async def test_image_is_served_without_metadata(post_and_download_image):
-    content = await post_and_download_image(build_photo(ExifTags.Base.Model, "private camera"))
+    content = await post_and_download_image(build_photo({ExifTags.Base.Model: "private camera"}))
 
     assert b"private" not in content
 
 
 async def test_image_is_rotated_upright(post_and_download_image):
-    content = await post_and_download_image(build_photo(ExifTags.Base.Orientation, 6))
+    content = await post_and_download_image(build_photo({ExifTags.Base.Orientation: 6}))
 
     assert Image.open(io.BytesIO(content)).size == (20, 40)
 
@@ -53,6 +59,7 @@ async def test_reply_holds_size_of_scaled_image(post_and_download_image, reader,
 @pytest.mark.parametrize(
     ("build_content", "expected_refusal"),
     [
+        (build_photo_with_damaged_exif, (422, "invalid_image")),
         (lambda: b"<svg/>", (422, "invalid_image")),
         (lambda: build_image((400, 400))[:1000], (422, "invalid_image")),
         (lambda: build_image(image_format="TIFF"), (422, "invalid_image")),

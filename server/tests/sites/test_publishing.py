@@ -1,4 +1,5 @@
 import asyncio
+from base64 import urlsafe_b64encode
 from uuid import uuid4
 
 import pytest
@@ -106,6 +107,14 @@ async def test_unpublished_site_can_return_at_same_address(client, site):
 
 async def test_token_with_wrong_signature_is_refused(client, site):
     token = site["managementToken"].rpartition(".")[0] + ".AAAA"
+
+    response = await republish_site(client, {"managementToken": token})
+
+    assert get_refusal(response) == (401, "invalid_token")
+
+
+async def test_token_with_deeply_nested_header_is_refused(client):
+    token = urlsafe_b64encode(b"[" * 6000).decode() + ".AAAA.AAAA"
 
     response = await republish_site(client, {"managementToken": token})
 
