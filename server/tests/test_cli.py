@@ -2,17 +2,15 @@ import json
 
 import psycopg
 import pytest
-from sqlalchemy import make_url
 
-from tests.support.database import get_test_database_url
+from tests.support.database import drop_database, get_test_database_url
 
 
 @pytest.fixture
-def missing_database_url(database_url):
+def missing_database_url():
     missing_database_url = get_test_database_url("_missing")
     yield missing_database_url
-    with psycopg.connect(database_url, autocommit=True) as connection:
-        connection.execute(f'DROP DATABASE IF EXISTS "{make_url(missing_database_url).database}"')
+    drop_database(missing_database_url)
 
 
 async def test_migrate_creates_missing_database_on_request(run_command, missing_database_url):

@@ -3,6 +3,7 @@
 import os
 
 import psycopg
+from sqlalchemy import make_url
 
 from mynah.cli_support import exit_on_database_error
 from mynah.database import Model
@@ -21,6 +22,11 @@ def reset_database(database_url):
     with psycopg.connect(database_url) as connection:
         connection.execute("DROP SCHEMA public CASCADE; CREATE SCHEMA public")
     apply_migrations(database_url)
+
+
+def drop_database(database_url):
+    with psycopg.connect(database_url, dbname="postgres", autocommit=True) as connection:
+        connection.execute(f'DROP DATABASE IF EXISTS "{make_url(database_url).database}"')
 
 
 def truncate_tables(database_url):
