@@ -78,7 +78,7 @@ def run_job_worker() -> None:
             [
                 "--quiet",
                 "worker",
-                "--concurrency=1",
+                "--pool=solo",
                 "--beat",
                 f"--schedule={schedule_directory}/schedule",
             ]

@@ -56,6 +56,7 @@ def create_celery(settings: Settings) -> Celery:
         beat_schedule={},
         broker_connection_max_retries=None,
         task_ignore_result=True,
+        worker_cancel_long_running_tasks_on_connection_loss=True,
         # Celery's own handler would log exception messages.
         worker_hijack_root_logger=False,
     )
