@@ -21,7 +21,6 @@ export function ToolTile({ tile }: { tile: ToolTileDefinition }): ReactNode {
   const connectionLabel = t(isGreyedOut ? 'offline' : 'needsInternet');
   return (
     <Touchable
-      aria-label={tile.getLabel()}
       accessibilityHint={tile.needsConnection ? connectionLabel : undefined}
       onPress={() => tile.openTool(navigation)}
       style={styles.tile}

@@ -5,6 +5,7 @@ import { SettingsGroup } from '../../components/SettingsGroup';
 import { SettingsRow } from '../../components/SettingsRow';
 import type { RouteProps } from '../../navigation/routes';
 import { APP_VERSION } from '../../utils/appVersion';
+import { CurrencyRow } from './CurrencyRow';
 import { LanguageRow } from './LanguageRow';
 import { ThemeRow } from './ThemeRow';
 import { useLastBackupText } from './useBackup';
@@ -19,6 +20,7 @@ export function SettingsScreen({
       <SettingsGroup title={t('groups.general')}>
         <ThemeRow />
         <LanguageRow />
+        <CurrencyRow />
       </SettingsGroup>
       <SettingsGroup title={t('groups.data')}>
         <SettingsRow
