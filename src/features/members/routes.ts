@@ -1,1 +1,7 @@
-export type MembersRoutes = Record<never, undefined>;
+export type MembersRoutes = {
+  MemberAccount: undefined;
+  MemberBlockList: undefined;
+  /** `role` replaces the member's role as the initial selection. */
+  MemberEditor: { role: 'instructor' } | undefined;
+  MemberProfile: { memberId: string };
+};

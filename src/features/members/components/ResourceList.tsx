@@ -1,0 +1,87 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { ScreenList } from '../../../components/ScreenList';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useScreenLayout } from '../../../hooks/useScreenLayout';
+import { useIsOnline } from '../../../services/ConnectivityProvider';
+import { GUTTER } from '../../../theme/layout';
+import type { PagedResource } from '../resources/usePagedResource';
+import { hasFailure } from '../resources/useResource';
+import { ResourceNotice, ResourcePlaceholder } from './ResourceStates';
+
+interface ResourceListProps<Item> {
+  resource: PagedResource<Item>;
+  renderItem(item: Item): ReactElement;
+  emptyState: ReactNode;
+  header?: ReactNode;
+  footer?: ReactNode;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** A server's list, with paging, pull to refresh, and its loading, offline and failed states. */
+export function ResourceList<Item extends { id: string }>({
+  resource,
+  renderItem,
+  emptyState,
+  header,
+  footer,
+  ref,
+}: ResourceListProps<Item>): ReactNode {
+  const { t } = useTranslation('members');
+  const { paddingTop } = useScreenLayout().contentPadding;
+  const isOnline = useIsOnline();
+  const refreshAction = useAsyncAction(resource.refetch);
+  return (
+    <ScreenList
+      ref={ref}
+      data={resource.value ?? []}
+      keyExtractor={item => item.id}
+      renderItem={({ item }) => renderItem(item)}
+      refreshing={refreshAction.isPending}
+      progressViewOffset={paddingTop}
+      onRefresh={refreshAction.run}
+      onEndReached={resource.error ? undefined : resource.loadNextPage}
+      ListHeaderComponent={
+        <>
+          {resource.value && hasFailure(resource) && (
+            <View style={styles.inset}>
+              <ResourceNotice resource={resource} />
+            </View>
+          )}
+          {header}
+        </>
+      }
+      ListEmptyComponent={
+        resource.value ? (
+          <>{emptyState}</>
+        ) : (
+          <ResourcePlaceholder resource={resource} />
+        )
+      }
+      ListFooterComponent={
+        <>
+          {resource.hasNextPage && (
+            <View style={styles.inset}>
+              <Button
+                size="small"
+                variant="secondary"
+                label={t('showMore')}
+                isBusy={resource.isFetchingNextPage}
+                isDisabled={!isOnline}
+                onPress={resource.loadNextPage}
+              />
+            </View>
+          )}
+          {footer}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: GUTTER, paddingVertical: 8 },
+});

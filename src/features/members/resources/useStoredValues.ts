@@ -1,0 +1,30 @@
+import { hashKey, useQuery, type QueryKey } from '@tanstack/react-query';
+import { getApiSchema } from '../../../api/apiSchemas';
+import type { ApiSchema, SchemaName } from '../../../api/apiTypes';
+import { useStores } from '../../../storage/StoresContext';
+import { getOfflineCache } from './offlineCache';
+import { COMMUNITY_KEY } from './queryKeys';
+
+/** Returns the offline copies of every resource under `queryKey`, whether or not it is in memory. */
+export function useStoredValues<Name extends SchemaName>(
+  queryKey: QueryKey,
+  schemaName: Name,
+  isEnabled: boolean,
+): ApiSchema<Name>[] | undefined {
+  const { loadPages } = getOfflineCache(useStores());
+  return useQuery({
+    queryKey: [COMMUNITY_KEY, 'storedValues', queryKey],
+    async queryFn() {
+      // A hash is the key as a JSON array, so without its bracket it starts each longer key's hash.
+      const pages = await loadPages(hashKey(queryKey).slice(0, -1));
+      const results = pages.map(page =>
+        getApiSchema(schemaName).safeParse(page),
+      );
+      return results
+        .filter(result => result.success)
+        .map(result => result.data);
+    },
+    enabled: isEnabled,
+    networkMode: 'always',
+  }).data;
+}
