@@ -1,1 +1,6 @@
-export type ForumRoutes = Record<never, undefined>;
+export type ForumRoutes = {
+  Forum: undefined;
+  ForumImage: { attachmentKey: string; aspectRatio: number };
+  ForumNewTopic: undefined;
+  ForumTopic: { topicId: string };
+};

@@ -1,0 +1,79 @@
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import { useStores } from '../../../storage/StoresContext';
+import {
+  callAsMember,
+  updateCachedItems,
+  useCommunityMutation,
+  usePagedResource,
+  useResource,
+  useStoredValues,
+  type PagedResource,
+  type Resource,
+} from '../../members';
+import type { ForumTopic } from '../schemas';
+import { TOPICS_KEY } from './queryKeys';
+
+/** Every stored page is fetched again when the forum opens. */
+const OFFLINE_PAGE_COUNT = 1;
+const DETAILS_KEY = [...TOPICS_KEY, 'detail'];
+
+function getListKey(search: string): QueryKey {
+  return [...TOPICS_KEY, 'list', search];
+}
+
+/** Latest activity first. An empty `search` lists every topic. */
+export function useTopics(search: string): PagedResource<ForumTopic> {
+  const stores = useStores();
+  return usePagedResource({
+    queryKey: getListKey(search),
+    fetchPage: (cursor, signal) =>
+      callAsMember(stores, 'listTopics', { query: { search, cursor }, signal }),
+    offlineSchemaName: search === '' ? 'TopicPage' : undefined,
+    offlinePageCount: OFFLINE_PAGE_COUNT,
+  });
+}
+
+export function useTopic(topicId: string): Resource<ForumTopic> {
+  const stores = useStores();
+  return useResource({
+    queryKey: [...DETAILS_KEY, topicId],
+    fetchValue: signal =>
+      callAsMember(stores, 'getTopic', { pathParameters: { topicId }, signal }),
+    offlineSchemaName: 'TopicResponse',
+  });
+}
+
+/** Returns the topics that were opened on this phone and are still stored. Reads storage only while `isEnabled`. */
+export function useStoredTopics(isEnabled: boolean): ForumTopic[] | undefined {
+  return useStoredValues(DETAILS_KEY, 'TopicResponse', isEnabled);
+}
+
+export function useSetTopicStatus(
+  topicId: string,
+): (status: 'open' | 'locked') => Promise<ForumTopic> {
+  return useCommunityMutation(TOPICS_KEY, (stores, status: 'open' | 'locked') =>
+    callAsMember(stores, 'updateTopic', {
+      pathParameters: { topicId },
+      body: { status },
+    }),
+  );
+}
+
+export function addCachedTopic(
+  queryClient: QueryClient,
+  topic: ForumTopic,
+): void {
+  updateCachedItems<ForumTopic>(
+    queryClient,
+    getListKey(''),
+    (topics, pageIndex) => (pageIndex === 0 ? [topic, ...topics] : topics),
+  );
+}
+
+/** Lets a topic open at once, and offline, from the copy in a list. */
+export function seedTopicDetail(
+  queryClient: QueryClient,
+  topic: ForumTopic,
+): void {
+  queryClient.setQueryData([...DETAILS_KEY, topic.id], topic);
+}
