@@ -1,1 +1,5 @@
-export type ConnectRoutes = Record<never, undefined>;
+export type ConnectRoutes = {
+  Connect: undefined;
+  ConnectInstructor: { instructorId: string };
+  ConnectThread: { requestId: string };
+};
