@@ -1,4 +1,6 @@
+import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import { readPdfContent } from '../../dev/sampleSite/pdfContent';
 import { startSampleSite } from '../../dev/sampleSite/server';
 import { test as appTest, getButton, getTextbox } from './fixtures';
 
@@ -25,4 +27,14 @@ export function waitForDrawnPage(page: Page) {
     .locator('canvas')
     .first()
     .waitFor({ timeout: CONVERSION_TIMEOUT_MS });
+}
+
+/** Creates a PDF from Home, shares it, and returns the content of the shared file. */
+export async function convertPage(page: Page, address: string, layoutLabel = 'Full page') {
+  await getButton(page, /^Web to PDF/).click();
+  await page.getByRole('radio', { name: layoutLabel }).click();
+  await submitAddress(page, address);
+  await waitForDrawnPage(page);
+  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Share').click()]);
+  return readPdfContent(await readFile(await download.path()));
 }
