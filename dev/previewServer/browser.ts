@@ -82,7 +82,10 @@ export async function printHtml({
   baseUrl,
   paper,
 }: PdfRenderRequest): Promise<Buffer> {
-  const page = await createIsolatedPage();
+  // A fulfilled document counts as public, so it needs this to load from a second local origin.
+  const page = await createIsolatedPage({
+    permissions: ['local-network-access'],
+  });
   try {
     await page.route(
       () => true,

@@ -48,7 +48,15 @@ const STALLED_RESOURCES = `<style>
 @font-face { font-family: Stalled; src: url(/stalled?font) }
 h2 { font-family: Stalled, sans-serif }
 footer { background: url(/stalled?background) }
+footer::after { content: url(/stalled?icon) }
 </style><img src="/stalled?image" alt=""><script src="/stalled?tracker"></script>`;
+
+const FADE_IN_MARKUP = `<style>p { transition: opacity 0.3s } p:not(.visible) { opacity: 0 }</style><script>
+const observer = new IntersectionObserver(entries => {
+  for (const { target, isIntersecting } of entries) target.classList.toggle('visible', isIntersecting);
+});
+document.querySelectorAll('p').forEach(paragraph => observer.observe(paragraph));
+</script>`;
 
 const WIDE_TABLE = `<div style="overflow-x: auto"><table>${repeatMarkup(
   60,
@@ -83,6 +91,13 @@ export const PAGES: Record<string, string> = {
   '/stalled-resources': createPage(createSections(2, createImage), {
     suffix: STALLED_RESOURCES,
   }),
+  '/fade-in': createPage(createParagraphs(40), { suffix: FADE_IN_MARKUP }),
+  '/fixed-width': createPage(
+    `<div style="width: 1400px">${createParagraphs(40)}</div>`,
+  ),
+  '/blocked-parser': createPage(
+    `${createParagraphs(5)}<script src="/stalled"></script>${createParagraphs(5, 5)}`,
+  ),
   '/script-redirect':
     '<p>This page has moved to a new address.</p><script>location.replace("/article")</script>',
   '/refresh-redirect':

@@ -1,7 +1,10 @@
 import type { Browser } from '@playwright/test';
 import { COOKIE_TEXT } from './markup';
 
-export interface PdfContent {
+/** Excludes the icon that Chromium draws for an image that failed to load. */
+const MIN_IMAGE_WIDTH = 100;
+
+interface PdfContent {
   pageCount: number;
   /** The size of the first page, in whole points. */
   pageSize: number[];
@@ -22,7 +25,7 @@ export async function readPdfContent(bytes: Uint8Array): Promise<PdfContent> {
   for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
     const page = await pdf.getPage(pageNumber);
     const { items } = await page.getTextContent();
-    const { fnArray } = await page.getOperatorList();
+    const { fnArray, argsArray } = await page.getOperatorList();
     content.text +=
       items
         .map(item =>
@@ -30,7 +33,9 @@ export async function readPdfContent(bytes: Uint8Array): Promise<PdfContent> {
         )
         .join('') + '\n';
     content.imageCount += fnArray.filter(
-      operator => operator === OPS.paintImageXObject,
+      (operator, index) =>
+        operator === OPS.paintImageXObject &&
+        argsArray[index][1] >= MIN_IMAGE_WIDTH,
     ).length;
   }
   await pdf.destroy();

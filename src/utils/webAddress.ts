@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { i18n } from '../i18n/i18n';
 
-export const MAX_WEB_ADDRESS_LENGTH = 8000;
+const MAX_WEB_ADDRESS_LENGTH = 8000;
 
 const SCHEME_PATTERN = /^https?:\/\//i;
 /** A domain name or an IPv4 address, with an optional port, at the start of an address. */

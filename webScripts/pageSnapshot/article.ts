@@ -1,6 +1,6 @@
 import { Readability } from '@mozilla/readability';
 import { clonePage } from './clonePage';
-import { fitWideTables } from './wideTables';
+import { fitWideTables } from './wideContent';
 
 /** Readability returns its best candidate for any page, however little text that has. */
 const MIN_ARTICLE_LENGTH = 250;
@@ -27,9 +27,7 @@ export function createArticleDocument(): {
   title: string;
   html: string;
 } | null {
-  const article = new Readability(clonePage({ includesStyles: false }), {
-    serializer: node => node,
-  }).parse();
+  const article = parseArticle();
   if (!article?.content || (article.length ?? 0) < MIN_ARTICLE_LENGTH) {
     return null;
   }
@@ -53,6 +51,16 @@ export function createArticleDocument(): {
     createElement('style', ARTICLE_CSS),
   );
   return { title, html: `${head.outerHTML}<body>${content.outerHTML}</body>` };
+}
+
+function parseArticle(): ReturnType<Readability<Node>['parse']> {
+  const page = clonePage({ includesStyles: false });
+  try {
+    return new Readability(page, { serializer: node => node }).parse();
+  } catch {
+    // After a pass that finds no article, Readability sets `innerHTML`, which Trusted Types forbid.
+    return null;
+  }
 }
 
 /** Lays out `content` in a shadow tree, which the page's styles do not reach, to measure its tables. */

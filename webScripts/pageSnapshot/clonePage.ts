@@ -54,8 +54,9 @@ function cloneNode(node: Node, context: CloneContext): Node | null {
 }
 
 function isHiddenContent(element: Element): boolean {
+  const { display, visibility } = getComputedStyle(element);
   return (
-    getComputedStyle(element).display === 'none' &&
+    (display === 'none' || visibility === 'hidden') &&
     !document.head.contains(element)
   );
 }

@@ -8,6 +8,7 @@ import { createArticleDocument } from './article';
 import { clonePage } from './clonePage';
 import { hasVisibleContent } from './dom';
 import { countMissingImages, loadImages } from './images';
+import { observeLoadedResources } from './loadedResources';
 import { monitorPageActivity } from './pageActivity';
 import { preparePrintLayout } from './printLayout';
 import { scrollThroughPage } from './scrolling';
@@ -60,6 +61,7 @@ async function capturePage(): Promise<void> {
     postMessage({ type: 'failed', reason: 'notWebPage' });
     return;
   }
+  observeLoadedResources();
   const activity = monitorPageActivity();
   await waitForContent(activity, snapshotOptions.loadDeadline);
   postMessage({ type: 'loaded' });

@@ -5,7 +5,7 @@ import {
   listElements,
   overrideStyles,
 } from './dom';
-import { fitWideTables } from './wideTables';
+import { fitWidePage, fitWideTables } from './wideContent';
 
 const CONSENT_NAME_PATTERN = /cookie|consent|gdpr/i;
 const DIALOG_SELECTOR = 'dialog, [role="dialog"], [role="alertdialog"]';
@@ -14,6 +14,7 @@ const UNCLIPPED_STYLES = {
   height: 'auto',
   'max-height': 'none',
   overflow: 'visible',
+  contain: 'none',
 };
 
 /** Changes the live page so that pagination repeats nothing and clips nothing. */
@@ -23,25 +24,7 @@ export function preparePrintLayout(): void {
     getTextLength(element) > pageTextLength / 2;
 
   const elements = listElements();
-  for (const element of elements) {
-    const { position } = getComputedStyle(element);
-    if (!/fixed|sticky|absolute/.test(position) || !isRendered(element)) {
-      continue;
-    }
-    if (isPrompt(element)) {
-      element.remove();
-    } else if (position === 'sticky' || holdsMainContent(element)) {
-      overrideStyles(element, {
-        ...IN_FLOW_STYLES,
-        width: getComputedStyle(element).width,
-      });
-    } else if (position === 'fixed' && isHeaderOrSidebar(element)) {
-      overrideStyles(element, { position: 'absolute' });
-    } else if (position === 'fixed') {
-      element.remove();
-    }
-  }
-
+  elements.forEach(element => unpinElement(element, holdsMainContent));
   elements
     .filter(
       element =>
@@ -49,7 +32,46 @@ export function preparePrintLayout(): void {
         (isClipping(element) && holdsMainContent(element)),
     )
     .forEach(expandWithAncestors);
+  revealTransparentBlocks(elements);
   fitWideTables(document.body);
+  fitWidePage();
+}
+
+/** Shows the blocks that a page fades in only while they are in the viewport. */
+function revealTransparentBlocks(elements: HTMLElement[]): void {
+  for (const element of elements) {
+    const style = getComputedStyle(element);
+    const isBlockInFlow =
+      /static|relative/.test(style.position) &&
+      !style.display.startsWith('inline');
+    if (isBlockInFlow && style.transitionDuration !== '0s') {
+      // Ends a running transition, so that `opacity` has its final value.
+      overrideStyles(element, { transition: 'none' });
+    }
+    if (isBlockInFlow && style.opacity === '0') {
+      overrideStyles(element, { opacity: '1', transform: 'none' });
+    }
+  }
+}
+
+/** A print engine repeats a fixed element on every page, so it is shown once or removed. */
+function unpinElement(
+  element: HTMLElement,
+  holdsMainContent: (element: HTMLElement) => boolean,
+): void {
+  const style = getComputedStyle(element);
+  if (!/fixed|sticky|absolute/.test(style.position) || !isRendered(element)) {
+    return;
+  }
+  if (isPrompt(element)) {
+    element.remove();
+  } else if (style.position === 'sticky' || holdsMainContent(element)) {
+    overrideStyles(element, { ...IN_FLOW_STYLES, width: style.width });
+  } else if (style.position === 'fixed' && isHeaderOrSidebar(element)) {
+    overrideStyles(element, { position: 'absolute' });
+  } else if (style.position === 'fixed') {
+    element.remove();
+  }
 }
 
 /** Sites also put consent classes on the elements that wrap the whole page. */

@@ -1,4 +1,5 @@
 import { isImageLoaded } from './images';
+import { isResourceLoaded } from './loadedResources';
 
 type Graphic = HTMLImageElement | HTMLCanvasElement | HTMLVideoElement;
 
@@ -40,7 +41,7 @@ export function createStaticImage(
 
 function getSource(graphic: Graphic): string | null {
   if (graphic instanceof HTMLVideoElement) {
-    return graphic.poster;
+    return isResourceLoaded(graphic.poster) ? graphic.poster : null;
   }
   if (graphic instanceof HTMLCanvasElement) {
     return createDataUrl(graphic, graphic.width, graphic.height);

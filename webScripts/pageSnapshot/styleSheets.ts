@@ -1,3 +1,6 @@
+import { isResourceLoaded } from './loadedResources';
+
+const EMPTY_URL = 'data:,';
 /** CSSOM serialises every URL in double quotes, except in the value of a custom property. */
 const URL_PATTERN = /url\("(?!data:|#)([^"]+)"\)/g;
 
@@ -18,7 +21,11 @@ export function serializeStyleSheet(sheet: CSSStyleSheet | null): string {
 }
 
 function matchesMedia({ mediaText }: MediaList): boolean {
-  return mediaText === '' || matchMedia(mediaText).matches;
+  // Paper is white, whichever theme the phone uses.
+  const lightQuery = mediaText
+    .replace(/prefers-color-scheme: dark/g, 'max-width: 0')
+    .replace(/prefers-color-scheme: light/g, 'min-width: 0');
+  return lightQuery === '' || matchMedia(lightQuery).matches;
 }
 
 function serializeRules(rules: CSSRuleList, baseUrl: string): string {
@@ -37,34 +44,24 @@ function serializeRule(rule: CSSRule, baseUrl: string): string {
       ? serializeRules(rule.cssRules, baseUrl)
       : '';
   }
-  if (rule instanceof CSSPageRule || isStalledFont(rule)) {
+  if (rule instanceof CSSPageRule) {
     return '';
+  }
+  if (rule instanceof CSSNamespaceRule) {
+    return rule.cssText;
   }
   return rule.cssText.replace(
     URL_PATTERN,
-    (_match, url) => `url("${resolveUrl(url, baseUrl)}")`,
+    (_match, url) => `url("${resolveLoadedUrl(url, baseUrl)}")`,
   );
 }
 
-/** The print engine would wait for such a font, and print its text invisibly. */
-function isStalledFont(rule: CSSRule): boolean {
-  if (!(rule instanceof CSSFontFaceRule)) {
-    return false;
-  }
-  const family = removeQuotes(rule.style.getPropertyValue('font-family'));
-  return [...document.fonts].some(
-    font => font.status === 'loading' && removeQuotes(font.family) === family,
-  );
-}
-
-function removeQuotes(text: string): string {
-  return text.replace(/["']/g, '');
-}
-
-function resolveUrl(url: string, baseUrl: string): string {
+/** Returns the absolute form of `url`, or an empty resource when `url` is invalid or has not loaded. */
+function resolveLoadedUrl(url: string, baseUrl: string): string {
   try {
-    return new URL(url, baseUrl).href;
+    const { href } = new URL(url, baseUrl);
+    return isResourceLoaded(href) ? href : EMPTY_URL;
   } catch {
-    return url;
+    return EMPTY_URL;
   }
 }

@@ -1,6 +1,7 @@
 import { i18n } from '../../i18n/i18n';
 import { getLoadedState } from '../../storage/loadingSlice';
 import type { Stores } from '../../storage/stores';
+import { compareStrings } from '../../utils/compareStrings';
 import { createQueryMatcher } from '../../utils/textSearch';
 import type { SearchGroup, SearchResult } from '../featureDefinition';
 import { createPdfStore } from './pdfStore';
@@ -14,7 +15,7 @@ export function findPdfs(pdfs: PdfDoc[], query: string): PdfDoc[] {
     .filter(pdf =>
       matchesQuery(pdf.title, pdf.sourceUrl.replace(/^https?:\/\//, '')),
     )
-    .sort((first, second) => (first.createdAt < second.createdAt ? 1 : -1));
+    .sort((first, second) => compareStrings(second.createdAt, first.createdAt));
 }
 
 export async function findSearchResults(

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { TextPromptSheet } from '../../../components/TextPromptSheet';
+import { parseDecimal } from '../../../utils/parseDecimal';
 
 interface GoToPageSheetProps {
   pageCount: number;
@@ -16,12 +17,11 @@ export function GoToPageSheet({
 }: GoToPageSheetProps): ReactNode {
   const { t } = useTranslation('webToPdf');
   const rangeHint = t('goToPage.range', { pageCount });
+  const pageNumberSchema = z.int().min(1).max(pageCount);
   const schema = z
     .string()
-    .trim()
     .refine(
-      text =>
-        /^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= pageCount,
+      text => pageNumberSchema.safeParse(parseDecimal(text)).success,
       rangeHint,
     );
   return (
@@ -34,7 +34,9 @@ export function GoToPageSheet({
       }}
       schema={schema}
       submitLabel={t('goToPage.submit')}
-      onSubmit={async text => onSubmit(Number(text))}
+      onSubmit={async text =>
+        onSubmit(pageNumberSchema.parse(parseDecimal(text)))
+      }
       onClose={onClose}
     />
   );

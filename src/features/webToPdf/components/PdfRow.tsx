@@ -25,7 +25,8 @@ export function PdfRow({ pdf, actions }: PdfRowProps): ReactNode {
   return (
     <ListRow
       title={pdf.title}
-      subtitle={`${getSiteName(pdf.sourceUrl)}\n${details.join(' · ')}`}
+      subtitle={getSiteName(pdf.sourceUrl)}
+      detail={details.join(' · ')}
       startContent={<IconTile icon="document-text-outline" tone="web" />}
       endControl={
         <IconButton
