@@ -1,10 +1,25 @@
-import { expect, getButton, getVisibleText, openApp } from '../support/fixtures';
-import { convertPage, submitAddress, test, waitForDrawnPage } from '../support/webToPdf';
+import { ARTICLE_TITLE } from '../../dev/sampleSite/markup';
+import {
+  expect,
+  getButton,
+  getVisibleText,
+  openApp,
+} from '../support/fixtures';
+import {
+  convertPage,
+  submitAddress,
+  test,
+  waitForDrawnPage,
+} from '../support/webToPdf';
 
-test('a saved PDF reopens offline at the last page read', async ({ page, context, siteOrigin }) => {
+test('a saved PDF reopens offline at the last page read', async ({
+  page,
+  context,
+  siteOrigin,
+}) => {
   const { pageCount } = await convertPage(page, `${siteOrigin}/article`);
   const lastPageButton = getButton(page, `Page ${pageCount} of ${pageCount}`);
-  await page.getByRole('document').press('End');
+  await page.getByRole('document', { name: ARTICLE_TITLE }).press('End');
   await lastPageButton.waitFor();
   await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();
@@ -13,18 +28,23 @@ test('a saved PDF reopens offline at the last page read', async ({ page, context
   await page.waitForLoadState('networkidle');
   await context.setOffline(true);
   await getButton(page, /^Web to PDF/).click();
-  await getButton(page, /^How the water cycle works/).click();
+  await getVisibleText(page, ARTICLE_TITLE).click();
 
   await waitForDrawnPage(page);
   await expect(lastPageButton).toBeVisible();
 });
 
-test('a page that never answers times out and saves nothing', async ({ page, siteOrigin }) => {
+test('a page that never answers times out and saves nothing', async ({
+  page,
+  siteOrigin,
+}) => {
   await getButton(page, /^Web to PDF/).click();
 
   await submitAddress(page, `${siteOrigin}/stalled`);
 
-  await expect(getVisibleText(page, /didn’t load within 20 seconds/)).toBeVisible({ timeout: 40_000 });
+  await expect(
+    getVisibleText(page, /didn’t load within 20 seconds/),
+  ).toBeVisible({ timeout: 40_000 });
   await expect(getVisibleText(page, 'No PDFs yet')).toBeVisible();
 });
 
@@ -33,7 +53,10 @@ for (const [path, message] of [
   ['/image', /a file, not a web page/],
   ['/blank', /This page is blank/],
 ] as const) {
-  test(`${path} is refused with its own message`, async ({ page, siteOrigin }) => {
+  test(`${path} is refused with its own message`, async ({
+    page,
+    siteOrigin,
+  }) => {
     await getButton(page, /^Web to PDF/).click();
 
     await submitAddress(page, siteOrigin + path);
@@ -42,7 +65,10 @@ for (const [path, message] of [
   });
 }
 
-test("the preview's browser refuses a call from another origin", async ({ request, siteOrigin }) => {
+test("the preview's browser refuses a call from another origin", async ({
+  request,
+  siteOrigin,
+}) => {
   const response = await request.post('/browser/content-type', {
     headers: { Origin: siteOrigin },
     data: { url: `${siteOrigin}/article`, timeoutMs: 1000 },
@@ -51,7 +77,10 @@ test("the preview's browser refuses a call from another origin", async ({ reques
   expect(response.status()).toBe(403);
 });
 
-test("the preview's browser refuses a URL that is not http or https", async ({ request, baseURL }) => {
+test("the preview's browser refuses a URL that is not http or https", async ({
+  request,
+  baseURL,
+}) => {
   const response = await request.post('/browser/content-type', {
     headers: { Origin: baseURL },
     data: { url: 'data:text/html,Hello', timeoutMs: 1000 },

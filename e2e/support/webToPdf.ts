@@ -30,11 +30,18 @@ export function waitForDrawnPage(page: Page) {
 }
 
 /** Creates a PDF from Home, shares it, and returns the content of the shared file. */
-export async function convertPage(page: Page, address: string, layoutLabel = 'Full page') {
+export async function convertPage(
+  page: Page,
+  address: string,
+  layoutLabel = 'Full page',
+) {
   await getButton(page, /^Web to PDF/).click();
   await page.getByRole('radio', { name: layoutLabel }).click();
   await submitAddress(page, address);
   await waitForDrawnPage(page);
-  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Share').click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Share').click(),
+  ]);
   return readPdfContent(await readFile(await download.path()));
 }
