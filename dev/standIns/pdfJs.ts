@@ -3,14 +3,7 @@ import type * as PdfJs from 'pdfjs-dist';
 /** Defined by pdf.min.mjs, which Metro cannot bundle because it uses `import.meta`. */
 declare const pdfjsLib: typeof PdfJs;
 
-// Downloaded at start-up so that the viewer opens offline, and evaluated on first use.
-const scriptUrls = Promise.all([
-  downloadScript('pdf.min.mjs'),
-  downloadScript('pdf.worker.min.mjs'),
-]);
-// `openPdfDocument` reports a failed download.
-scriptUrls.catch(() => undefined);
-
+let scriptUrlsPromise: Promise<[string, string]> | undefined;
 let workerPromise: Promise<PdfJs.PDFWorker> | undefined;
 
 async function downloadScript(fileName: string): Promise<string> {
@@ -18,8 +11,16 @@ async function downloadScript(fileName: string): Promise<string> {
   return URL.createObjectURL(await response.blob());
 }
 
+/** Downloads the library and its worker once, without evaluating them. Returns their blob URLs. */
+export function downloadPdfJs(): Promise<[string, string]> {
+  return (scriptUrlsPromise ??= Promise.all([
+    downloadScript('pdf.min.mjs'),
+    downloadScript('pdf.worker.min.mjs'),
+  ]));
+}
+
 async function startWorker(): Promise<PdfJs.PDFWorker> {
-  const [libraryUrl, workerUrl] = await scriptUrls;
+  const [libraryUrl, workerUrl] = await downloadPdfJs();
   await new Promise((onload, onerror) => {
     const script = document.createElement('script');
     Object.assign(script, { type: 'module', src: libraryUrl, onload, onerror });

@@ -1,10 +1,13 @@
 import type { PdfRenderer } from '../../src/services/webTypes';
 import { createId } from '../../src/utils/createId';
 import { callBrowserRoute } from './browserClient';
-import { openPdfDocument } from './pdfJs';
+import { downloadPdfJs, openPdfDocument } from './pdfJs';
 import type { VirtualFileSystem } from './virtualFileSystem';
 
 export function createPdfRenderer(files: VirtualFileSystem): PdfRenderer {
+  // Started now so that the viewer opens offline. `openPdfDocument` reports a failure.
+  downloadPdfJs().catch(() => undefined);
+
   return {
     async renderPdf(request) {
       const response = await callBrowserRoute('print', request);

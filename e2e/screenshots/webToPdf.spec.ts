@@ -78,7 +78,7 @@ test('saved PDFs', async ({ page, context }) => {
   await getTextbox(page, 'Search saved PDFs').fill('chemistry');
   await captureScreenshot(page, 'pdf-no-results');
 
-  await getTextbox(page, 'Search saved PDFs').fill('exam');
+  await getTextbox(page, 'Search saved PDFs').fill('timetable');
   await captureScreenshot(page, 'pdf-search');
 
   await getButton(page, 'Options for Exam timetable').click();

@@ -10,6 +10,7 @@ import { FormTextField } from '../../../components/FormTextField';
 import { NoConnectionNotice } from '../../../components/NoConnection';
 import { Notice } from '../../../components/Notice';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { Column } from '../../../components/Stack';
 import { useIsOnline } from '../../../services/ConnectivityProvider';
 import { GUTTER } from '../../../theme/layout';
 import { webAddressSchema } from '../../../utils/webAddress';
@@ -38,53 +39,66 @@ export function AddressForm({
 }: AddressFormProps): ReactNode {
   const { t } = useTranslation('webToPdf');
   const isOnline = useIsOnline();
-  const { field: layoutField } = useController({ control, name: 'layout' });
   return (
-    <Card style={styles.card}>
-      <FormTextField
-        control={control}
-        name="address"
-        label={t('form.address')}
-        placeholder="example.com/article"
-        inputMode="url"
-        enterKeyHint="go"
-        autoCapitalize="none"
-        autoCorrect={false}
-        onFocus={() => onFocusChange(true)}
-        onBlur={() => onFocusChange(false)}
-        onSubmitEditing={isOnline ? () => onSubmit() : undefined}
-      />
-      <Field
-        isLabelHidden
-        label={t('form.layout')}
-        hint={t(`layouts.${layoutField.value}.hint`)}
-      >
-        <SegmentedControl
-          label={t('form.layout')}
-          segments={pdfLayoutSchema.options.map(value => ({
-            value,
-            label: t(`layouts.${value}.label`),
-          }))}
-          selectedValue={layoutField.value}
-          onChange={layoutField.onChange}
-        />
-      </Field>
+    <Column gap={12} style={styles.form}>
       {!isOnline && <NoConnectionNotice />}
-      {isOnline && conversionError !== null && (
-        <Notice
-          tone="danger"
-          message={describeConversionError(conversionError)}
+      <Card style={styles.card}>
+        <FormTextField
+          control={control}
+          name="address"
+          label={t('form.address')}
+          placeholder="example.com/article"
+          inputMode="url"
+          enterKeyHint="go"
+          autoCapitalize="none"
+          autoCorrect={false}
+          onFocus={() => onFocusChange(true)}
+          onBlur={() => onFocusChange(false)}
+          onSubmitEditing={isOnline ? () => onSubmit() : undefined}
         />
-      )}
-      <Button
-        label={t('form.submit')}
-        isDisabled={!isOnline}
-        onPress={onSubmit}
+        {isOnline && <LayoutField control={control} />}
+
+        {isOnline && conversionError !== null && (
+          <Notice
+            tone="danger"
+            message={describeConversionError(conversionError)}
+          />
+        )}
+        <Button
+          label={t('form.submit')}
+          isDisabled={!isOnline}
+          onPress={onSubmit}
+        />
+      </Card>
+    </Column>
+  );
+}
+
+function LayoutField({
+  control,
+}: Pick<AddressFormProps, 'control'>): ReactNode {
+  const { t } = useTranslation('webToPdf');
+  const { field } = useController({ control, name: 'layout' });
+  return (
+    <Field
+      isLabelHidden
+      label={t('form.layout')}
+      hint={t(`layouts.${field.value}.hint`)}
+    >
+      <SegmentedControl
+        label={t('form.layout')}
+        segments={pdfLayoutSchema.options.map(value => ({
+          value,
+          label: t(`layouts.${value}.label`),
+        }))}
+        selectedValue={field.value}
+        onChange={field.onChange}
       />
-    </Card>
+    </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 12, marginTop: 4, marginHorizontal: GUTTER },
+  form: { marginTop: 4, marginHorizontal: GUTTER },
+  card: { gap: 12 },
 });
