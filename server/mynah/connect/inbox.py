@@ -30,6 +30,8 @@ def select_unread_count(viewer: Member) -> ScalarSelect[int]:
     return (
         select(func.count())
         .where(
+            # Lets PostgreSQL skip the messages of a thread that is fully read.
+            ConnectRequest.last_sequence > read_sequence,
             ConnectMessage.request_id == ConnectRequest.id,
             ConnectMessage.sequence > read_sequence,
             ConnectMessage.sender_id != viewer.id,
