@@ -27,7 +27,7 @@ async def test_public_address_is_located(
 
 
 async def test_unknown_fields_are_null(client):
-    result = (await client.get("/ip/4000::1")).json()
+    result = (await client.get("/ip/3000::1")).json()
 
     assert {name for name, value in result.items() if value is not None} == {"query", "fetchedAt"}
 
@@ -43,6 +43,8 @@ async def test_unknown_fields_are_null(client):
         "fe80::1",
         "224.0.0.1",
         "ff02::1",
+        "::10.0.0.1",
+        "abcd::1",
         "203.0.113.5",
         "2001:db8::1",
         "255.255.255.255",
