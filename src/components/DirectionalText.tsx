@@ -1,0 +1,24 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
+import type { LayoutDirection } from '../services/types';
+import { AppText } from './AppText';
+
+interface DirectionalTextProps extends ComponentProps<typeof AppText> {
+  direction: LayoutDirection;
+}
+
+/** Text that runs in `direction`, whatever the interface language. */
+export function DirectionalText({
+  direction,
+  style,
+  ...textProps
+}: DirectionalTextProps): ReactNode {
+  return (
+    <View style={{ direction }}>
+      <AppText
+        style={[{ writingDirection: direction }, style]}
+        {...textProps}
+      />
+    </View>
+  );
+}
