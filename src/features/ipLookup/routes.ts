@@ -1,1 +1,3 @@
-export type IpLookupRoutes = Record<never, undefined>;
+export type IpLookupRoutes = {
+  IpLookup: undefined;
+};

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { FormTextField } from '../../../components/FormTextField';
+import { RequestNotice } from '../../../components/RequestNotice';
+import { Column } from '../../../components/Stack';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { createFormResolver } from '../../../i18n/formResolver';
+import { i18n } from '../../../i18n/i18n';
+import { classifyAddressInput } from '../ipAddress';
+import type { IpLookup } from '../useIpLookup';
+
+const lookupFormSchema = z.object({
+  address: z.string().superRefine((text, context) => {
+    const { kind } = classifyAddressInput(text);
+    if (kind === 'invalid' || kind === 'leadingZero') {
+      context.addIssue(i18n.t(`ipLookup:errors.${kind}`));
+    }
+  }),
+});
+
+export function LookupForm({ lookup }: { lookup: IpLookup }): ReactNode {
+  const { t } = useTranslation('ipLookup');
+  const form = useForm({
+    resolver: createFormResolver(lookupFormSchema),
+    defaultValues: { address: '' },
+    // A half-typed address is invalid, so validating each keystroke would show an error too early.
+    reValidateMode: 'onSubmit',
+  });
+  const submitAction = useAsyncAction(
+    form.handleSubmit(
+      ({ address }) => lookup.lookUpAddress(address),
+      lookup.resetLookup,
+    ),
+  );
+
+  async function retryLookup(): Promise<void> {
+    if (lookup.error || form.getValues('address') !== '') {
+      await submitAction.run();
+    }
+  }
+
+  return (
+    <Card>
+      <Column gap={12}>
+        <FormTextField
+          control={form.control}
+          name="address"
+          label={t('form.address')}
+          hint={t('form.hint')}
+          placeholder={t('form.placeholder')}
+          keyboardType="numbers-and-punctuation"
+          enterKeyHint="search"
+          autoCapitalize="none"
+          autoCorrect={false}
+          onChange={() => form.clearErrors()}
+          onSubmitEditing={() => submitAction.run()}
+        />
+        <RequestNotice error={lookup.error} onRetry={retryLookup} />
+        <Button
+          label={t('form.submit')}
+          isBusy={lookup.isPending}
+          onPress={submitAction.run}
+        />
+      </Column>
+    </Card>
+  );
+}
