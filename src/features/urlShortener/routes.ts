@@ -1,1 +1,3 @@
-export type UrlShortenerRoutes = Record<never, undefined>;
+export type UrlShortenerRoutes = {
+  UrlShortener: undefined;
+};
