@@ -1,1 +1,4 @@
-export type TranslateRoutes = Record<never, undefined>;
+export type TranslateRoutes = {
+  Translate: undefined;
+  TranslateHistory: undefined;
+};
