@@ -9,6 +9,7 @@ import {
 import { QueryProvider } from './src/api/QueryProvider';
 import { OverlayProvider } from './src/components/OverlayProvider';
 import { ToastProvider } from './src/components/ToastProvider';
+import { queueCrashReport } from './src/features/crashReports';
 import { LayoutDirectionProvider } from './src/i18n/LayoutDirectionProvider';
 import { BackgroundTasks } from './src/navigation/BackgroundTasks';
 import { NavigationProvider } from './src/navigation/NavigationProvider';
@@ -59,15 +60,21 @@ function DeviceProviders({ children }: PropsWithChildren): ReactNode {
 
 /** Starts again at Home, with no cached server data, when a restore or a wipe replaces the dataset. */
 function DatasetContent(): ReactNode {
-  const { dataset } = useStores();
+  const stores = useStores();
   return (
-    <QueryProvider key={dataset.id}>
-      <NavigationProvider>
-        <OverlayProvider>
-          <RootNavigator />
-          <BackgroundTasks />
-        </OverlayProvider>
-      </NavigationProvider>
-    </QueryProvider>
+    <ErrorBoundary
+      key={stores.dataset.id}
+      FallbackComponent={FatalErrorScreen}
+      onError={error => queueCrashReport(stores, error)}
+    >
+      <QueryProvider>
+        <NavigationProvider>
+          <OverlayProvider>
+            <RootNavigator />
+            <BackgroundTasks />
+          </OverlayProvider>
+        </NavigationProvider>
+      </QueryProvider>
+    </ErrorBoundary>
   );
 }

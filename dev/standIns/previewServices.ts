@@ -17,6 +17,7 @@ import { PdfView } from './PdfView';
 import { createSecretStorage } from './secrets';
 import { createSharing, readBrowserFile } from './sharing';
 import { createWebResources } from './webResources';
+import { createUncaughtErrors } from './uncaughtErrors';
 import { WebView } from './WebView';
 
 const LIGHT_IMPACT_DURATION_MS = 10;
@@ -44,6 +45,7 @@ export function createPreviewServices(apiUrl: string): Services {
     secrets: createSecretStorage(),
     sharing: createSharing(files),
     storage: createStorage(),
+    uncaughtErrors: createUncaughtErrors(),
     webResources: createWebResources(),
     DatePicker,
     LayoutDirectionView,

@@ -62,6 +62,11 @@ export interface Links {
   openUrl(url: string): Promise<void>;
 }
 
+export interface UncaughtErrors {
+  /** Calls `listener`, which must not reject, before the app crashes. Returns the unsubscribe function. */
+  subscribe(listener: (error: unknown) => Promise<void>): () => void;
+}
+
 export type LayoutDirection = 'ltr' | 'rtl';
 
 /** A view that fills its parent and lays out its descendants in `direction`. */
@@ -97,6 +102,7 @@ export interface Services {
   secrets: SecretStorage;
   sharing: Sharing;
   storage: KeyValueStorage;
+  uncaughtErrors: UncaughtErrors;
   webResources: WebResources;
   DatePicker: ComponentType<DatePickerProps>;
   LayoutDirectionView: ComponentType<LayoutDirectionViewProps>;

@@ -18,6 +18,7 @@ import { createFakeSecretStorage } from './fakeSecretStorage';
 import { createFakeSharing } from './fakeSharing';
 import { createFakeStorage } from './fakeStorage';
 import { createFakeWebResources } from './fakeWebResources';
+import { createFakeUncaughtErrors } from './fakeUncaughtErrors';
 import { FakeWebView } from './FakeWebView';
 
 /** The components import React Native. Under plain Node, import the other fakes directly. */
@@ -38,6 +39,7 @@ export function createFakeServices() {
     secrets: createFakeSecretStorage(),
     sharing: createFakeSharing(files),
     storage: createFakeStorage(),
+    uncaughtErrors: createFakeUncaughtErrors(),
     webResources: createFakeWebResources(),
     DatePicker: FakeDatePicker,
     LayoutDirectionView: FakeLayoutDirectionView,

@@ -1,6 +1,9 @@
 import type { FeatureDefinition } from '../featureDefinition';
+import { CrashReportTask } from './CrashReportTask';
+import { crashReportCollection } from './schemas';
 
 export const crashReportsFeature: FeatureDefinition = {
   screens: {},
-  collections: [],
+  collections: [crashReportCollection],
+  BackgroundTask: CrashReportTask,
 };

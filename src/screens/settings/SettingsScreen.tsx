@@ -5,6 +5,7 @@ import { SettingsGroup } from '../../components/SettingsGroup';
 import { SettingsRow } from '../../components/SettingsRow';
 import type { RouteProps } from '../../navigation/routes';
 import { APP_VERSION } from '../../utils/appVersion';
+import { CrashReportingRow } from './CrashReportingRow';
 import { CurrencyRow } from './CurrencyRow';
 import { LanguageRow } from './LanguageRow';
 import { ThemeRow } from './ThemeRow';
@@ -21,6 +22,9 @@ export function SettingsScreen({
         <ThemeRow />
         <LanguageRow />
         <CurrencyRow />
+      </SettingsGroup>
+      <SettingsGroup title={t('groups.privacy')}>
+        <CrashReportingRow />
       </SettingsGroup>
       <SettingsGroup title={t('groups.data')}>
         <SettingsRow

@@ -22,6 +22,7 @@ import { createSecretStorage } from './secrets';
 import { createSharing } from './sharing';
 import { createStorage } from './storage';
 import { createWebResources } from './webResources';
+import { createUncaughtErrors } from './uncaughtErrors';
 import { WebView } from './WebView';
 
 export function createNativeServices(): Services {
@@ -44,6 +45,7 @@ export function createNativeServices(): Services {
     secrets: createSecretStorage(),
     sharing: createSharing(files),
     storage: createStorage(),
+    uncaughtErrors: createUncaughtErrors(),
     webResources: createWebResources(),
     DatePicker,
     LayoutDirectionView,

@@ -1,0 +1,1 @@
+export { queueCrashReport } from './crashReportQueue';
