@@ -4,3 +4,4 @@ order: 2
 summary: Learn more in the hours you have, remember it for longer and show it in the exam room.
 icon: school-outline
 cover: indigo
+keywords: [studying, learning]
