@@ -17,10 +17,8 @@ import {
   buildChapterBlocks,
   findBlockIndex,
 } from '../../../src/features/library/reader/chapterBlocks';
-import {
-  findBasmalaHeading,
-  formatAyahMedallion,
-} from '../../../src/features/library/reader/quranBlocks';
+import { findBasmalaHeading } from '../../../src/features/library/reader/quranBlocks';
+import { formatAyahMedallion } from '../../../src/features/library/reader/verseNumbers';
 
 function listPlainVerses(edition, bookId) {
   return loadChapters(edition, bookId).flatMap(({ text }) =>

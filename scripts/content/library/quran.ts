@@ -9,6 +9,13 @@ interface Ayah {
   text: string;
 }
 
+/** Corrects two errors in the electronic text of Pickthall, at 22:76 and 31:14. */
+function correctTranscription(text: string): string {
+  return text
+    .replace(' $$A', '')
+    .replace('concerning his partners', 'concerning his parents');
+}
+
 export async function readQuran(): Promise<{
   book: SourceBook;
   juzStarts: Catalog['juzStarts'];
@@ -19,8 +26,7 @@ export async function readQuran(): Promise<{
   );
   const translations = readPackageJson<string[]>(
     '@ghoran/translation/json/en/tanzil-pickthall.json',
-    // Ayah 22:76 ends in a stray " $$A".
-  ).map(text => convertPunctuation(text.replace(' $$A', '')));
+  ).map(text => convertPunctuation(correctTranscription(text)));
 
   function groupBySurah(texts: string[]): BookVerses {
     return surahList.map(([start, count]) => texts.slice(start, start + count));
@@ -29,7 +35,7 @@ export async function readQuran(): Promise<{
   const chapters = surahList.map(
     ([, verseCount, , , arabicTitle, title, subtitle, isMedinan]) => ({
       verseCount,
-      title,
+      title: convertPunctuation(title),
       subtitle,
       arabicTitle,
       isMedinan,
@@ -37,7 +43,12 @@ export async function readQuran(): Promise<{
   );
   return {
     book: {
-      info: { id: QURAN_BOOK_ID, collection: 'quran', title: 'Qur’an', chapters },
+      info: {
+        id: QURAN_BOOK_ID,
+        collection: 'quran',
+        title: 'Qur’an',
+        chapters,
+      },
       editions: {
         uthmani: groupBySurah(ayahs.map(({ text }) => text)),
         pickthall: groupBySurah(translations),

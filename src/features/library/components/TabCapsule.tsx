@@ -60,6 +60,7 @@ export function TabCapsule({
                   variant="badge"
                   color={color}
                   numberOfLines={1}
+                  adjustsFontSizeToFit
                   maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
                 >
                   {t(`collections.${collection}`)}

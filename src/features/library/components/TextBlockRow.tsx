@@ -5,9 +5,10 @@ import { useTheme } from '../../../theme/ThemeProvider';
 import { FONTS, getReadingStyle } from '../../../theme/typography';
 import { splitItalics } from '../content/markup';
 import type { TextBlock } from '../reader/textBlock';
+import { formatSuperscript } from '../reader/verseNumbers';
 import { ARABIC_FONT_SCALE, getArabicStyle } from './arabicStyle';
 import { DirectionView } from './DirectionView';
-import { NUMBER_FONT_SCALE, VerseSpan } from './VerseSpan';
+import { VerseSpan } from './VerseSpan';
 import type { VerseHighlight, VerseNumbering } from './VerseSpan';
 
 interface TextBlockRowProps {
@@ -57,7 +58,6 @@ function Verses({
           key={index}
           run={run}
           numbering={numbering}
-          fontSize={fontSize}
           highlight={getHighlight(run.verse)}
           onPress={() => onPressVerse(run.verse)}
         />
@@ -94,14 +94,13 @@ function PoetryLine(props: TextBlockRowProps): ReactNode {
       <AppText
         color="textMuted"
         style={[
-          styles.marginNumber,
+          getReadingStyle(fontSize),
           {
             minWidth: fontSize * (isIndented ? 2.6 : 1.6),
-            fontSize: fontSize * NUMBER_FONT_SCALE,
           },
         ]}
       >
-        {hasNumber ? block.verse : ''}
+        {hasNumber ? formatSuperscript(block.verse) : ''}
       </AppText>
       <Verses {...props} numbering="none" style={styles.poetryText} />
     </View>
@@ -131,10 +130,8 @@ const styles = StyleSheet.create({
   heading: { fontFamily: FONTS.readingItalic },
   poetryLine: {
     flexDirection: 'row',
-    alignItems: 'baseline',
     paddingBottom: 4,
   },
-  marginNumber: { fontFamily: FONTS.medium },
   poetryText: { flex: 1 },
   translation: {
     paddingTop: 4,

@@ -4,11 +4,10 @@ import type { Colors } from '../../../theme/colors';
 import { FONTS } from '../../../theme/typography';
 import { useStyles } from '../../../theme/useStyles';
 import { splitItalics } from '../content/markup';
-import { formatAyahMedallion } from '../reader/quranBlocks';
+import { formatAyahMedallion, formatSuperscript } from '../reader/verseNumbers';
 import type { TextRun } from '../reader/textBlock';
 
 const NO_BREAK_SPACE = '\u00a0';
-export const NUMBER_FONT_SCALE = 0.62;
 
 export type VerseHighlight = 'selected' | 'bookmarked';
 export type VerseNumbering = 'none' | 'number' | 'medallion';
@@ -16,7 +15,6 @@ export type VerseNumbering = 'none' | 'number' | 'medallion';
 interface VerseSpanProps {
   run: TextRun;
   numbering: VerseNumbering;
-  fontSize: number;
   highlight: VerseHighlight | undefined;
   onPress(): void;
 }
@@ -25,7 +23,6 @@ interface VerseSpanProps {
 export function VerseSpan({
   run,
   numbering,
-  fontSize,
   highlight,
   onPress,
 }: VerseSpanProps): ReactNode {
@@ -33,10 +30,8 @@ export function VerseSpan({
   return (
     <Text onPress={onPress} style={highlight && styles[highlight]}>
       {numbering === 'number' && run.isVerseStart && (
-        <Text
-          style={[styles.number, { fontSize: fontSize * NUMBER_FONT_SCALE }]}
-        >
-          {run.verse + NO_BREAK_SPACE}
+        <Text style={styles.number}>
+          {formatSuperscript(run.verse) + NO_BREAK_SPACE}
         </Text>
       )}
       {splitItalics(run.text).map((part, index) =>
@@ -61,7 +56,7 @@ function createStyles(colors: Colors) {
   return StyleSheet.create({
     selected: { backgroundColor: colors.learningTint },
     bookmarked: { backgroundColor: colors.webTint },
-    number: { fontFamily: FONTS.medium, color: colors.textMuted },
+    number: { color: colors.textMuted },
     italic: { fontFamily: FONTS.readingItalic },
     medallion: { color: colors.learning },
   });

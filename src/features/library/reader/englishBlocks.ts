@@ -17,8 +17,10 @@ function appendUnmarkedRun(
   startVerse: number,
 ): void {
   const block = blocks.at(-1);
-  if (!block || run.verse === startVerse || block.kind === 'poetryLine') {
-    blocks.push(createBlock(block?.kind ?? 'paragraph', run, false));
+  if (!block) {
+    blocks.push(createBlock('paragraph', run, true));
+  } else if (run.verse === startVerse || block.kind === 'poetryLine') {
+    blocks.push(createBlock(block.kind, run, false));
   } else if (
     isBlockFull(block) &&
     SENTENCE_END_PATTERN.test(block.runs.at(-1)?.text ?? '')

@@ -4,16 +4,8 @@ import type { TextLocation } from '../schemas';
 import { createBlock, isBlockFull } from './textBlock';
 import type { TextBlock, TextRun } from './textBlock';
 
-const END_OF_AYAH = '\u06dd';
-const ARABIC_DIGITS = '٠١٢٣٤٥٦٧٨٩';
 /** The basmala is the first ayah of surah 1, and surah 9 has none. */
 const SURAHS_WITHOUT_BASMALA_HEADING = [1, 9];
-
-/** Returns the characters that the Qur'an font draws as a numbered medallion. */
-export function formatAyahMedallion(ayah: number): string {
-  const digits = [...String(ayah)].map(digit => ARABIC_DIGITS[Number(digit)]);
-  return END_OF_AYAH + digits.join('');
-}
 
 export function findBasmalaHeading(surah: number): string | undefined {
   return SURAHS_WITHOUT_BASMALA_HEADING.includes(surah)
