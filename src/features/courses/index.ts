@@ -1,4 +1,4 @@
-export { getCourse, getLesson } from './content/catalog';
+export { findLesson, getCourse } from './content/catalog';
 export type { LessonQuestion } from './content/contentTypes';
 export { findKeyTerm, type KeyTermMatch } from './content/keyTerms';
 export { listQuizQuestions } from './content/subjects';
