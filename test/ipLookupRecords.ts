@@ -22,6 +22,8 @@ export const PRIVATE_ADDRESSES = [
   'fd12:3456::1',
   'ff02::1',
   '2001:db8::1',
+  '::8.8.8.8',
+  'abcd::1',
 ];
 
 /** Each input with its canonical form. */

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { LayoutDirection } from '../services/types';
 import { AppText } from './AppText';
 
@@ -14,7 +14,7 @@ export function DirectionalText({
   ...textProps
 }: DirectionalTextProps): ReactNode {
   return (
-    <View style={{ direction }}>
+    <View style={[styles.container, { direction }]}>
       <AppText
         style={[{ writingDirection: direction }, style]}
         {...textProps}
@@ -22,3 +22,5 @@ export function DirectionalText({
     </View>
   );
 }
+
+const styles = StyleSheet.create({ container: { maxWidth: '100%' } });

@@ -54,6 +54,22 @@ test('sends no request for an invalid address', async () => {
   expect(api.requests).toEqual([]);
 });
 
+test.each([
+  ['192.168.1.1', PRIVATE_MESSAGE],
+  ['010.0.0.1', /^Remove the zeros/],
+])(
+  'removes the message about %s when it is edited',
+  async (address, message) => {
+    await renderIpLookup();
+    await lookUpAddress(address);
+    await screen.findByText(message);
+
+    await fillField('IP address', '8.8');
+
+    expect(screen.queryByText(message)).toBeNull();
+  },
+);
+
 test('shows every field of a public address', async () => {
   const { api } = await renderIpLookup();
 

@@ -11,6 +11,8 @@ export type AddressInput =
 const IPV6_PATTERN = /^([\da-f:.]+)(%[^%/]+)?$/i;
 const FOUR_PART_PATTERN = /^\d{1,3}(\.\d{1,3}){3}$/;
 const LEADING_ZERO_PATTERN = /\b0\d/;
+/** Every IPv6 address outside this network is reserved. */
+const IPV6_GLOBAL_UNICAST = ipaddr.IPv6.parseCIDR('2000::/3');
 
 /**
  * Accepts only standard notation, as the server does. `ipaddr.parse` alone would read `127.1` as
@@ -33,6 +35,13 @@ function parseIpAddress(text: string): IpAddress | null {
   }
 }
 
+function isPublicAddress(address: IpAddress): boolean {
+  return (
+    address.range() === 'unicast' &&
+    (address.kind() === 'ipv4' || address.match(IPV6_GLOBAL_UNICAST))
+  );
+}
+
 /** A `public` address is returned in canonical form, with an IPv4-mapped one unwrapped. */
 export function classifyAddressInput(input: string): AddressInput {
   const text = input.trim();
@@ -46,7 +55,7 @@ export function classifyAddressInput(input: string): AddressInput {
   if (address === null) {
     return { kind: 'invalid' };
   }
-  return address.range() === 'unicast'
+  return isPublicAddress(address)
     ? { kind: 'public', address: address.toString() }
     : { kind: 'private' };
 }

@@ -8,6 +8,7 @@ import { FormTextField } from '../../../components/FormTextField';
 import { RequestNotice } from '../../../components/RequestNotice';
 import { Column } from '../../../components/Stack';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useFormChanges } from '../../../hooks/useFormChanges';
 import { createFormResolver } from '../../../i18n/formResolver';
 import { i18n } from '../../../i18n/i18n';
 import { classifyAddressInput } from '../ipAddress';
@@ -37,6 +38,14 @@ export function LookupForm({ lookup }: { lookup: IpLookup }): ReactNode {
     ),
   );
 
+  // A result names its address, so it can stay. These messages describe the text being replaced.
+  useFormChanges(form, () => {
+    form.clearErrors();
+    if (lookup.isPrivateAddress) {
+      lookup.resetLookup();
+    }
+  });
+
   async function retryLookup(): Promise<void> {
     if (lookup.error || form.getValues('address') !== '') {
       await submitAction.run();
@@ -44,28 +53,29 @@ export function LookupForm({ lookup }: { lookup: IpLookup }): ReactNode {
   }
 
   return (
-    <Card>
-      <Column gap={12}>
-        <FormTextField
-          control={form.control}
-          name="address"
-          label={t('form.address')}
-          hint={t('form.hint')}
-          placeholder={t('form.placeholder')}
-          keyboardType="numbers-and-punctuation"
-          enterKeyHint="search"
-          autoCapitalize="none"
-          autoCorrect={false}
-          onChange={() => form.clearErrors()}
-          onSubmitEditing={() => submitAction.run()}
-        />
-        <RequestNotice error={lookup.error} onRetry={retryLookup} />
-        <Button
-          label={t('form.submit')}
-          isBusy={lookup.isPending}
-          onPress={submitAction.run}
-        />
-      </Column>
-    </Card>
+    <>
+      <Card>
+        <Column gap={12}>
+          <FormTextField
+            control={form.control}
+            name="address"
+            label={t('form.address')}
+            hint={t('form.hint')}
+            placeholder={t('form.placeholder')}
+            keyboardType="numbers-and-punctuation"
+            enterKeyHint="search"
+            autoCapitalize="none"
+            autoCorrect={false}
+            onSubmitEditing={() => submitAction.run()}
+          />
+          <Button
+            label={t('form.submit')}
+            isBusy={lookup.isPending}
+            onPress={submitAction.run}
+          />
+        </Column>
+      </Card>
+      <RequestNotice error={lookup.error} onRetry={retryLookup} />
+    </>
   );
 }
