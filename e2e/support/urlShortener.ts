@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { getButton, getTextbox, getVisibleText } from './fixtures';
 
 export async function shortenUrl(page: Page, longUrl: string) {
-  await getTextbox(page, 'Long URL').fill(longUrl);
+  await getTextbox(page, 'Long URL').pressSequentially(longUrl);
   await getButton(page, 'Shorten').click();
 }
 

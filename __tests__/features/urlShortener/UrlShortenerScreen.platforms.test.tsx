@@ -137,8 +137,8 @@ test('searches the history', async () => {
 
   await fillField('Search links', 'RICE');
 
-  expect(screen.getByText('shop.example/rice')).toBeOnTheScreen();
-  expect(screen.queryByText('exams.example/timetable')).toBeNull();
+  expect(screen.getByText('shop.example')).toBeOnTheScreen();
+  expect(screen.queryByText('exams.example')).toBeNull();
 });
 
 test('deletes a link, and restores it with Undo', async () => {

@@ -4,7 +4,7 @@ import { OptionSheet } from '../../../components/OptionSheet';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCopyText } from '../../../hooks/useCopyText';
 import { useServices } from '../../../services/ServicesContext';
-import { formatUrl } from '../links';
+import { splitUrl } from '../links';
 import type { ShortLink } from '../schemas';
 
 interface LinkMenuSheetProps {
@@ -25,11 +25,11 @@ export function LinkMenuSheet({
   const openAction = useAsyncAction(() => links.openUrl(shortUrl));
   return (
     <OptionSheet
-      title={formatUrl(longUrl)}
-      description={shortUrl}
+      title={splitUrl(longUrl).host}
       options={[
         {
           label: t('menu.copyShortUrl'),
+          description: shortUrl,
           icon: 'copy-outline',
           onPress: () => copyText(shortUrl),
         },

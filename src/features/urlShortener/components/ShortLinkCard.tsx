@@ -20,7 +20,7 @@ export function ShortLinkCard({ longUrl, shortUrl }: LinkUrls): ReactNode {
       </Row>
       <Column gap={12}>
         <Column gap={2}>
-          <DirectionalText selectable direction="ltr" variant="title">
+          <DirectionalText selectable direction="ltr" variant="bodyStrong">
             {shortUrl}
           </DirectionalText>
           <DirectionalText

@@ -40,7 +40,6 @@ export function ShortenForm({
           onBlur={() => onFocusChange(false)}
           onSubmitEditing={form.submitForm}
         />
-        <RequestNotice error={error} onRetry={form.retrySubmit} />
         <Button
           label={t('form.submit')}
           isDisabled={!isOnline}
@@ -48,6 +47,7 @@ export function ShortenForm({
           onPress={form.submitForm}
         />
       </Card>
+      <RequestNotice error={error} onRetry={form.retrySubmit} />
       {result && <ShortLinkCard {...result} />}
     </Column>
   );
