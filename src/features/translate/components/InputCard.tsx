@@ -73,9 +73,10 @@ export function InputCard({
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   input: {
-    minHeight: 104,
-    maxHeight: 182,
-    paddingTop: 14,
+    minHeight: 90,
+    maxHeight: 168,
+    marginTop: 14,
+    paddingTop: 0,
     paddingBottom: 0,
     paddingHorizontal: 14,
     verticalAlign: 'top',
