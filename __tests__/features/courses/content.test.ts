@@ -57,6 +57,7 @@ test.each([
 test.each([
   ['python', ['programming-with-python']],
   ['Marketing', ['marketing-foundations', 'selling-online-with-a-phone']],
+  ['accounting', ['bookkeeping-basics']],
   ['inflation', ['personal-finance']],
   ['geography', []],
   ['(*', []],

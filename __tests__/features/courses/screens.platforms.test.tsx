@@ -4,6 +4,7 @@ import {
   getLessonContent,
 } from '../../../src/features/courses/content/catalog';
 import { lessonProgressCollection } from '../../../src/features/courses/schemas';
+import contentLoaders from '../../../src/generated/courses/contents';
 import { CBT_TOOL, pressRadio, submitTest } from '../../../test/cbt';
 import { buildProgress, getProgressKey } from '../../../test/coursesRecords';
 import { createFakeServices } from '../../../test/fakes/fakeServices';
@@ -69,6 +70,16 @@ test('shows a Continue card on Home once a course is started', async () => {
   await restartApp(services);
 
   expect(screen.getByText('Continue · Bookkeeping basics')).toBeOnTheScreen();
+});
+
+test('loads no lesson text at start-up', async () => {
+  const { services } = await renderLesson();
+  const loadContent = jest.spyOn(contentLoaders, COURSE_ID);
+
+  await restartApp(services);
+
+  expect(screen.getByText('Profit is not cash')).toBeOnTheScreen();
+  expect(loadContent).not.toHaveBeenCalled();
 });
 
 test('updates the open course when a lesson is marked done', async () => {

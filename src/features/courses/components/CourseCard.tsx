@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
@@ -9,6 +9,8 @@ import { Row } from '../../../components/Stack';
 import type { CourseProgress } from '../courseProgress';
 import { describeLength, describeProgress } from '../labels';
 import { CourseCover } from './CourseCover';
+
+const MIN_MEDIUM_COVER_WIDTH = 165;
 
 interface CourseCardProps {
   progress: CourseProgress;
@@ -22,6 +24,7 @@ export function CourseCard({
   onPress,
 }: CourseCardProps): ReactNode {
   const { t } = useTranslation('courses');
+  const { fontScale } = useWindowDimensions();
   const { course, openedAt, currentLesson, doneFraction } = progress;
   const status = openedAt
     ? describeProgress(t, progress)
@@ -32,7 +35,10 @@ export function CourseCard({
       onPress={onPress}
       style={[styles.card, { width }]}
     >
-      <CourseCover course={course} size="small" />
+      <CourseCover
+        course={course}
+        size={width < MIN_MEDIUM_COVER_WIDTH * fontScale ? 'small' : 'medium'}
+      />
       <Row gap={8} style={styles.statusRow}>
         {!currentLesson && (
           <Icon name="checkmark-circle" size={20} color="success" />

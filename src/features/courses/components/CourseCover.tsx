@@ -10,6 +10,13 @@ import type { Course } from '../content/contentTypes';
 const SIZES = {
   small: {
     padding: 12,
+    iconSize: 26,
+    fontSize: 15,
+    lineHeight: 20,
+    minHeight: 120,
+  },
+  medium: {
+    padding: 12,
     iconSize: 30,
     fontSize: 17,
     lineHeight: 22,
@@ -23,6 +30,8 @@ const SIZES = {
     minHeight: 176,
   },
 };
+/** Keeps a long word of the large title on one line of a small phone. */
+const MAX_LARGE_FONT_SCALE = 1.2;
 /** Diameters of the circles behind the icon, as multiples of its size. */
 const CIRCLE_SCALES = [2, 3.6, 5.2];
 
@@ -58,6 +67,9 @@ export function CourseCover({ course, size }: CourseCoverProps): ReactNode {
       </View>
       <AppText
         variant="readingTitle"
+        maxFontSizeMultiplier={
+          size === 'large' ? MAX_LARGE_FONT_SCALE : undefined
+        }
         style={[styles.title, { fontSize, lineHeight }]}
       >
         {course.title}

@@ -102,7 +102,7 @@ function createStyles(colors: Colors) {
     plainCard: { borderWidth: 0, backgroundColor: colors.softFill },
     toolbar: {
       justifyContent: 'space-between',
-      paddingStart: 14,
+      paddingLeft: 14,
       borderBottomWidth: StyleSheet.hairlineWidth,
       borderColor: colors.border,
     },

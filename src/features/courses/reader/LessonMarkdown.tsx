@@ -41,6 +41,7 @@ const RENDER_RULES: RenderRules = {
   ),
 };
 
+/** Lays lesson text out left to right in every interface language. */
 export function LessonMarkdown({ source }: { source: string }): ReactNode {
   const { colors } = useTheme();
   const textStyles = useTextStyles();
@@ -76,7 +77,7 @@ function createMarkdownStyles(
 ) {
   const listMarker = {
     minWidth: body.fontSize * 1.4,
-    paddingEnd: 6,
+    paddingRight: 6,
     color: colors.textMuted,
   };
   return StyleSheet.create({
@@ -89,12 +90,12 @@ function createMarkdownStyles(
     em: { fontFamily: FONTS.readingItalic },
     bullet_list: { gap: BLOCK_GAP / 2 },
     ordered_list: { gap: BLOCK_GAP / 2 },
-    bullet_list_icon: { ...listMarker, paddingStart: 4 },
+    bullet_list_icon: { ...listMarker, paddingLeft: 4 },
     ordered_list_icon: listMarker,
     blockquote: {
       gap: BLOCK_GAP / 2,
-      paddingStart: 16,
-      borderStartWidth: 3,
+      paddingLeft: 16,
+      borderLeftWidth: 3,
       borderColor: colors.learning,
       color: colors.textSecondary,
     },

@@ -26,10 +26,11 @@ export function LessonTable({ node }: { node: ASTNode }): ReactNode {
     rows.map(row => row.children.map(getPlainText)),
     textStyles.detail.fontSize * fontScale,
   );
-  // Spare width goes mostly to the columns that would otherwise wrap.
+  // Spare width goes to the columns that would otherwise wrap, then to the gaps.
   const columnStyles = columns.map(({ minWidth, maxWidth }) => ({
     width: minWidth,
-    flexGrow: maxWidth - minWidth + 1,
+    maxWidth,
+    flexGrow: maxWidth - minWidth,
   }));
   const width = columns.reduce(
     (sum, { minWidth }) => sum + minWidth + COLUMN_GAP,
@@ -96,7 +97,12 @@ function createStyles(colors: Colors) {
       flexDirection: 'column',
       paddingHorizontal: TABLE_PADDING,
     },
-    row: { flexDirection: 'row', gap: COLUMN_GAP, paddingVertical: 10 },
+    row: {
+      flexDirection: 'row',
+      justifyContent: 'space-between',
+      gap: COLUMN_GAP,
+      paddingVertical: 10,
+    },
     bodyRow: {
       borderTopWidth: StyleSheet.hairlineWidth,
       borderColor: colors.border,
