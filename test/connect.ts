@@ -32,6 +32,7 @@ export async function createConnectServices(
         sequence: messages.length + 1,
       }),
     );
+    request.lastMessage = messages[0];
     return messages[0];
   }
 

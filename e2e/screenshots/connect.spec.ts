@@ -127,3 +127,33 @@ test('an instructor', async ({ page }) => {
   await getVisibleText(page, /has ended/).waitFor();
   await captureScreenshot(page, 'connect-ended');
 });
+
+test('a sixth pending request', async ({ page }) => {
+  const instructors = await Promise.all(
+    ['Ada', 'Bola', 'Chidi', 'Dayo', 'Efe', 'Femi'].map(name =>
+      registerMember(name, { role: 'instructor', subjects: ['Chemistry'] }),
+    ),
+  );
+  await joinCommunity(page, 'Connect', 'Amina');
+  await getButton(page, /I’m a student/).click();
+
+  async function sendRequest({ nickname }) {
+    await getVisibleText(page, nickname).click();
+    await getButton(page, 'Send a request').click();
+    await sendText(page, 'What do you need help with?', 'Balancing equations.');
+  }
+
+  for (const instructor of instructors.slice(0, 5)) {
+    await sendRequest(instructor);
+    await getButton(page, 'View request').waitFor();
+    await getButton(page, 'Back').click();
+  }
+  await getVisibleText(page, 'My requests').click();
+  await getVisibleText(page, 'Pending').first().waitFor();
+  await captureScreenshot(page, 'connect-sent-requests');
+
+  await getVisibleText(page, 'Instructors').click();
+  await sendRequest(instructors[5]);
+  await getVisibleText(page, /reached the limit of 5/).waitFor();
+  await captureScreenshot(page, 'connect-limit');
+});

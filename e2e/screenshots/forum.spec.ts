@@ -28,22 +28,16 @@ async function openSeededForum(page: Page) {
     'How do you price goods when costs keep rising?',
     'A bag of rice costs me more every week. If I add my usual profit to the old price, I cannot afford to restock.',
   );
-  for (const [{ headers }, body] of [
-    [
-      instructor,
-      'Price from what the next bag will cost, not from what you paid for the last one.',
-    ],
-    [
-      student,
-      'My mother sells smaller measures so that the price looks the same.',
-    ],
-  ] as const) {
-    await callApi(api, 'createReply', {
-      headers,
-      pathParameters: { topicId: topic.id },
-      body: { body },
-    });
-  }
+  await createReply(
+    instructor,
+    topic.id,
+    'Price from what the next bag will cost, not from what you paid for the last one.',
+  );
+  await createReply(
+    student,
+    topic.id,
+    'My mother sells smaller measures so that the price looks the same.',
+  );
   await joinCommunity(page, 'Forum', 'Amina');
   const topicRow = getButton(page, new RegExp(trader.nickname));
   await topicRow.waitFor();

@@ -34,6 +34,14 @@ export function createTopic({ headers }, title: string, body = '') {
   return callApi(api, 'createTopic', { headers, body: { title, body } });
 }
 
+export function createReply({ headers }, topicId: string, body: string) {
+  return callApi(api, 'createReply', {
+    headers,
+    pathParameters: { topicId },
+    body: { body },
+  });
+}
+
 /** Opens `toolName` from Home, joins the community and returns the nickname. */
 export async function joinCommunity(
   page: Page,
@@ -60,15 +68,30 @@ export async function sendText(page: Page, label: string, text: string) {
   await getButton(page, 'Send').click();
 }
 
-/** Attaches a picture of the page itself. */
-export async function attachImage(page: Page) {
-  const buffer = await page.screenshot({
-    clip: { x: 0, y: 60, width: 390, height: 240 },
+/** Returns a PNG of a sum on a blackboard. */
+async function drawPicture(page: Page) {
+  const dataUrl = await page.evaluate(() => {
+    const canvas = Object.assign(document.createElement('canvas'), {
+      width: 900,
+      height: 500,
+    });
+    const context = canvas.getContext('2d');
+    context.fillStyle = 'darkslategray';
+    context.fillRect(0, 0, canvas.width, canvas.height);
+    context.fillStyle = 'white';
+    context.font = '64px Literata-Italic';
+    context.fillText('78,000 × 1.15 = 89,700', 120, 270);
+    return canvas.toDataURL();
   });
+  return Buffer.from(dataUrl.split(',')[1], 'base64');
+}
+
+export async function attachImage(page: Page) {
+  const buffer = await drawPicture(page);
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, 'Attach a picture').click();
   await (
     await fileChooser
-  ).setFiles({ name: 'page.png', mimeType: 'image/png', buffer });
+  ).setFiles({ name: 'sum.png', mimeType: 'image/png', buffer });
   await getButton(page, 'Remove picture').waitFor();
 }

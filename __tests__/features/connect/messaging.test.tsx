@@ -1,4 +1,6 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
+import { waitMilliseconds } from '../../../src/utils/waitMilliseconds';
+import { buildMessage, buildPage } from '../../../test/communityRecords';
 import { createConnectServices, emitEvent } from '../../../test/connect';
 import {
   NO_CONNECTION_TEXT,
@@ -62,6 +64,25 @@ test('shows a live message, downloading only what is new', async () => {
   expect(api.getRequests('listMessages').at(-1).query.afterSequence).toBe(1);
 });
 
+test('loads older messages that were requested during a refresh', async () => {
+  const { api, request } = await openThread();
+  api.setSuccess('listMessages', async ({ query }) => {
+    await waitMilliseconds(1000);
+    return query.cursor
+      ? buildPage([buildMessage({ text: 'Older' })])
+      : buildPage([buildMessage({ sequence: 50 })], 'before-50');
+  });
+  await emitEvent(api, 'message_created', request.id);
+  await advanceTime(1000);
+  await emitEvent(api, 'message_created', request.id);
+
+  await pressButton('Show more');
+
+  expect(
+    await screen.findByText('Older', {}, { timeout: 3000 }),
+  ).toBeOnTheScreen();
+});
+
 test('closes the socket in the background and catches up on returning', async () => {
   const { api, addIncomingMessage } = await openThread();
   await setAppState('background');
@@ -100,6 +121,29 @@ test('sends a failed message on Retry, and shows it once', async () => {
   );
 
   expect(screen.getAllByText('Hello Grace')).toHaveLength(1);
+});
+
+test('marks a thread that holds an unsent message in the inbox', async () => {
+  const { api } = await openThread();
+  api.setUnreachable('sendMessage');
+  await sendText('Message', 'Hello Grace');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Not sent')).toBeOnTheScreen();
+});
+
+test('drops a message whose thread no longer exists', async () => {
+  const { services, api } = await openThread();
+  api.setRefusal('sendMessage', 'not_found', { status: 404 });
+
+  await sendText('Message', 'Hello Grace');
+
+  await waitFor(() =>
+    expect(JSON.stringify(services.storage.listEntries())).not.toContain(
+      'Hello Grace',
+    ),
+  );
 });
 
 test('becomes read-only when the other side ends the thread', async () => {

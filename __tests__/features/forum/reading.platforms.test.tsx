@@ -96,6 +96,35 @@ describe('the topic list', () => {
     expect(await screen.findByText('Pricing rice')).toBeOnTheScreen();
   });
 
+  test.each([
+    [
+      'opened',
+      () =>
+        pressButton(/Pricing rice/).then(() =>
+          screen.findByText('Add a fifth.'),
+        ),
+    ],
+    [
+      'posted',
+      () =>
+        postTopic('Selling beans').then(() =>
+          screen.findByRole('button', { name: /Selling beans/ }),
+        ),
+    ],
+  ])(
+    'counts the replies added since a topic was %s',
+    async (_description, visitTopic) => {
+      await openForum();
+      await visitTopic();
+      await restartApp(forum.services);
+      forum.topics[0].replyCount += 2;
+
+      await pressButton('Forum');
+
+      expect(await screen.findByText('2 new')).toBeOnTheScreen();
+    },
+  );
+
   test('shows a new topic once it is sent', async () => {
     await openForum();
 

@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../storage/StoresContext';
-import { useMembership, useOutboxSender } from '../members';
+import { isRefusal, useMembership, useOutboxSender } from '../members';
 import { createMessageOutbox } from './messageOutbox';
 import { sendMessage } from './queries/messages';
 import { useLiveUpdates } from './useLiveUpdates';
@@ -18,8 +18,16 @@ function MessageExchange(): null {
   const queryClient = useQueryClient();
   useLiveUpdates();
   useOutboxSender(createMessageOutbox, {
-    sendItem: message => sendMessage(stores, queryClient, message),
+    sendItem: message =>
+      sendMessage(stores, queryClient, message).catch(ignoreDeletedThread),
     refusalMessage: t('thread.refused'),
   });
   return null;
+}
+
+/** Drops a message whose thread was deleted with a member, because no screen could show it. */
+function ignoreDeletedThread(error: unknown): void {
+  if (!isRefusal(error, 'not_found')) {
+    throw error;
+  }
 }

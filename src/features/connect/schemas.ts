@@ -4,7 +4,9 @@ import { defineCollection } from '../../storage/collection';
 import { outboxItemSchema } from '../members';
 
 export const MAX_MESSAGE_LENGTH = 2000;
-export const requestMessageSchema = z.string().trim().max(1000);
+export const requestFormSchema = z.object({
+  message: z.string().trim().max(1000),
+});
 
 const queuedMessageSchema = outboxItemSchema.extend({
   requestId: z.uuid(),

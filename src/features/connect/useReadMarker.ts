@@ -16,12 +16,14 @@ export function useReadMarker(
   const isOnline = useIsOnline();
   const shouldMark =
     isFocused && isForeground && isOnline && request.unreadCount > 0;
-  const latestSequence = messages[0]?.sequence;
+  const latestSequence = messages[0]?.sequence ?? 0;
+  const hasLatestMessage =
+    latestSequence >= (request.lastMessage?.sequence ?? 0);
 
   useEffect(() => {
-    if (shouldMark && latestSequence !== undefined) {
+    if (shouldMark && hasLatestMessage) {
       // A failure only leaves the unread count until the next message or visit.
       markMessagesRead(latestSequence).catch(() => undefined);
     }
-  }, [shouldMark, latestSequence, markMessagesRead]);
+  }, [shouldMark, hasLatestMessage, latestSequence, markMessagesRead]);
 }

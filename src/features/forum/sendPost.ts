@@ -10,7 +10,7 @@ import {
 import { createPostOutbox } from './postOutbox';
 import { TOPICS_KEY } from './queries/queryKeys';
 import { addCachedReply } from './queries/replies';
-import { addCachedTopic } from './queries/topics';
+import { addCachedTopic, storeTopic } from './queries/topics';
 import type { ForumReply, QueuedPost, QueuedReply } from './schemas';
 
 const UPLOAD_TIMEOUT_MS = 180_000;
@@ -23,10 +23,11 @@ export async function sendPost(
 ): Promise<void> {
   if (post.kind === 'topic') {
     const { id, title, body } = post;
-    addCachedTopic(
-      queryClient,
-      await callAsMember(stores, 'createTopic', { body: { id, title, body } }),
-    );
+    const topic = await callAsMember(stores, 'createTopic', {
+      body: { id, title, body },
+    });
+    addCachedTopic(queryClient, topic);
+    await storeTopic(stores, topic);
   } else {
     addCachedReply(queryClient, await sendReply(stores, post));
   }

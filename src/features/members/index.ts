@@ -3,6 +3,7 @@ export { Avatar } from './components/Avatar';
 export { ProfileView } from './components/ProfileView';
 export { ResourceList } from './components/ResourceList';
 export { PlaceholderScreen, ResourceNotice } from './components/ResourceStates';
+export { ShowMoreButton } from './components/ShowMoreButton';
 export { formatActivityTime } from './formatActivityTime';
 export { useActiveMember, useMembership } from './membershipStore';
 export { DeliveryStatus } from './outbox/DeliveryStatus';
@@ -29,7 +30,7 @@ export {
   useResource,
   type Resource,
 } from './resources/useResource';
-export { useStoredValues } from './resources/useStoredValues';
+export { storeValue, useStoredValues } from './resources/storedValues';
 export { getRetryDelayMs } from './retryDelay';
 export { outboxItemSchema, type Member, type MemberSummary } from './schemas';
 export { useAccountButton } from './useAccountButton';

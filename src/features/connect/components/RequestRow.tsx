@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
 import { CountBadge } from '../../../components/CountBadge';
 import { ListRow } from '../../../components/ListRow';
-import { Column } from '../../../components/Stack';
+import { Column, Row } from '../../../components/Stack';
 import { TEXT_VARIANTS } from '../../../theme/typography';
 import { Avatar, formatActivityTime } from '../../members';
+import { useQueuedMessages } from '../messageOutbox';
 import type { ConnectRequest } from '../schemas';
 import { useOpenThread } from '../useOpenThread';
 import { StatusBadge } from './StatusBadge';
@@ -18,6 +20,7 @@ export function RequestRow({
 }): ReactNode {
   const { t } = useTranslation('connect');
   const openThread = useOpenThread();
+  const hasUnsentMessage = useQueuedMessages(request.id).length > 0;
   const { otherMember, lastMessage, unreadCount, status } = request;
   const text = (lastMessage?.text ?? request.message).replace(/\s+/g, ' ');
   const isOwnText =
@@ -36,15 +39,20 @@ export function RequestRow({
             {formatActivityTime(request.updatedAt)}
           </AppText>
           {status !== 'accepted' && <StatusBadge status={status} />}
-          {unreadCount > 0 && (
-            <View
-              accessible
-              role="img"
-              aria-label={t('request.unread', { unreadCount })}
-            >
-              <CountBadge count={unreadCount} />
-            </View>
-          )}
+          <Row gap={6}>
+            {hasUnsentMessage && (
+              <Badge tone="web" label={t('request.unsent')} />
+            )}
+            {unreadCount > 0 && (
+              <View
+                accessible
+                role="img"
+                aria-label={t('request.unread', { unreadCount })}
+              >
+                <CountBadge count={unreadCount} />
+              </View>
+            )}
+          </Row>
         </Column>
       }
       onPress={() => openThread(request)}

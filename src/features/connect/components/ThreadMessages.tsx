@@ -6,7 +6,12 @@ import { Notice } from '../../../components/Notice';
 import { Column } from '../../../components/Stack';
 import { GUTTER } from '../../../theme/layout';
 import { useTheme } from '../../../theme/ThemeProvider';
-import { hasFailure, ResourceNotice, type PagedResource } from '../../members';
+import {
+  hasFailure,
+  ResourceNotice,
+  ShowMoreButton,
+  type PagedResource,
+} from '../../members';
 import { useQueuedMessages } from '../messageOutbox';
 import type { ConnectMessage, ConnectRequest } from '../schemas';
 import { buildThreadRows, type ThreadRow } from '../threadRows';
@@ -29,8 +34,7 @@ export function ThreadMessages({
   const listRef = useRef<FlatList<ThreadRow>>(null);
   const queuedMessages = useQueuedMessages(request.id, messages.value);
   const newestQueuedId = queuedMessages.at(-1)?.id;
-  const isLoading =
-    messages.isFetchingNextPage || (!messages.value && !hasFailure(messages));
+  const isLoading = !messages.value && !hasFailure(messages);
 
   useEffect(() => {
     if (newestQueuedId !== undefined) {
@@ -63,7 +67,11 @@ export function ThreadMessages({
       }
       ListFooterComponent={
         <Column gap={GUTTER}>
-          {!messages.hasNextPage && <RequestCard request={request} />}
+          {messages.hasNextPage ? (
+            <ShowMoreButton resource={messages} />
+          ) : (
+            <RequestCard request={request} />
+          )}
           {isLoading && (
             <ActivityIndicator
               aria-label={t('loading')}
@@ -72,6 +80,7 @@ export function ThreadMessages({
           )}
         </Column>
       }
+      onEndReachedThreshold={0.5}
       onEndReached={messages.error ? undefined : messages.loadNextPage}
     />
   );

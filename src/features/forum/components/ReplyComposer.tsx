@@ -17,13 +17,11 @@ import { useDraftImage } from '../useDraftImage';
 
 interface ReplyComposerProps {
   topic: ForumTopic;
-  onQueued(): void;
   onHeightChange(height: number): void;
 }
 
 export function ReplyComposer({
   topic,
-  onQueued,
   onHeightChange,
 }: ReplyComposerProps): ReactNode {
   const { t } = useTranslation(['forum', 'common']);
@@ -40,7 +38,6 @@ export function ReplyComposer({
       attachmentKey: null,
     });
     image.releaseImage();
-    onQueued();
   }
 
   return (

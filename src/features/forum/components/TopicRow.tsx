@@ -12,9 +12,9 @@ import { formatNumber } from '../../../i18n/formatters';
 import { Avatar, formatActivityTime } from '../../members';
 import { getTopicTitle } from '../postText';
 import { seedTopicDetail } from '../queries/topics';
-import type { ForumTopic } from '../schemas';
+import type { ListedTopic } from '../useTopicList';
 
-export function TopicRow({ topic }: { topic: ForumTopic }): ReactNode {
+export function TopicRow({ topic }: { topic: ListedTopic }): ReactNode {
   const { t } = useTranslation('forum');
   const navigation = useAppNavigation();
   const queryClient = useQueryClient();
@@ -46,6 +46,12 @@ export function TopicRow({ topic }: { topic: ForumTopic }): ReactNode {
               {formatNumber(topic.replyCount)}
             </AppText>
           </Row>
+          {topic.newReplyCount > 0 && (
+            <Badge
+              tone="community"
+              label={t('newReplyCount', { count: topic.newReplyCount })}
+            />
+          )}
           {topic.status === 'locked' && <Badge label={t('topic.locked')} />}
         </Column>
       }

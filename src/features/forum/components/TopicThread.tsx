@@ -1,18 +1,13 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
-import { useAppStore } from '../../../storage/StoresContext';
 import { FLOATING_CONTROL_SIZE } from '../../../theme/layout';
-import {
-  listUnsentItems,
-  ResourceList,
-  type PagedResource,
-} from '../../members';
-import { createPostOutbox } from '../postOutbox';
+import { ResourceList, type PagedResource } from '../../members';
 import type { ForumReply, ForumTopic } from '../schemas';
+import { useThreadSections } from '../useThreadSections';
 import { OpeningPost } from './OpeningPost';
 import { QueuedPostCard } from './QueuedPostCard';
 import { ReplyComposer } from './ReplyComposer';
@@ -27,15 +22,20 @@ export function TopicThread({ topic, replies }: TopicThreadProps): ReactNode {
   const { t } = useTranslation('forum');
   const listRef = useRef<FlashListRef<ForumReply>>(null);
   const [composerHeight, setComposerHeight] = useState(0);
-  const queuedPosts = useAppStore(createPostOutbox, state => state.records);
-  const queuedReplies = listUnsentItems(queuedPosts, replies.value).filter(
-    post => post.kind === 'reply' && post.topicId === topic.id,
+  const { pagedReplies, trailingReplies, queuedReplies } = useThreadSections(
+    topic.id,
+    replies,
   );
   const isOpen = topic.status === 'open';
 
-  function scrollToEnd(): void {
-    void listRef.current?.scrollToEnd({ animated: true });
-  }
+  // Shows the member's reply when it is queued, and again when the server's copy replaces it.
+  const shownQueuedCount = useRef(queuedReplies.length);
+  useEffect(() => {
+    if (shownQueuedCount.current !== queuedReplies.length) {
+      shownQueuedCount.current = queuedReplies.length;
+      void listRef.current?.scrollToEnd({ animated: true });
+    }
+  }, [queuedReplies.length]);
 
   return (
     <Screen
@@ -44,7 +44,7 @@ export function TopicThread({ topic, replies }: TopicThreadProps): ReactNode {
         isOpen && (
           <ReplyComposer
             topic={topic}
-            onQueued={scrollToEnd}
+
             onHeightChange={setComposerHeight}
           />
         )
@@ -52,7 +52,9 @@ export function TopicThread({ topic, replies }: TopicThreadProps): ReactNode {
     >
       <ResourceList
         ref={listRef}
-        resource={replies}
+        resource={{ ...replies, value: pagedReplies }}
+        // Another page would push the member's new reply off the screen.
+        loadsOnScroll={trailingReplies.length + queuedReplies.length === 0}
         header={<OpeningPost topic={topic} />}
         renderItem={reply => <ReplyRow key={reply.id} reply={reply} />}
         emptyState={
@@ -75,6 +77,9 @@ export function TopicThread({ topic, replies }: TopicThreadProps): ReactNode {
               ),
             }}
           >
+            {trailingReplies.map(reply => (
+              <ReplyRow key={reply.id} reply={reply} />
+            ))}
             {queuedReplies.map(post => (
               <QueuedPostCard key={post.id} post={post} />
             ))}

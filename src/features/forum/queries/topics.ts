@@ -1,7 +1,9 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { Stores } from '../../../storage/stores';
 import { useStores } from '../../../storage/StoresContext';
 import {
   callAsMember,
+  storeValue,
   updateCachedItems,
   useCommunityMutation,
   usePagedResource,
@@ -15,6 +17,7 @@ import { TOPICS_KEY } from './queryKeys';
 
 /** Every stored page is fetched again when the forum opens. */
 const OFFLINE_PAGE_COUNT = 1;
+const MULTI_PAGE_STALE_TIME_MS = 5 * 60_000;
 const DETAILS_KEY = [...TOPICS_KEY, 'detail'];
 
 function getListKey(search: string): QueryKey {
@@ -30,6 +33,7 @@ export function useTopics(search: string): PagedResource<ForumTopic> {
       callAsMember(stores, 'listTopics', { query: { search, cursor }, signal }),
     offlineSchemaName: search === '' ? 'TopicPage' : undefined,
     offlinePageCount: OFFLINE_PAGE_COUNT,
+    multiPageStaleTimeMs: MULTI_PAGE_STALE_TIME_MS,
   });
 }
 
@@ -43,9 +47,13 @@ export function useTopic(topicId: string): Resource<ForumTopic> {
   });
 }
 
-/** Returns the topics that were opened on this phone and are still stored. Reads storage only while `isEnabled`. */
-export function useStoredTopics(isEnabled: boolean): ForumTopic[] | undefined {
-  return useStoredValues(DETAILS_KEY, 'TopicResponse', isEnabled);
+/** Returns the topics that this phone opened or posted, as they were then. */
+export function useStoredTopics(): ForumTopic[] | undefined {
+  return useStoredValues(DETAILS_KEY, 'TopicResponse');
+}
+
+export function storeTopic(stores: Stores, topic: ForumTopic): Promise<void> {
+  return storeValue(stores, [...DETAILS_KEY, topic.id], topic);
 }
 
 export function useSetTopicStatus(

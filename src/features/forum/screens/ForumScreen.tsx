@@ -18,8 +18,7 @@ import {
 import { QueuedPostCard } from '../components/QueuedPostCard';
 import { TopicRow } from '../components/TopicRow';
 import { createPostOutbox } from '../postOutbox';
-import type { ForumTopic } from '../schemas';
-import { useTopicList } from '../useTopicList';
+import { useTopicList, type ListedTopic } from '../useTopicList';
 
 const SEARCH_DELAY_MS = 400;
 
@@ -35,7 +34,7 @@ function Forum(): ReactNode {
   const queuedPosts = useAppStore(createPostOutbox, state => state.records);
   const unsentPosts =
     search === '' ? listUnsentItems(queuedPosts, topics.value) : [];
-  const listRef = useRef<FlashListRef<ForumTopic>>(null);
+  const listRef = useRef<FlashListRef<ListedTopic>>(null);
 
   // The new topic will appear at the top of the unfiltered list.
   function startTopic(): void {

@@ -1,16 +1,14 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
 import { ScreenList } from '../../../components/ScreenList';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useScreenLayout } from '../../../hooks/useScreenLayout';
-import { useIsOnline } from '../../../services/ConnectivityProvider';
 import { GUTTER } from '../../../theme/layout';
 import type { PagedResource } from '../resources/usePagedResource';
 import { hasFailure } from '../resources/useResource';
 import { ResourceNotice, ResourcePlaceholder } from './ResourceStates';
+import { ShowMoreButton } from './ShowMoreButton';
 
 interface ResourceListProps<Item> {
   resource: PagedResource<Item>;
@@ -18,6 +16,8 @@ interface ResourceListProps<Item> {
   emptyState: ReactNode;
   header?: ReactNode;
   footer?: ReactNode;
+  /** When false, only Show more loads the next page. */
+  loadsOnScroll?: boolean;
   ref?: Ref<FlashListRef<Item>>;
 }
 
@@ -28,11 +28,10 @@ export function ResourceList<Item extends { id: string }>({
   emptyState,
   header,
   footer,
+  loadsOnScroll = true,
   ref,
 }: ResourceListProps<Item>): ReactNode {
-  const { t } = useTranslation('members');
   const { paddingTop } = useScreenLayout().contentPadding;
-  const isOnline = useIsOnline();
   const refreshAction = useAsyncAction(resource.refetch);
   return (
     <ScreenList
@@ -43,7 +42,9 @@ export function ResourceList<Item extends { id: string }>({
       refreshing={refreshAction.isPending}
       progressViewOffset={paddingTop}
       onRefresh={refreshAction.run}
-      onEndReached={resource.error ? undefined : resource.loadNextPage}
+      onEndReached={
+        loadsOnScroll && !resource.error ? resource.loadNextPage : undefined
+      }
       ListHeaderComponent={
         <>
           {resource.value && hasFailure(resource) && (
@@ -65,14 +66,7 @@ export function ResourceList<Item extends { id: string }>({
         <>
           {resource.hasNextPage && (
             <View style={styles.inset}>
-              <Button
-                size="small"
-                variant="secondary"
-                label={t('showMore')}
-                isBusy={resource.isFetchingNextPage}
-                isDisabled={!isOnline}
-                onPress={resource.loadNextPage}
-              />
+              <ShowMoreButton resource={resource} />
             </View>
           )}
           {footer}

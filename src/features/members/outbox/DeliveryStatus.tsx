@@ -59,7 +59,10 @@ export function DeliveryStatus<Item extends OutboxItem>({
   );
   const isSending = sendingId === item.id;
   return (
-    <Row isWrapping style={{ columnGap: 10, justifyContent: alignment }}>
+    <Row
+      isWrapping
+      style={{ columnGap: 10, rowGap: 6, justifyContent: alignment }}
+    >
       <Row gap={4} style={styles.shrinking}>
         <Icon name={icon} size={15} color={color} />
         <AppText

@@ -1,12 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
-  onlineManager,
   useInfiniteQuery,
   type InfiniteData,
   type QueryClient,
   type QueryKey,
+  type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import type { SchemaName } from '../../../api/apiTypes';
+import { useIsOnline } from '../../../services/ConnectivityProvider';
 import { useOfflineCopy } from './useOfflineCopy';
 import { useQueryResource, type Resource } from './useResource';
 
@@ -32,6 +34,8 @@ interface PagedResourceOptions<Item> {
   offlineSchemaName?: SchemaName;
   offlinePageCount?: number;
   refetchIntervalMs?: number;
+  /** How long a list of several pages is reused when the user returns to it, since a refresh downloads every page. */
+  multiPageStaleTimeMs?: number;
 }
 
 /** The paged form of `useResource`. */
@@ -41,6 +45,7 @@ export function usePagedResource<Item extends { id: string }>({
   offlineSchemaName,
   offlinePageCount = DEFAULT_OFFLINE_PAGE_COUNT,
   refetchIntervalMs,
+  multiPageStaleTimeMs = 0,
 }: PagedResourceOptions<Item>): PagedResource<Item> {
   const isRestored = useOfflineCopy<PagedData<Item>>(
     queryKey,
@@ -58,22 +63,33 @@ export function usePagedResource<Item extends { id: string }>({
     select: listItems<Item>,
     enabled: useIsFocused() && isRestored,
     refetchInterval: refetchIntervalMs,
+    staleTime: ({ state }) =>
+      (state.data?.pages.length ?? 0) > 1 ? multiPageStaleTimeMs : 0,
   });
-  const resource = useQueryResource(query);
   return {
-    ...resource,
+    ...useQueryResource(query),
     hasNextPage: query.hasNextPage,
     isFetchingNextPage: query.isFetchingNextPage,
-    loadNextPage() {
-      if (
-        query.hasNextPage &&
-        query.fetchStatus === 'idle' &&
-        onlineManager.isOnline()
-      ) {
-        void query.fetchNextPage();
-      }
-    },
+    loadNextPage: useNextPageLoader(query),
   };
+}
+
+/** A list reports its end only once, so a call made during a refresh waits for that refresh. */
+function useNextPageLoader({
+  fetchNextPage,
+  fetchStatus,
+  hasNextPage,
+  isFetchingNextPage,
+}: UseInfiniteQueryResult): () => void {
+  const [isRequested, setIsRequested] = useState(false);
+  const canFetch = useIsOnline() && fetchStatus === 'idle';
+  useEffect(() => {
+    if (isRequested && canFetch) {
+      setIsRequested(false);
+      void fetchNextPage({ cancelRefetch: false });
+    }
+  }, [isRequested, canFetch, fetchNextPage]);
+  return () => setIsRequested(hasNextPage && !isFetchingNextPage);
 }
 
 /** Applies `update` to the items of each cached page of the lists under `queryKey`. */

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
@@ -43,14 +44,18 @@ function BlockedMemberRow({ member }: { member: Member }): ReactNode {
       title={member.nickname}
       startContent={<Avatar member={member} />}
       endControl={
-        <Button
-          size="small"
-          variant="secondary"
-          label={t('block.undo')}
-          isBusy={unblockAction.isPending}
-          onPress={unblockAction.run}
-        />
+        <View style={styles.button}>
+          <Button
+            size="small"
+            variant="secondary"
+            label={t('block.undo')}
+            isBusy={unblockAction.isPending}
+            onPress={unblockAction.run}
+          />
+        </View>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({ button: { marginEnd: 10 } });
