@@ -4,6 +4,7 @@ import { captureScreenshot } from '../support/captureScreenshot';
 import {
   api,
   attachImage,
+  createReply,
   createTopic,
   joinCommunity,
   postTopic,

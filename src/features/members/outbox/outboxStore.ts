@@ -12,7 +12,7 @@ import { createId } from '../../../utils/createId';
 import { UserFacingError } from '../../../utils/UserFacingError';
 import type { OutboxItem } from '../schemas';
 
-export const MAX_OUTBOX_ITEM_COUNT = 100;
+const MAX_OUTBOX_ITEM_COUNT = 100;
 /** Refusals that concern the server or the sender, after which the same item can succeed. */
 const TEMPORARY_REFUSAL_CODES: ApiErrorCode[] = [
   'database_unavailable',

@@ -6,7 +6,7 @@ import { useStores } from '../../../storage/StoresContext';
 import { isRefusal } from '../callAsMember';
 import { getOfflineCache } from './offlineCache';
 
-export interface OfflineCopyFormat<Data> {
+interface OfflineCopyFormat<Data> {
   /** The API schema of each stored page. */
   schemaName: SchemaName;
   splitIntoPages(data: Data): unknown[];
