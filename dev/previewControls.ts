@@ -23,7 +23,13 @@ export function createPreviewControls(services: Services): PreviewControls {
     services,
     async seedRecords(writes) {
       const { records } = await createStores(services);
-      await records.saveGroups(writes.map(write => [write]));
+      for (const name of new Set(writes.map(write => write.databaseName))) {
+        await records.saveGroups(
+          writes
+            .filter(write => write.databaseName === name)
+            .map(write => [write]),
+        );
+      }
     },
     async setLanguage(languageTag) {
       await i18n.changeLanguage(languageTag);

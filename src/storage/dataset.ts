@@ -90,17 +90,20 @@ export async function deleteInactiveDatasets(
   const rootDatabase = openRootDatabase(services);
   const keys = await rootDatabase.getAllKeys();
   const activeId = (await readPointer(services))?.datasetId;
-  const inactiveIds = keys
-    .filter(key => key.startsWith(DISPOSABLE_KEY_PREFIX))
-    .map(key => key.slice(DISPOSABLE_KEY_PREFIX.length))
-    .filter(id => id !== activeId);
-  for (const id of inactiveIds) {
-    const dataset = getDataset(services, id);
-    for (const name of databaseNames) {
-      await dataset.openDatabase(name).clear();
+  for (const key of keys.filter(name =>
+    name.startsWith(DISPOSABLE_KEY_PREFIX),
+  )) {
+    const dataset = getDataset(
+      services,
+      key.slice(DISPOSABLE_KEY_PREFIX.length),
+    );
+    if (dataset.id !== activeId) {
+      for (const name of databaseNames) {
+        await dataset.openDatabase(name).clear();
+      }
+      await services.files.deletePath(dataset.filesDirectory);
     }
-    await services.files.deletePath(dataset.filesDirectory);
-    await rootDatabase.removeMany([DISPOSABLE_KEY_PREFIX + id]);
+    await rootDatabase.removeMany([key]);
   }
 }
 
