@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/FormTextField';
 import { SettingsGroup } from '../../../components/SettingsGroup';
 import { SwitchRow } from '../../../components/SettingsRow';
 import { Sheet } from '../../../components/Sheet';
-import { Row } from '../../../components/Stack';
+import { SheetButtons } from '../../../components/SheetButtons';
 import { useToast } from '../../../components/ToastProvider';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { createFormResolver } from '../../../i18n/formResolver';
@@ -112,21 +111,10 @@ export function FieldSheet({
           onChange={requiredInput.onChange}
         />
       </SettingsGroup>
-      <Row gap={8}>
-        {!isNew && (
-          <Button
-            variant="danger"
-            label={t('common:delete')}
-            onPress={deleteAction.run}
-          />
-        )}
-        <Button
-          isExpanded
-          label={t('common:save')}
-          isBusy={saveAction.isPending}
-          onPress={saveAction.run}
-        />
-      </Row>
+      <SheetButtons
+        submitAction={saveAction}
+        onDelete={isNew ? undefined : deleteAction.run}
+      />
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import { Ionicons } from '@react-native-vector-icons/ionicons/static';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { DirectionView } from '../../../components/DirectionView';
 import {
   COVER_COLORS,
   COVER_SPINE_COLOR,
@@ -9,7 +10,6 @@ import {
 } from '../../../theme/colors';
 import { FONTS } from '../../../theme/typography';
 import type { BookInfo } from '../content/contentTypes';
-import { DirectionView } from './DirectionView';
 
 interface BookCoverProps {
   book: BookInfo;

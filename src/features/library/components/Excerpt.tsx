@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { AppText } from '../../../components/AppText';
+import { DirectionView } from '../../../components/DirectionView';
 import { getReadingStyle } from '../../../theme/typography';
 import { getArabicStyle } from './arabicStyle';
-import { DirectionView } from './DirectionView';
 
 interface ExcerptProps {
   isArabic?: boolean;

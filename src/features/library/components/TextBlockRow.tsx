@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { DirectionView } from '../../../components/DirectionView';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { FONTS, getReadingStyle } from '../../../theme/typography';
 import { splitItalics } from '../content/markup';
 import type { TextBlock } from '../reader/textBlock';
 import { formatSuperscript } from '../reader/verseNumbers';
 import { ARABIC_FONT_SCALE, getArabicStyle } from './arabicStyle';
-import { DirectionView } from './DirectionView';
 import { VerseSpan } from './VerseSpan';
 import type { VerseHighlight, VerseNumbering } from './VerseSpan';
 

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/FormTextField';
 import { OptionRow } from '../../../components/OptionRow';
 import { Sheet } from '../../../components/Sheet';
-import { Row } from '../../../components/Stack';
+import { SheetButtons } from '../../../components/SheetButtons';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { applyBlockFormValues } from '../blockForm';
@@ -85,20 +84,11 @@ export function BlockSheet({
         />
       )}
       {type === 'button' && <LinkFields control={control} pages={site.pages} />}
-      <Row gap={10}>
-        <Button
-          variant="danger"
-          icon="trash-outline"
-          label={t('common:delete')}
-          onPress={() => deleteBlock(block)}
-        />
-        <Button
-          isExpanded
-          label={t('common:done')}
-          isBusy={doneAction.isPending}
-          onPress={doneAction.run}
-        />
-      </Row>
+      <SheetButtons
+        submitLabel={t('common:done')}
+        submitAction={doneAction}
+        onDelete={() => deleteBlock(block)}
+      />
     </Sheet>
   );
 }

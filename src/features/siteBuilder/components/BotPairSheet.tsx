@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/FormTextField';
 import { Sheet } from '../../../components/Sheet';
-import { Row } from '../../../components/Stack';
+import { SheetButtons } from '../../../components/SheetButtons';
 import { useToast } from '../../../components/ToastProvider';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { createFormResolver } from '../../../i18n/formResolver';
@@ -79,22 +78,10 @@ export function BotPairSheet({
         name="a"
         label={t('chatbot.answer')}
       />
-      <Row gap={10}>
-        {pair && (
-          <Button
-            variant="danger"
-            icon="trash-outline"
-            label={t('common:delete')}
-            onPress={() => deleteAction.run(pair)}
-          />
-        )}
-        <Button
-          isExpanded
-          label={t('common:save')}
-          isBusy={saveAction.isPending}
-          onPress={saveAction.run}
-        />
-      </Row>
+      <SheetButtons
+        submitAction={saveAction}
+        onDelete={pair && (() => deleteAction.run(pair))}
+      />
     </Sheet>
   );
 }

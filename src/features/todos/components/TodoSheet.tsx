@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
 import { Field } from '../../../components/Field';
 import { FormTextField } from '../../../components/FormTextField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/Sheet';
-import { Row } from '../../../components/Stack';
+import { SheetButtons } from '../../../components/SheetButtons';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { createFormResolver } from '../../../i18n/formResolver';
 import { useAppStore } from '../../../storage/StoresContext';
@@ -91,21 +90,10 @@ export function TodoSheet({ todo, onClose }: TodoSheetProps): ReactNode {
           </Field>
         )}
       />
-      <Row gap={10}>
-        {todo && (
-          <Button
-            variant="danger"
-            label={t('common:delete')}
-            onPress={() => deleteAction.run(todo)}
-          />
-        )}
-        <Button
-          isExpanded
-          label={t('common:save')}
-          isBusy={saveAction.isPending}
-          onPress={saveAction.run}
-        />
-      </Row>
+      <SheetButtons
+        submitAction={saveAction}
+        onDelete={todo && (() => deleteAction.run(todo))}
+      />
     </Sheet>
   );
 }
