@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useCopyText } from '../hooks/useCopyText';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useServices } from '../services/ServicesContext';
 import type { Colors } from '../theme/colors';
@@ -20,6 +21,8 @@ interface ComposerProps {
   /** Receives the trimmed text. The input keeps its text when this rejects. */
   onSend(text: string): Promise<void>;
   onHeightChange?(height: number): void;
+  /** Set when nothing more can be sent. Typed text then stays under this message, with Copy, and an empty composer is hidden. */
+  closedMessage?: string;
   /** A control at the start of the pill, such as an attachment button. */
   startControl?: ReactNode;
   /** Shown above the pill. */
@@ -31,6 +34,7 @@ export function Composer({
   maxLength,
   onSend,
   onHeightChange,
+  closedMessage,
   startControl,
   children,
 }: ComposerProps): ReactNode {
@@ -38,6 +42,7 @@ export function Composer({
   const { haptics } = useServices();
   const styles = useStyles(createStyles);
   const inputAppearance = useInputAppearance(styles.input);
+  const copyText = useCopyText();
   const [text, setText] = useState('');
   const excessLength = text.trim().length - maxLength;
   useDiscardGuard(text.trim() !== '');
@@ -49,13 +54,16 @@ export function Composer({
     setText(currentText => currentText.replace(text, ''));
   });
 
+  if (closedMessage && text.trim() === '') {
+    return null;
+  }
   return (
     <Column
       isExpanded
       gap={6}
       onLayout={event => onHeightChange?.(event.nativeEvent.layout.height)}
     >
-      {children}
+      {closedMessage ? <Notice tone="web" message={closedMessage} /> : children}
       {excessLength > 0 && (
         <Notice
           tone="danger"
@@ -72,13 +80,22 @@ export function Composer({
           value={text}
           onChangeText={setText}
         />
-        <IconButton
-          icon="arrow-up"
-          label={t('send')}
-          variant="primary"
-          isDisabled={text.trim() === '' || excessLength > 0}
-          onPress={sendAction.run}
-        />
+        {closedMessage ? (
+          <IconButton
+            icon="copy-outline"
+            label={t('copy')}
+            variant="primary"
+            onPress={() => copyText(text)}
+          />
+        ) : (
+          <IconButton
+            icon="arrow-up"
+            label={t('send')}
+            variant="primary"
+            isDisabled={text.trim() === '' || excessLength > 0}
+            onPress={sendAction.run}
+          />
+        )}
       </View>
     </Column>
   );
