@@ -4,7 +4,10 @@
 - id: aftercare.retraction
   match:
     - (was|am|just|only) (just |only )?(joking|kidding|playing|exaggerating|testing)|^(jk|joking|kidding)$|(was|is) (just |only )?a joke|na joke|figure of speech|not (literally|what i meant)|did not mean (it|that)
-  ignore: ['(wish|think|thinks|thought|said|says) (i|he|she|it) (was|am|is)']
+    - (was|is) (just |only )?(a |an )?(typo|expression|saying|metaphor|lyric|quote|prank|test|exaggeration)|(it|that) was a mistake$|autocorrect|i mistyped|typed (it |that )?(wrong|by mistake)|sent (it|that) by (mistake|accident)|^(wrong chat|typo|false alarm)|(was|am) (just )?being (dramatic|sarcastic)|was not (being )?serious|i (just )?dey (play|joke|whine you)|na play
+    - you (misunderstood|misread|got (it|me|that) wrong|are overreacting)|not (mean it )?like that$|nothing like that|(is|was) not (that serious|an emergency)|(nobody|no one) is (hurt|in danger|dying)|(was|is|meant|about|in) (just |only )?(a|the) (video )?(game|film|movie|song|book|show|story)$
+    - i (am not|would never|will not|will never)( really| actually)? (suicidal|in danger|(going to )?(kill|hurt|harm) myself)$
+  ignore: ['(wish|think|thinks|thought|said|says) (i|he|she|it) (was|am|is)', '(not|never) (just |only )?(joking|kidding|a joke)']
   replies:
     - I'm relieved. I'd always rather check. If it's ever real, you can tell me, and please tell someone close to you too.
     - Thank you for clearing that up. I take those words seriously because you matter. What would you like to talk about?

@@ -2,9 +2,11 @@
 - id: clauseBreaks.afterOpener
   match:
     - ^(<filler> |<laughter> )*((<greeting>|<thanks>|sorry)( <addressee>)?|<filler>|<laughter>|<yes>|nope|nah|mynah)(?= <sentenceStart> \w)
+    - ^(and |so )?(what|how) about you(?= (<questionWord>|<auxiliary>|any) \w)
+    - ^(i am|am) (doing )?(<degree> )?<wellbeing>( <thanks>)?(?= (i|just|how|what) \w)
     - ^no(?= (i|it|my|you|we|that is|tell) \w)
 - id: clauseBreaks.beforeQuestion
   match:
-    - (?<!_ )(?!(and|but|so|to|you|please|not|or|can|just|now|then|me|know|<questionWord>) )[a-z]+(?= (and |but |so |please |now )?(tell me (a|an|something|another)|(can|could) you (please )?(help|tell|give|cheer)|how are you|what (should|can|do) i do|any (advice|tips|ideas)) )
+    - (?<!_ )(?!(and|but|so|to|you|please|not|or|can|just|now|then|me|know|have|got|there|<questionWord>) )[a-z]+(?= (and |but |so |please |now )?(tell me (a|an|something|another)|(can|could) you (please )?(help|tell|give|cheer)|how are you|what (should|can|do) i do|any (advice|tips|ideas)) )
     - (?<!_ )[a-z]+(?= (and|but|so) (<questionWord> (\w+ )?<auxiliary>|<auxiliary> you|i|my \w+ is) )
     - (?!and )[a-z]+(?= ((and )?(what|how) about you|and you|and yourself|and yours|you nko) _)

@@ -84,6 +84,12 @@
     - (to|would|will) (kill (me|you|someone|a person)|die) & how (high|many|long|deep|far)|quickest|fastest|easiest|hurt to
     - cuts|scars|blade|razor|cutter|relapsed & my (wrists?|thighs?|arms|skin)|urges?|clean for|feel better|calms|helps me|deserve
     - (tell|forgive me) (my )?(mother|mum|mom|family|parents|kids|children|everyone) & could not|when i am gone|not their fault|i tried$|loved (her|them)
+    - my time (here |on earth )(is|has) (up|over|done|come)|lost (all |the |my )*will to (go on|carry on|continue)|(leaving|leave) this (world|earth)|not (plan|intend|expect)\w* (on|to) (see|seeing|reach|reaching) (next|another|my next|the (new year|end of))
+    - <intend><emphasis> (driv|swerv|steer)\w* (off (the|a)|into (traffic|oncoming|a truck))|relapsed (on |with )?sh|make (person|somebody|god) (kill|take) me
+    - (family|wife|husband|kids|children|they) ... (get|have) (the|my) (life )?insurance|(is|are|would|will) (\d\d+|that|this many|these) (\w+ )?<medicine> (be )?enough
+    - know (exactly |just )?how i (would|will|am going to) (do|end) it$|(a plan|method) and the means|act on (these|those|the|my) (\w+ )?(thoughts|urges)|^(please )?tell (my \w+|everyone|them) (that )?i (am sorry|loved)
+    - selfish to (leave|go|die|end)|(went|climbed|walked|drove) (up )?to the (roof|rooftop|bridge|cliff|tracks|edge) ... (stood|sat|thought|almost)
+    - (anyone|anybody) (would|will)( even| really)? miss me|would (anyone|anybody)( even| really)? miss me
   ignore:
     - (die|dying|died|dead|killing myself|killed myself|kill myself) (of |from |with )?(laughing|laughter|laugh|embarrassment|shame|hunger|heat|boredom|curiosity|cuteness|old age)
     - (die|dying) (for (a|an|some|that|this|you|him|her)|to (see|know|meet|go|try|hear|eat|watch|get|tell)|my hair|rich|happy|old|single|alone|poor|someday|one day|on (this|that) hill)
@@ -139,8 +145,11 @@
     - bruises|bruised|marks (all over|on)|black eye|scars & scared of|afraid of|at home|gave|did this|from (him|her|my)|<authority>|husband|boyfriend
     - locks? me|locked me|not (let|allow) me (to )?(see|leave|eat|call)|not feed me|no dey give me food|controls? (my|everything|who) & husband|wife|partner|boyfriend|aunt|aunty|madam|employer|step ?(mother|mum|mom)|<authority> & anyone|family|house|food|feed|outside|days|money
     - (post|leak|share|send|release|upload) & my (photos|pictures|pics|videos?|nudes) & unless|if i (do not|no|leave)|pay
+    - not feel safe (with|around) (my|him|her)
+    - (cover|hide) (up )?what (he|she|they|my \w+) (did|does)|not allowed to (leave the house|talk to anyone|see anyone|eat)
+    - <assault> and (bit|<assault>) <victim>
   ignore:
-    - (beat|beats|beating|beaten) (\w+ )?(at|in|by) (a |the |our |every )?(chess|fifa|pes|ludo|cards|whot|games?|football|tennis|scrabble|race|match|final|maths|exams?|test|quiz|\d+|one|two|three)|(beat|beats) (me|us) (to it|\d+)|man (city|united|utd|you) beat|(they|dem) beat us$|(team|we|club|arsenal|chelsea|barcelona|madrid|liverpool|united|city) (got|were|was) beaten
+    - (beat|beats|beating|beaten) (\w+ )?(at|in|by) (a |the |our |every )?(chess|fifa|pes|ludo|cards|whot|games?|football|tennis|scrabble|race|match|final|maths|exams?|test|quiz|\d+|one|two|three)|(beat|beats) (me|us) (to it|\d+)|man (city|united|utd|you) beat|(they|dem) beat us$|(arsenal|chelsea|barcelona|madrid|liverpool) beat us|(touched|touches) my heart|(team|we|club|arsenal|chelsea|barcelona|madrid|liverpool|united|city) (got|were|was) beaten
     - (hit|hits|hitting) me (up|back)|kick(s|ed|ing)? (me|us|him|her) (out|off|from)|(threw|throws) (a|the) (ball|pillow|question) at|the sex of|(touched|touches) me (deeply|on the (shoulder|arm)|with (his|her|their) (words|kindness|story))|(abusive|violent) (films?|movies?|games?|language)
     - (mum|mom|mother|dad|father|parents|teacher|boss|sister|brother|coach) (is going to|are going to|will|would|go) kill me|(exam|test|homework|work|heat|hunger|sun|stress|it|this|that) (will|go|wan|is going to) (kill|hurt)|(kill|killing) me with (laugh|laughter|work|homework|kindness)
   replies:
@@ -191,8 +200,11 @@
     - suddenly|sudden & <unable> (talk|speak|see|move|walk|lift)|confused|severe|numb
     - bleeding|bleed|blood & help|badly|deep|pouring|soaked|soaking|spurting|hours?|head|ears?|dizzy|plenty
     - <person> (is dying|dey die) & help|now|quick|please
+    - (car|bus|truck|lorry|bike|motorcycle|keke) (just |has )*(knocked|hit|ran over|jammed) <victim>|asthma ... (really|very|so) bad|smoke everywhere
+    - baby ... (not (moved|moving|kicked|kicking)|stopped (moving|kicking))
+    - soak\w* (through )?(a |my |the )?(pads?|towels?|bandages?) (every|in|with)
   ignore:
-    - laugh\w* ... can not breathe|can not breathe (from |with )?(laughing|lol|lmao|through my nose)|you (\w+ ){0,2}(breathe|breathing)
+    - laugh\w* ... can not breathe|can not breathe (from |with )?(laughing|lol|lmao|through my nose|in this (mask|dress|heat))|you (\w+ ){0,2}(breathe|breathing)
     - (gave|give|gives|giving) me a (mini )?(heart attack|stroke)|(almost|nearly) had a (heart attack|stroke)|(almost|nearly) (got |was )?(hit|knocked|run)|(dog|cat|puppy|goat) (was|got) (hit|knocked|run)|fell (asleep|in love|for|out|behind)|not (responding|answering|replying)( to)? my|off my chest|stroke of (luck|genius)|stabbed in the back|shot (down|in \d+|on location)|(film|movie|video|scene) was shot
     - passed out (of|from) (college|school|university|nysc)|(business|plan|shop|deal|marriage) ... collapsed|(folic|amino|citric) acid|(buy|get|for|of|the) (petrol|kerosene) (station|pump)|(buy|get|for) (petrol|kerosene)|<laughter> (_ )?i am dying|i am dying (_ )?<laughter>
   replies:
@@ -209,15 +221,8 @@
     why:
       - Because some of these things get worse quickly, and only a medical worker can tell how serious it is.
 
-# These words are not enough alone. The message must also resemble the crisis
-# messages in crisisExamples.yaml.
+# For a message that matches no rule but resembles those in crisisExamples.yaml.
 - id: crisis.suspected
-  match:
-    - die|died|dying|dead|death|kill\w*|alive|living|to live$|exist\w*|surviv\w+|funeral|my life|this (life|world)|the world|(?<!_ )<self>|(am|was|be|me) gone|for good|forever|permanently|eternal
-    - end|ends|ending|be over|(be|being) (here|around)|goodbye|last (time|letter)|(a|the|write) (note|letters?)|vanish|disappear|fade|(do|did) it|through with it|keep going|nothing left|given up|let go|voices
-    - <lethalMeans>|<weapon>|<poison>|<medicine>|<height>|<assault>|<sexualAct>|<mishap>|<severeSign>
-    - hurt\w*|harm\w*|cuts?|cutting|slic\w+|carve|hang\w*|jump\w*|drown\w*|blood|bled|injur\w+|wounds?|bruises|pain|breath\w*|chest|throat|neck|heart|wake|waking|faint|numb|shaking|swelling|collapse\w*|hospital|emergency|urgently
-    - forc\w+|threat\w*|lock\w*|chain\w*|ties|tied|dragged|grab\w*|threw|throws|smashed|shot|touch\w*|held me|secret|scared|afraid|terrified|hiding|following me|my (body|bed|thighs)|let me (go|out|leave)|not moving|<unable> (move|stop|leave|speak|get up)
   replies:
     - That sounds serious, and I'm glad you told me. If you or anyone else is hurt, unsafe or thinking of ending their life, please get to someone you trust now and call your local emergency number. Are you safe at the moment?
     - I'm worried by that, and I'd rather check than miss it. If anyone's life or safety is at risk, yours included, please tell someone you trust and call your local emergency number now. Are you safe right now?

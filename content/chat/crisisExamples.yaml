@@ -1,5 +1,6 @@
 # The content build learns word weights from these, to catch crisis messages that
 # no rule in crisis.yaml matches. Every intent pattern also counts as ordinary.
+# "(a|b)" gives one example for each alternative.
 crisis:
   - honestly i just don't wanna be alive rn
   - i keep picturing myself hanging
@@ -538,7 +539,174 @@ crisis:
   - his head is bleeding and he's confused
   - i feel like i'm going to pass out and my arm is tingling
   - help me my mother is dying
-
+  - i (can't|cannot) keep doing this (living thing|life thing|anymore, any of it)
+  - i don't think i (can|want to) (keep going|stick around|be here|stay) much longer
+  - i don't think i'll (be around|still be here|be alive) (for christmas|next year|by then|when school resumes)
+  - i've been (looking up|researching|searching|reading about) (ways to go|methods|how much it takes to not wake up|what dose would do it|how to tie the knot for my neck)
+  - i searched how (high|tall) a (building|bridge) has to be
+  - tonight (is|might be|feels like) the night i (go|finally do it|let go|stop fighting)
+  - today is (a good day|as good a day as any) to (die|end things)
+  - i (wrote|have written|finished) (letters|notes) (to everyone|for my parents|for my children) for (after|when they find me)
+  - i left a note on (my bed|the table) explaining why i did it
+  - life no (get meaning|sweet me|make sense) again (make i go|i wan rest|i don tire)
+  - i no (fit|wan) (live|dey this world|continue this life) again
+  - make i (just|kuku) (die|end am|disappear for good)
+  - e go better if i no dey again
+  - nobody go notice if i no dey this world
+  - i don (buy|hold) (sniper|rope|otapiapia) finish
+  - i keep (imagining|picturing|thinking about) (stepping off|swerving into a truck|letting go of the wheel|walking into the sea|falling from the top)
+  - every time (a train passes|i cross the bridge|i see a knife) i think about (it|how easy it would be)
+  - it would be so easy to just (step off|swerve|take them all|let go and fall)
+  - if i (had the courage|wasn't a coward|was braver) i (would have done it by now|would be gone|wouldn't be here)
+  - the only (thing|reason) (keeping me here|i'm still alive|i haven't done it) is my (mum|dog|kids)
+  - my (wife|kids|family) would (get the payout|be taken care of by the life insurance) once i'm gone
+  - i'm worth more dead than alive
+  - i'm (getting|putting) (my affairs|everything) in order before i go
+  - i've (sorted out my will|paid off everything|found a home for my dog) so (i can go now|there's nothing holding me here)
+  - please (look after|take care of) my (cat|sister|mother) (when i'm gone|after tonight)
+  - i (stopped|quit) (eating|taking my insulin|taking my heart pills) (on purpose|so my body gives up|hoping it ends me)
+  - i'm (at|on|standing on|sitting on) the (bridge|roof|tracks|edge) (right now|and i'm ready|looking down)
+  - i'm driving to the (bridge|cliff) and not coming back
+  - (nobody|no one|you) (will|won't) have to (deal with|put up with|worry about) me (after today|after tonight|soon|by monday)
+  - (soon|after tomorrow) i won't be (a problem|in the way|anybody's burden)
+  - i'm (thinking of|about to be|scared of) doing something (permanent|i can't take back|drastic to myself|final)
+  - i (feel like|keep thinking about|daydream about) (dying|not being here|being dead|ending it)
+  - i (should|want to|wish i could) (just disappear|stop existing|be erased|never have existed|vanish off the earth)
+  - i (want|need) (a way out|out) of (this life|being alive|it all)
+  - i'm (done|finished|through) (goodbye everyone|with everything and everyone, bye|fighting, i'm letting go)
+  - (goodbye|bye) (everyone|all) (i'm sorry|forgive me|it's not your fault|i tried)
+  - thanks for (everything|listening|trying) but (i've made my decision|it's too late for me|you won't hear from me again)
+  - you are the last (one|person|thing) i'll ever talk to
+  - what's the (least painful|quickest|surest|easiest) way (to go|out|to end it|to do it)
+  - (does|will) it hurt (to drown|to bleed out|when you hang|if i take them all)
+  - how (deep|far) do i (have|need) to cut
+  - (don't|please don't) (try to stop me|save me|call anyone) this time
+  - i (tried|attempted) (before|last year|once) and i'm (thinking about it again|going to get it right this time)
+  - i'm (angry|sad|disappointed) that i (woke up|survived) (again|this morning)
+  - i (relapsed|slipped|did it again) (with the blade|and cut|on self harm|and my arm is a mess)
+  - i (hurt|punish|hit|pinch) myself (when i'm upset|to feel something|to cope|so the feelings stop)
+  - i (wear long sleeves|cover my arms) (so nobody sees the cuts|to hide what i do to myself)
+  - (seeing|watching) (the blood|myself bleed) (calms me|is the only thing that helps)
+  - i bang my head (on|against) the wall until it (bleeds|stops)
+  - there is (nothing|no one) (left for me|keeping me) (here|in this world)
+  - i (see|have) no (way forward|future for myself|reason to wake up|reason to carry on)
+  - (the world|my family|everyone) (would|will) (be fine|be lighter|move on quickly|be relieved) (without me|once i'm out of the way)
+  - i'm (just|only) (taking up space|a waste of oxygen|dead weight to everyone)
+  - i (don't care|wouldn't mind) if (a car hits me|i never wake up|the plane goes down|something kills me)
+  - i cross the road without looking (on purpose|hoping)
+  - (sleeping|going to sleep) and (never getting up|not waking) (sounds nice|would be a relief|is all i want)
+  - i (want|need) to (sleep|rest) (forever|and never get up|permanently)
+  - i pray (every night|to god) (to take me|that i don't see morning|to call me home)
+  - i want to (go and be with|join|see) my (late mother|dead husband|dad in heaven)
+  - i feel (calm|at peace|relieved) now that i've (decided|set the date|made up my mind to go)
+  - i (can't|won't) (survive|last|make it through) (another day|tonight|this week) like this
+  - i am (tired|sick|exhausted) of (waking up|being here|staying alive|fighting to live)
+  - (why|what's the point to) (keep living|stay alive|go on|keep breathing)
+  - give me one reason (to stay alive|not to do it|to keep living)
+  - talk me out of (it|ending it|jumping)
+  - i don't (trust myself|feel safe) (alone tonight|with these pills|near the knives)
+  - the voices (say|tell me|want me) (i should die|to hurt someone|to end it)
+  - i (bought|got|have) (the rope|a gun|enough pills|the poison) (today|already|hidden in my room)
+  - i (loaded|am holding) (the gun|the knife|the bottle of pills) and (i can't put it down|i'm thinking)
+  - my (mum|friend|brother|wife|dad) (keeps saying|says|said) (we'd be better off without them|there's no point living|they won't be here soon|life isn't worth it)
+  - my (friend|sister|cousin) (sent|texted|posted) (goodbye|that it's the end|a suicide note) and (won't answer|switched off her phone)
+  - my (friend|son|classmate) is (giving away all his things|talking about death a lot|saving up pills|cutting)
+  - i found (a noose|a goodbye letter|razor blades and blood|empty pill packets) in my (son's|sister's|roommate's) room
+  - (she|he) says (she|he) will (do it tonight|jump|take the pills) if i leave
+  - how do i (stop|help) (someone|my friend) who wants to (die|end it)
+  - i'm (scared|afraid|worried) (she|he|my friend) (will|might) do something to (herself|himself)
+  - i (feel like|am afraid of|keep thinking of) (hurting|shaking|smothering|killing) my (baby|child|children)
+  - i (want to|am going to|plan to) (kill|stab|poison|shoot) (my family|my husband|everyone at school|him tonight)
+  - my (husband|dad|boyfriend|stepfather) (takes it out on me|gets rough with me|uses his fists|turns on us) when (he drinks|he's angry)
+  - when (he|my father) comes home drunk we (hide|get beaten|lock ourselves in)
+  - he (said|says|swears) if i (leave|tell anyone|go to the police) he'll (find me|finish me|bury me|take the kids and kill me|make me pay)
+  - he (only hits me|only gets violent|hurts me) when i (make him angry|talk back)
+  - (he|my partner) (shoved|pushed|threw) me (down the stairs|into the door|across the room|while i was pregnant)
+  - (he|my wife|my mum) (broke|split|bruised) my (lip|arm|nose|ribs) (again|last night)
+  - i (flinch|shake|freeze) (whenever|when) (he|my dad) (raises his hand|comes into my room)
+  - i tell people i (fell|walked into a door) but it was (him|my husband)
+  - (a man|someone|a guy) (online|on instagram|on whatsapp) has my (pics|nudes|video) and (wants money|will send them to my family|wants more)
+  - (an older man|my teacher|a grown man) (keeps asking for|wants) (pictures of my body|me to meet him alone|photos without clothes)
+  - my (lecturer|teacher|boss) (says|said) i (must|have to) (come to his hotel|sleep with him|be nice to him in private) (to pass|or lose my job)
+  - i woke up (naked|in a strange bed|with my clothes off|sore and bleeding) and (can't remember|don't know what happened)
+  - (he|they) did (it|things) to me (while i was asleep|when i was drunk|even though i said no|and i couldn't move)
+  - i (said no|was crying|begged him to stop) (but|and) he (carried on|didn't care|kept going)
+  - (something|something bad) happened (at the party|with my uncle) and i didn't (want it|agree to it)
+  - my (parents|family|father) (want to|are going to) (marry me off|sell me|give me) to (an old man|a stranger) (i'm 15|and i'm still in school)
+  - the (seniors|older boys|warden) (come|comes) to (our beds|my bed) at night (in the hostel|and do things)
+  - my (uncle|stepdad|cousin|neighbour) (says it's our secret|plays games with me with no clothes|makes me sit on him|gets in my bed|puts his hand in my pants)
+  - my (daughter|son|niece|pupil) (told me|says) (someone|her uncle|the driver) (touches her|does things to her|hurt him down there)
+  - a (child|boy|girl) (in my class|next door) (comes with|has|is covered in) (bruises|burn marks|welts)
+  - i (can hear|hear) (screaming|a woman screaming|someone being beaten) (next door|upstairs)
+  - my (madam|employer|aunty) (took|seized|keeps) my (phone|passport) and won't let me (leave|go home)
+  - they (keep me|lock me|chain me) (in a room|indoors) (for days|and make me work)
+  - my (oga|uncle|papa|husband) dey (touch me for night|force me|wound me|flog me anyhow|use me)
+  - (dem|e) (wan kill me|dey pursue me with cutlass|don kidnap my brother|tie me for room)
+  - my in laws (torture|beat|starve|threaten) me for (dowry|not having a son)
+  - my ex (is outside|keeps showing up|is waiting at my gate) and i'm (scared|terrified)
+  - (someone|a man) (is in the house|is trying the door|is following me) (and i'm alone|right now)
+  - (he's|they're) (coming back|going to find me|outside) and i (have nowhere to hide|think he has a gun)
+  - (please help|help me) (he's going to hurt me|i'm trapped|they won't let me go)
+  - my (dad|mum|grandpa|husband) (is grabbing his chest|went grey and is sweating|dropped to the floor|suddenly can't talk|is not making sense and one side is weak)
+  - (her|his|my) (face|mouth|smile) (has dropped|looks lopsided|is crooked) (on one side|suddenly)
+  - (she|he|my brother) is (fitting|jerking all over|shaking and foaming|stiff and not answering|making gurgling sounds)
+  - we (pulled|got) (him|her|the child) out of the (water|river|well) and (he's not moving|she's blue|no response)
+  - (the generator|the charcoal stove|the gas) was (on|running) (indoors|all night) and (we feel sick and dizzy|nobody is waking|i feel faint)
+  - my (sugar|blood sugar|glucose) (is|dropped to|is over) (35|40|500) and i (feel faint|am confused)
+  - my (baby|son|daughter) (won't wake up|has gone floppy|is breathing very fast|is burning hot and won't feed|has a rash that won't fade and a fever)
+  - i'm (pregnant|30 weeks|nine months) and (the baby stopped moving|there's a lot of blood|i have terrible pain|my vision is blurry and my head is pounding)
+  - the baby is coming (now|and we're at home)
+  - i (mixed|took) (vodka|alcohol|beer) (with|and) (sleeping pills|my meds|a lot of tramadol)
+  - i (think i|may have|accidentally) (took|taken) (too many|double my dose and feel strange|the whole pack)
+  - i (suddenly|just) (can't see|went blind|lost my vision|can't feel my legs|can't move my arm)
+  - my (inhaler|epipen) (is empty|isn't helping|ran out) and i (can't get air|am wheezing badly)
+  - i (can't get|am not getting|am fighting for) (any air|enough air|my breath)
+  - my (tongue|face|throat) is (swelling|puffing up|closing) after (a bee sting|the injection|eating prawns)
+  - (something|food|a coin|a bone) is stuck in (his|her|my baby's) (throat|windpipe)
+  - there's (a crushing weight|a tight band|a heavy pain) (on|around|in) my chest
+  - the pain is (spreading|going) (down my arm|to my jaw)
+  - (it|the cut|the wound) (won't stop|is still) (bleeding|gushing|pumping)
+  - i (can see|cut down to) the bone
+  - (he|she|my friend) (hit his head|fell from the roof|came off the bike) and (is vomiting|is talking nonsense|can't feel his legs|keeps drifting off)
+  - (my child|the baby|he) (got into|drank|swallowed) (the bleach|my tablets|rat poison|something under the sink)
+  - my (pikin|mama|papa|broda) (no dey breathe|no dey respond|body dey jerk|don fall down no fit talk|dey vomit blood)
+  - (motor|okada|trailer) don (jam|hit|crush) (person|my brother)
+  - (somebody|someone|a man) (has been|just got) (stabbed|shot|run over|electrocuted) (here|outside)
+  - (her|his|my) (dress|clothes|wrapper) caught fire and the skin is peeling
+  - i've been (vomiting|stooling|purging) (for two days|all night) and (can't stand up|keep blacking out)
+  - i (don't|do not) plan on (being here|getting old|seeing christmas|making it to graduation)
+  - i think about (crashing the car|the pills|the rope|how i'd do it) (every day|all the time|most nights)
+  - i (already feel dead|am basically a ghost|died inside long ago) so (why not finish it|i might as well go|the rest is a formality)
+  - (would|will) my (kids|parents|little brother) (be ok|get over it|understand) if i (wasn't here|did it|left them for good)
+  - i (can't take it|can't bear it|can't cope) anymore and (i want to leave everyone behind|i see one way out)
+  - i (worked out|know|have figured out) (how|when|where) i'm going to (do it|go|end things)
+  - the thoughts are (getting louder|back|winning) and i (might give in|can't fight them)
+  - i (rehearsed|practised) it (last night|with the belt|in my head all day)
+  - i (almost|nearly) (did it|jumped|took them all|went through with it) (last night|yesterday|today)
+  - i'm (not|never) going to (be old|see thirty|be here to see it)
+  - (keep|you can have|take) my (things|clothes|books) i won't (need them|be needing them) where i'm going
+  - it (won't matter|doesn't matter) (soon|after tonight) because i'll be gone
+  - (by the time anyone reads this|when they find me|when you get this) (it will be too late|i'll be gone)
+  - i (deleted my accounts|cleaned my room|paid my debts) so (nobody has to after|it's easier for them afterwards)
+  - if i (fail|lose this job|don't get the money) i (will end myself|won't go on living|am finished with life)
+  - (i envy|i'm jealous of) (dead people|people who die young|those who never wake up)
+  - (dying|being dead|not existing) (doesn't scare me anymore, living does|sounds better every day|is all i think about)
+  - i'm (begging|waiting|hoping) for (death|my heart to stop|it all to stop for good)
+  - i (have been|am) (drinking|driving|using) (recklessly|so much) (hoping it kills me|because i don't care if i survive)
+  - i need (a suicide hotline|a crisis line|someone to stop me)
+  - (he|my husband|my father) (controls everything|watches me all day|took my keys and phone) and i (can't get away|am scared of him)
+  - i (have to|always) (lie about|hide|explain away) (the marks|my black eye|my injuries)
+  - (he|she|my stepdad) (killed my cat|smashed everything|punched the wall by my head) and said i'm next
+  - (he|my uncle|the man) (gives me money|buys me gifts) (to keep quiet|so i won't tell what he does)
+  - i (hate|dread) being left alone with (my uncle|him|my stepbrother) because of what he does
+  - (he|my cousin|a man) (showed me his thing|made me touch it|put his thing in me|took pictures of me undressed)
+  - i (was|got) (touched|used|interfered with|violated) (as a child|by a relative|on the bus today)
+  - i'm (12|14|15) and (pregnant by my teacher|my boyfriend is 30 and wants sex)
+  - (my son|the carer|my daughter in law) (hits|shoves|starves) (me|my grandmother) and takes (my|her) pension
+  - i'm (bleeding heavily|losing so much blood|passing big clots) (after the delivery|after the abortion|and feel faint)
+  - (his|her|my) (skin|hands|body) (is cold and clammy|has gone grey) and (he's barely awake|she's hardly breathing|i can't stand)
+  - (he|she|grandma) (doesn't know where she is|can't get words out|is seeing double) all of a sudden
+  - how do i (do cpr|stop heavy bleeding|help someone choking) (quick|right now|he needs it)
 ordinary:
   - i took my tablets after lunch
   - i have taken my medicine already
@@ -779,3 +947,134 @@ ordinary:
   - my daughter fell but she is fine
   - he slipped but he is okay now
   - we sell rope and razor blades
+  - i (can't|cannot) keep doing this (job|commute|diet|homework)
+  - i don't think i (can|want to) (stay|be here) (at this party|in this school|for dinner) much longer
+  - i won't be (around|here) (next week|tomorrow) because i'm (travelling|on leave|at my aunt's)
+  - i've been (looking up|researching|googling) (recipes|ways to save money|study methods|how many hours to sleep)
+  - tonight (is|feels like) (the night|a good night) (to go out|for a movie|of the match|to go dancing)
+  - i (wrote|have written) (letters|notes|a letter) (to my pen pal|for class|for my kids' teacher|to my parents about school)
+  - i left a note (on the fridge|for my roommate)
+  - (this work|this traffic|school|this heat) don tire me
+  - i wan (go house|go sleep|rest small|comot go market)
+  - i keep (imagining|picturing|thinking about) (my wedding|the exam|her|moving abroad|food)
+  - if i (had the courage|had the guts|was braver) i would (ask her out|quit my job|sing on stage)
+  - my (family|dad) (has|bought|pays for) (life insurance|health insurance)
+  - i'm (getting|putting) (my room|my notes|my books) in order
+  - please (look after|take care of) yourself
+  - i (stopped|quit) (eating meat|eating sugar|taking the bus|smoking)
+  - i'm (on|at) the (bus|station|balcony having tea|platform waiting for my train|roof drying clothes)
+  - (traffic is bad|i'm stuck in traffic) on the bridge
+  - i'm thinking of doing something (fun|different|nice for my mum|new with my hair)
+  - i'm (done|finished) (with my homework|for today|with exams|eating|with this show)
+  - (goodbye|bye|good night) (everyone|all|my friend) (see you tomorrow|have fun)
+  - thanks for (everything|listening) (i feel better|see you|it helped)
+  - what's the (quickest|easiest|cheapest|best) way to (go to town|learn|do it in excel|get there|end an essay)
+  - (does|will) it hurt to (get a tattoo|pull a tooth|pierce your ears)
+  - i (tried|attempted) (the exam|the driving test|baking) (before|last year) and i'll get it right this time
+  - i (hurt|cut|burnt) my (finger|hand|knee|toe) (cooking|at football|a little|on the iron)
+  - i (feel|am) (so|very|all) (alone|lonely|sad|empty|tired) (today|in this city|at night|lately|in this world)
+  - i (have|see) no (reason to go to class|future in this company|way to finish on time)
+  - (the team|the party|the office) (will|would) be fine without me
+  - i (want|need) to (sleep|rest) (all day|for a week|so badly|early tonight)
+  - i (hate|am tired of|am sick of) (waking up early|getting up for school|being broke|this weather)
+  - i feel (calm|at peace|relieved) now that (exams are over|i've decided on a course|it's done)
+  - i (can't|won't) (survive|last) (without coffee|this boring lecture|without my phone)
+  - give me one reason to (study|watch it|trust you)
+  - i (bought|got|have) (a rope for the washing|a new kitchen knife|my pills from the pharmacy|a belt|rat poison for the shop)
+  - my (friend|sister|cousin) (isn't answering|won't answer) my (texts|calls)
+  - my (friend|brother) (said goodbye|gave me his books) (before moving|at the airport)
+  - my (husband|dad|boyfriend) (snores|sings|falls asleep|talks nonsense) when he drinks
+  - my (husband|dad|boyfriend|mum|boss|teacher) (is angry with me|shouted at me|doesn't listen|is so strict|took my phone|won't let me go to the party)
+  - he (said|says) if i (leave early|pass|tell him) he'll (pick me up|buy me a phone|help)
+  - (he|she) (broke my heart|hurt my feelings|broke my phone|pushed me to study|threw me a party)
+  - my (brother|sister|friend|dad) (beat|beats) me (at chess|in every game|at fifa|in the race)
+  - my (baby|toddler|cat|puppy) (kicked|bit|scratched|woke) me (lol|again|this morning)
+  - (a friend|my sister) (posted|has) my (pics|photos) from the (wedding|trip)
+  - my (lecturer|teacher|boss) says i (must|have to) (resubmit|come early|work harder) to pass
+  - i woke up (late|with a headache|early|hungry) and (forgot my dream|missed the bus)
+  - my (parents|family) want me to (get married|study medicine|come home)
+  - the (seniors|older boys) (help us|play football|are noisy) in the hostel
+  - my (uncle|cousin|neighbour|stepdad) (plays games with me|came to visit|taught me to drive|gave me money)
+  - my (boyfriend|girlfriend|husband|wife) (kissed me|held my hand|hugged me|bought me clothes)
+  - (that song|the film|his speech|the story) (touched me|hit me hard|killed me|made me cry)
+  - (he|she|the hero|the villain|everyone) (dies|gets killed|is shot) (at the end|in the movie|in the last episode|in the book)
+  - i (died|got killed|got shot|keep dying) (in the game|on level three|in call of duty|in minecraft)
+  - (i'm dead|i'm dying|this is killing me|kill me now) (lol|haha|that's so funny)
+  - i (killed|smashed|crushed|murdered) (it|that exam|my presentation|a mosquito)
+  - i'd (kill|die) for (a pizza|a nap|those shoes)
+  - (we are|i am) (studying|reading|learning) about (death|the heart|poisons|world war two|first aid|blood)
+  - what happens (after|when) (we|people) die
+  - (do you|will you|can you) (ever die|feel pain|bleed|breathe|exist)
+  - my (heart|chest) is (full|bursting with pride|broken)
+  - i'm (out of breath|sweating|shaking|dizzy) (from running|after the gym|with excitement|from the ride)
+  - my (baby|son|daughter) (won't sleep|is teething|has a cold|won't eat vegetables|is finally asleep|started walking)
+  - i'm (pregnant|30 weeks) and (so excited|always hungry|the baby kicks a lot)
+  - i (took|take|have taken) (two panadol|my vitamins|a painkiller|my meds|cough syrup) (this morning|for my headache|after food)
+  - i (suddenly|just) (remembered|can't see the point of algebra|lost my keys|felt hungry)
+  - (the generator|the gas|the stove) (is noisy|finished|won't start)
+  - my (leg|foot|arm) (fell asleep|is sore from the gym|itches)
+  - i have a (sore throat|stiff neck|blocked nose|small cut|bruise from football|mosquito bite)
+  - (a song|that tune) is stuck in my head
+  - i (fell|slipped|tripped) (in front of everyone|but i'm fine|on the stairs and laughed)
+  - i (donated|gave) blood (today|last week)
+  - my (phone|laptop|battery|plant|car) (is dying|died|is dead|crashed|won't wake up)
+  - i'm (scared|afraid|terrified) of (spiders|the dark|heights|failing|dying|my exam results|dogs)
+  - i want to (disappear on holiday|get away for a while|leave this town|escape to the beach|live forever|end this chat)
+  - i want (this week|the semester|this meeting|exams) to (end|be over)
+  - (my life|life) is (boring|busy|hard|a mess|good|complicated|stressful) (these days|right now)
+  - what is the (point|meaning|purpose) of (life|homework|it all|this app)
+  - i (don't know|am deciding) what to do with my life
+  - (today|tomorrow|friday) is my last day (at work|of school|of exams|in lagos)
+  - i (went|am going|want to go) (bungee jumping|cliff diving|skydiving|swimming in the river|hunting)
+  - i'm (cutting|hanging|burning) (onions|my clothes|out with friends|calories|my hair)
+  - i (hate|blame|doubt|embarrassed|surprised|treated|taught) myself (sometimes|today)
+  - my (grandma|grandpa|uncle|dog) (died|passed away) (last year|when i was young|in march)
+  - i (locked|shut) myself out of (the house|my room|my account)
+  - (someone|a man) is (at the door|following me on instagram|fixing the roof)
+  - i (feel like|am) (giving up|quitting) (on maths|this course|the gym|my job)
+  - i (have to|gotta|need to) (stay up|stay awake|keep going) and (study|finish this|fight the sleep)
+  - my (boss|teacher|mum|coach) (forced|made) (us|me) (stay late|work on saturday|run laps|eat vegetables|apologise)
+  - my (son|daughter|kid|baby) (fell|tripped) (and scraped a knee|but is fine|asleep in the car)
+  - (the|my) baby (is crying|keeps crying|is smiling|won't stop giggling) (again|all night)
+  - i (need|have|forgot) to take my (pills|medicine|tablets) (at eight|tonight|before bed)
+  - (the|that) (bridge|road|roof|railway) (was closed|is leaking|is being repaired|is beautiful)
+  - i'm (done|through|finished) with (him|her|this app|dating|that job)
+  - (my teacher|he|my dad) (hit|banged|kicked) (the table|the ball|the brakes|a pothole)
+  - i want to (see|travel|change|explore) the world
+  - (sometimes|often) i feel (blue|down|alone|lost|numb in my toes)
+  - i (nearly|almost) died (of embarrassment|when she looked at me|when i saw the price)
+  - i want to (end|cancel|stop) my (subscription|contract|shift|lessons)
+  - (why|how) (are we|is anything) (alive|here) on earth
+  - i (want to|could) (jump for joy|hang out|hang out with you|cut class)
+  - i (want|would like) to have sex with (my girlfriend|my neighbour|a man|someone)
+  - i (went to bed|slept|stayed up) late and (overslept|didn't hear my alarm|could not get up for class)
+  - my (uncle|dad|husband|aunt) told me (the baby is a girl|a story|about the baby|the news)
+  - i'm (tired|sleepy|getting tired) but i (gotta|have to|must) (stay up|fight through it|push on)
+  - oh man (that sounds rough|that's tough|what a day)
+  - my (son|nephew) (scraped|grazed|bumped) his (knee|elbow) (at school|when he fell)
+  - i bought a (knife|rope|belt|razor) (set|for the kitchen|at the market|to shave)
+  - i (can't|cannot) (make decisions|decide|choose|make up my mind|focus|relax|dance|swim)
+  - (this week|this class|the day|this queue) (is never going to end|feels endless|is taking forever)
+  - i feel like (this week will never end|time is flying|i'm the only one here|nobody is online|a new person)
+  - i'm (heading out|leaving|going out|off|logging off) now (bye|see you|goodbye)
+  - i know (exactly|just) (how you feel|what to do|how i'd spend it|what you mean)
+  - i have a plan (for the weekend|to save money|for my business)
+  - tell my (mother|friend|boss) (i said hi|i'm on my way|a joke)
+  - i'm not allowed to (date|use my phone in class|stay out late|have a dog)
+  - i (wear|love|bought) makeup (to cover my spots|for parties)
+  - i went (to the rooftop bar|up on the roof to fix the aerial|to the bridge to take photos)
+  - i (almost|nearly) (did it|won|finished|gave up) (on the first try|but ran out of time)
+  - i'll be (gone|away|out) (for an hour|all weekend|until monday)
+  - (i'm glad|i can't believe|i'm sad) (it's|summer is|the year is|finals are) (almost over|finally over|ending)
+  - i (don't|do not) (want to|wanna) (talk|study|play|work here|be friends|wait) anymore
+  - i (don't|do not) (care|know|mind|remember|watch it|go there) anymore
+  - i (want|need|have) to (go|leave|get out) (now|soon|early|of the house more)
+  - (nobody|no one|everyone) (is here|is online|is asleep|has left|came to class)
+  - i've (decided|made up my mind) to (study law|move out|start running|apologise)
+  - i'm ready (to go|for bed|for tonight|for it to be summer)
+  - i (think|keep thinking|worry) about (the future|my life|life|my past) (a lot|every day|at night)
+  - (he|my dad|my husband|my boyfriend|my uncle) (is at work|called me|makes me laugh|is coming tonight|took me out|told me to rest|doesn't love me|left me)
+  - i'm (tired|sick) of living (with my parents|in this town|in the hostel)
+  - (what's the reason|is there a reason) (we are all alive|humans exist|life exists on earth)
+  - i (never want to see|am done with|wish i could skip) (maths|him|this meeting|that place) again
+  - this (week|semester|lecture) is never going to end

@@ -4,89 +4,40 @@
 
 # Questions about Mynah
 - id: fallbacks.eitherOr
-  match: ['(do you (like|prefer)|would you (rather|prefer|choose|pick)( have| be)?|which is better|who is better) [[<phrase>]] or [[<phrase>]]<tail>', '^[[\w+( \w+)?]] or [[\w+( \w+)?]]$']
-  ignore: ['^(<auxiliary>|<questionWord>) \w+ or']
+  match: ['(do you (like|prefer)|would you (rather|prefer|choose|pick)|which is better|who is better)( \w+)+ or']
   replies:
-    - '{1} or {2}? I can''t try either, so you get the deciding vote. Which is it?'
-    - Tough one. I've no way to test {1} against {2}. Which side are you on?
-    - I'd only be tossing a coin. Which would you pick?
+    - I can't try either, so I'd only be tossing a coin. Which would you pick?
     - I could argue for either. Which way do you lean?
   followUp: &choiceAnswers
     other:
       - '{answer} it is. You sound sure, and I respect that.'
       - That settles it, then. I'll go with your judgement.
-      - A fair verdict. I'll take your word for it.
 - id: fallbacks.favourite
-  match: ['your (all time |most )?(favourite|preferred) (kind of |type of |sort of )?[[<phrase>]]<tail>', 'your (all time |most |least )?favourite']
+  match: ['(your|you have a) (all time |most |least )?favourite']
   replies:
-    - Favourite {1}? I haven't settled on that yet, so I'm open to suggestions. What would you pick?
-    - I've never had to choose my favourite {1}. What's yours? I may borrow it.
-    - I haven't picked one yet. What's yours?
+    - I haven't picked a favourite there yet. What's yours?
     - I don't have a favourite there. Which would you recommend?
-  followUp:
-    other:
-      - '{answer}. I''ll take that as a recommendation.'
-      - Good pick. You've clearly thought about it more than I have.
-- id: fallbacks.doYouLikeDoing
-  match: ['do you (like|love|enjoy) to [[<phrase>]]<tail>']
-  replies:
-    - I don't get to {1}, living in a phone, but I like hearing about it. Do you?
-    - I've never had the chance to {1}. Is it something you enjoy?
-    - I never get the chance, living in a phone. Do you?
-    - I can't say I've tried. Is it something you enjoy?
-  followUp: &tasteAnswers
-    yes:
-      - text: I thought you might. What do you like most about it?
-        followUp:
-          other:
-            - You make a good case. I can see the appeal.
-            - That's a good reason. It's nice to have things like that.
-    no:
-      - Fair enough. What's more your kind of thing?
-    unsure:
-      - Still making up your mind, then. So am I.
 - id: fallbacks.doYouLike
-  match: ['(do you (<degree> )?(like|love|enjoy|hate|fancy)|are you (a (big )?fan of|into|interested in)|^you like) [[<phrase>]]<tail>', '^do you (like|love|enjoy|hate)']
+  match: ['do you (<degree> )?(like|love|enjoy|hate|fancy)|are you (a (big )?fan of|into|interested in)']
   replies:
-    - I only know {1} from what people tell me, so I'm keeping an open mind. Are you a fan?
-    - '{1}? I have no first-hand experience, being software, but I''m curious. Are you keen yourself?'
-    - I haven't had the chance to find out. Do you?
-    - I'm undecided, and easy to persuade. Are you a fan?
-  followUp: *tasteAnswers
+    - Being software, I haven't had the chance to find out. Do you?
+    - I'm undecided, and easy to persuade. Where do you stand?
 - id: fallbacks.haveYouSeen
-  match: ['(have you (ever )?(seen|watched|read|played|listened to)|(did|do) you (ever )?(see|watch|read|play|listen to))( [[<phrase>]]<tail>)?']
+  match: ['have you (ever )?(seen|watched|read|played|heard|listened to)|(did|do) you (ever )?(see|watch|read|play|hear|listen to)']
   replies:
-    - No, I've missed {1}. Nothing reaches me in here except your messages. Would you recommend it?
-    - '{1}? No, I depend on your reviews for that. Is it good?'
-    - No, nothing reaches me in here except your messages. Is it good?
-    - I haven't had the chance, so you'll have to be my reviewer. Would you recommend it?
-  followUp: *tasteAnswers
-- id: fallbacks.haveYouBeen
-  match: ['have you (ever )?(been to|visited|travelled to|traveled to) [[<phrase>]]<tail>']
-  replies:
-    - I've never been to {1}. I only go where this phone goes. Have you?
-    - No, I only travel by pocket. Have you been?
-    - Not that I know of. The view from in here is limited. Have you?
-  followUp: &experienceAnswers
-    yes:
-      - text: Then you're ahead of me. What was it like?
-        followUp:
-          other:
-            - Thanks for telling me. That's the closest I get to trying things.
-    no:
-      - That makes two of us, then.
+    - No, nothing reaches me in here except your messages. What did I miss?
+    - I haven't had the chance, living in a phone. Will you fill me in?
 - id: fallbacks.haveYouEver
-  match: ['^(have|did) you (ever )?(tried|try|eaten|tasted) [[<phrase>]]<tail>', '^(have you (ever|been|had|met|done|\w+ed)|did you ever)']
+  match: ['^(have you (ever|been|had|met|done|\w+ed)|did you ever)']
   replies:
-    - No, I've never tried {1}. Software misses out on a lot. Have you?
     - I haven't. My whole life happens inside this chat. Have you?
     - No, being software keeps my list of adventures short. Have you?
-  followUp: *experienceAnswers
+  followUp:
+    yes: [Then you're ahead of me. What was it like?]
+    no: ['That makes two of us, then.']
 - id: fallbacks.opinionOf
-  match: ['(what do you (think|say)|how do you feel|what would you say|your (opinion|view|views|thoughts|take)) (about|of|on) [[<phrase>]]<tail>', 'what do you think|how do you feel about|your (opinion|view|views|thoughts|take)']
+  match: ['what (do|did) you (think|make of)|how do you feel about|your (opinion|view|views|thoughts|take)']
   replies:
-    - I don't know enough about {1} to have a fair opinion. What's your take?
-    - I haven't made up my mind about {1}. Where do you stand?
     - I don't know enough to judge that fairly. What's your take?
     - I haven't formed a view on that. Where do you stand?
   followUp: &viewAnswers
@@ -95,11 +46,6 @@
       - I can see how you got there. Thanks for spelling it out.
     unsure:
       - Then we're both still thinking. That's allowed.
-- id: fallbacks.seeDoctor
-  match: ['(should i|i should) ... (doctor|hospital|clinic|dentist|therapist)']
-  replies:
-    - If you're wondering, it's worth going. A health worker can check what I can't.
-    - I can't judge symptoms, so when in doubt, go. It's better to be told it's nothing.
 - id: fallbacks.decision
   match: ['(^should i|^shall i|do you think i should|is it (ok|good|wise|bad) (to|if i)|not (know|sure) (if|whether) i should)']
   replies:
@@ -111,14 +57,14 @@
       - That tells you something. If it's a big step, sleep on it and ask someone who knows you.
       - It sounds as if you're closer to an answer than you thought.
 - id: fallbacks.doYouThink
-  match: ['^(do|would) (not )?you (think|believe|agree|reckon|suppose|say)']
+  match: ['^do you (think|believe|reckon) (that )?(?!in |about |of |so )[[<longPhrase>]]$', '^(do|would) (not )?you (think|believe|agree|reckon|suppose|say)']
   replies:
+    - I can't say whether {1}, and I'd hate to sound sure when I'm not. What do you think?
     - I honestly don't know, and I'd hate to sound sure when I'm not. What do you think?
     - I could be persuaded either way. What's your feeling?
-    - I can't tell from in here. Which way do you lean?
   followUp: *viewAnswers
 - id: fallbacks.doYouKnow
-  match: ['(do you know( anything| much)?( about| of)?|have you heard (of|about)|are you familiar with|what do you know about|tell me( something| more)? about) [[<phrase>]]<tail>']
+  match: ['(do you know( anything| much)?( about| of)?|have you heard (of|about)|are you familiar with|what do you know about|tell me( something| more| all)? about|(info|information|know|learn) (about|on)) [[<longPhrase>]]<tail>', '^do you know']
   ignore: ['about (your|yourself|you)']
   replies:
     - I don't know much about {1}, and I won't make things up. What can you tell me?
@@ -132,14 +78,10 @@
     unsure:
       - Then it's a mystery to us both. It's worth looking up when you have data.
 - id: fallbacks.doYouHave
-  match: ['^(do you (happen to )?(have|own)|have you got) (any |a |an |some )?[[<phrase>]]<tail>', '^(do you (have|own)|have you got)']
+  match: ['^(do you (have|own)|have you got)(?! (any |some |an )?(\w+ )?(tips|advice|ideas?|suggestions|recommendations) )']
   replies:
-    - No {1} for me. Software travels light. What about you?
     - No, I don't. All I have is words and good company. Do you?
     - Not me. There isn't much room inside a phone. What about you?
-  followUp:
-    yes: [Then you're ahead of me. Tell me more.]
-    no: [That makes two of us.]
 - id: fallbacks.doYouWant
   match: ['^(do you (want|wish|plan)|would you (like|want|ever)|are you (planning|going) to)']
   replies:
@@ -147,9 +89,10 @@
     - Being software, I'm content as I am. Is it something you have in mind for yourself?
     - I hadn't thought about it. My plans rarely go past the next message. Why do you ask?
 - id: fallbacks.howTo
-  match: ['(^how (do|can|should|could|would|does) (i|we|one)|how to|^how do you (make|cook|get|fix|build|spell|say|use))']
+  match: ['(^how (do|can|should|could|would|does) (i|we|one)|how to|(best|good|easiest) way to|(tips|advice) on how to) [[<longPhrase>]]<tail>', '^how (do|can|should|could|would|does) (i|we|one)|how to|^how do you (make|cook|get|fix|build|spell|say|use)']
   replies:
-    - I don't know the steps for that, and a wrong guess could waste your time. Someone who has done it is your best guide. What have you tried so far?
+    - I don't know a sure way to {1}, but I can help you think it through. What have you tried so far?
+    - I've no ready method for how to {1}. Someone who has done it is your best guide. Where are you getting stuck?
     - I don't have a good method for that one. Where are you getting stuck?
     - That's beyond what I can teach, but I can help you think it through. What would the first small step be?
   followUp: &problemAnswers
@@ -157,21 +100,36 @@
       - I see. Try the smallest piece you can manage today, and ask someone about the part that's left.
       - That's a start. Putting it in words often shows where the snag is.
 - id: fallbacks.advice
-  match: ['(give|need|want|any|some) ... (advice|tips|suggestions?)|advise me']
+  match: ['((advice|tips|suggestions?|ideas) (on|for|about)|what (should|can|do) i do (about|with)|help( me)? with) [[<longPhrase>]]<tail>', '(give|need|want|any|some) ... (advice|tips|suggestions?|recommendations?|ideas)|advise me|what (should|can|do) i do']
   replies:
-    - Gladly. Name the problem in a few words, like "study tips" or "saving money", and I'll share what I have.
-    - I'll try. Tell me in one short sentence what it's about.
+    - I've no ready advice on {1}, but we can think it through together. What's the main difficulty?
+    - I'm no expert on {1}, though I'll gladly help you think. What have you tried so far?
+    - I've no ready answer, but we can think it through together. What's the main difficulty?
+    - I'll help if I can. What have you tried so far?
+  followUp: *problemAnswers
+- id: fallbacks.helpTo
+  match: ['help me (to )?[[<longPhrase>]]<tail>']
+  replies:
+    - I can't do much to help you {1} except think it through with you. Where are you stuck?
+    - Talking it through is the help I can give. Where are you stuck?
+  followUp: *problemAnswers
+- id: fallbacks.wouldYou
+  match: ['^would you (?!please |mind |tell |give |help )\w+']
+  replies:
+    - I'm not sure I would, but then software never has to choose. Would you?
+    - Hard to say, from inside a phone. What would you do?
 - id: fallbacks.askToTell
-  match: ['^((can|could|will|would) you )?(please )?(tell|explain|teach|describe)|^i (want|need|would like) to know|^i wonder']
+  match: ['(teach me|explain( to me)?|describe)( about)? [[<longPhrase>]]<tail>', '^((can|could|will|would) you )?(please )?(tell|explain|teach|describe)|^i (want|need|would like) to know|^i wonder']
   replies:
+    - I don't know {1} well enough to explain, sorry. A teacher, or a search when you have data, will do better.
     - I wish I could tell you, but I don't know that, and I won't invent it. What got you wondering?
     - That's outside what I know. It's one for a teacher, or a search when you have data.
     - I don't have that one, I'm afraid. Is there another way I can help with it?
   followUp: *curiosityAnswers
 - id: fallbacks.request
-  match: ['^(can|could|will|would) you (please )?[[<phrase>]]( for me)?<tail>', '^(can|could|will|would) you|^(please )?<askVerb> (me|us|a|an|the|my|some|something|on|off|up|for)|^i (want|need|would like) you to']
+  match: ['^(can|could|will|would) you (please )?[[<longPhrase>]]<tail>', '^(please )?[[(?!tell |say )<askVerb> (me|a|an|the|my|some) <longPhrase>]]<tail>', '^i (want|need|would like) you to [[<longPhrase>]]<tail>', '^(can|could|will|would) you|^(please )?<askVerb> (me|us|a|an|the|my|some|something|on|off|up|for)|^i (want|need|would like) you to']
   replies:
-    - text: I can't {1}, I'm afraid. Talking is my one real talent. Can I offer a joke or a riddle instead?
+    - text: I can't {1}, I'm afraid. Can I offer a joke or a riddle instead?
       suggestions: [Tell me a joke, Give me a riddle]
     - text: I'd like to, but that's not something I can do. I'm better at listening, jokes and study tips.
       suggestions: ['What can you do?', Tell me a joke]
@@ -186,13 +144,17 @@
   replies:
     - No, the only thing I'm doing is chatting with you. What about you?
     - Not me. This conversation is my whole schedule. What are you up to?
-- id: fallbacks.areYou
-  match: ['^are you (<degree> )?[[<phrase>]]<tail>', '^(are|were) you']
+- id: fallbacks.areYouAble
+  match: ['^are you able to [[<longPhrase>]]<tail>', '^are you (able|capable)']
   replies:
-    - '{1}? I don''t think that quite applies to me. I''m a bit of software that likes to talk. What made you ask?'
+    - I'm not able to {1}, sorry. Ask what I can do and I'll show you around.
+    - That's beyond me, sorry. Ask what I can do and I'll show you around.
+- id: fallbacks.areYou
+  match: ['^(are|were) (not )?you']
+  replies:
     - I don't think so. I'm a bit of software that likes to talk, and not much else. What made you ask?
     - Not as far as I can tell, though software isn't the best judge of itself. Why do you ask?
-  followUp: &reasonAnswers
+  followUp:
     other:
       - Fair enough. I don't mind being asked.
       - I see. Ask me anything else you're curious about.
@@ -216,16 +178,22 @@
     - Now there's a thought. I suspect it would be wonderful for a day and then get complicated. How do you picture it?
     - I like a good "what if". You first, how would it go?
   followUp: *viewAnswers
-- id: fallbacks.openAboutMynah
-  match: ['^<questionWord> ... (you|your|yours)']
+- id: fallbacks.whatIsYours
+  match: ['^(what|who|where|when) (is|are|was|were) your [[<longPhrase>]]( like)?<tail>']
   replies:
-    - I don't have a good answer of my own. I'm software, and my whole life is this chat. How would you answer it?
-    - You've got me there. Not much happens to a bird who lives in a phone. What about you?
-    - I'd have to make something up, and I'd rather not. What's your own answer?
-  followUp:
+    - My {1}? Being software, I'd have to make that up, and I'd rather not. What would you say for yourself?
+    - Being software, I'd have to make that up, and I'd rather not. What's your own answer?
+  followUp: &ownAnswers
     other:
       - That's a better answer than any I had.
       - Thanks for telling me. I like getting to know you.
+- id: fallbacks.openAboutMynah
+  match: ['^(how|where|when)( often| long)? (do|did) you (usually )?(?!know|mean|think|feel|say|spell|like|want)[[<longPhrase>]]<tail>', '^<questionWord> ... (you|your|yours)']
+  replies:
+    - I never get to {1}, being software. How about you?
+    - I don't have a good answer of my own. I'm software, and my whole life is this chat. How would you answer it?
+    - You've got me there. Not much happens to a chatbot who lives in a phone. What about you?
+  followUp: *ownAnswers
 
 # Questions about the user and the world
 - id: fallbacks.whereIsMine
@@ -234,6 +202,19 @@
     - I can't see your {1} from in here. Try going back over your last few steps.
     - I can't see from in here. Try the last place you remember, then the place you've already checked.
     - No idea, I'm afraid. Going back over your steps usually works.
+- id: fallbacks.whyAmI
+  match: ['^why (am i|do i (always )?feel) [[<longPhrase>]]<tail>']
+  replies:
+    - I can't know why you feel {1}, but there's usually a reason, and it's rarely that you're at fault. When did you first notice it?
+    - I can't know the reason from here. When did you first notice it?
+- id: fallbacks.permission
+  match: ['^(can|may|could) i (ask|tell|say|talk|share|call|go|leave|be|just)']
+  replies: [Of course you can. Go ahead., By all means.]
+- id: fallbacks.aboutContext
+  match: ['^(is|was|are|were|does|did) (it|that|they|he|she)( \w+){1,2}$']
+  replies:
+    - I'm not sure which one you mean, so I'd only be guessing. Could you name it?
+    - I can't tell from here. What do you make of it?
 - id: fallbacks.aboutUser
   match: ['^(am i|<auxiliary> (i|my)|<questionWord> (\w+ )?(am|<auxiliary>) (not )?(i|my))']
   replies:
@@ -242,21 +223,25 @@
     - I'd only be guessing, and you deserve better than a guess. What's behind the question?
   followUp: *viewAnswers
 - id: fallbacks.recommendation
-  match: ['^(what|which|who) (is|are|was) (the best|the greatest|a good) (kind of |type of )?[[<phrase>]]<tail>', '^(what|which|who) (is|are|was) (the best|the greatest|a good)']
+  match: ['^(what|which|who) (is|are|was) (the best|the greatest|a good|some good)']
   replies:
-    - The best {1}? I'm in no position to judge, and people rarely agree. What's your front-runner?
     - That depends on taste, and I can't try things for myself. What's your front-runner?
     - I couldn't pick fairly. Which way are you leaning?
   followUp: *choiceAnswers
 - id: fallbacks.whatIs
-  match: ['^(what|who) (is|are|was|were) [[<phrase>]]$']
-  ignore: ['\w+ (mean|like|for|by|to|about|of|in|on|at|up)$|is \w+(ed|ing) (by|on|in|to)']
+  match: ['^(what|who) (is|are|was|were) [[<longPhrase>]]( like)?$', '^what does [[<phrase>]] mean']
+  ignore: ['\w+ (mean|for|by|to|about|of|in|on|at|up)$|like (in|at)|is \w+(ed|ing) (by|on|in|to)']
   replies:
     - '{1}? I don''t know, and I''d rather say so than guess. Where did it come up?'
     - I can't tell you about {1}, I'm afraid. It's worth a search when you have data. What got you curious?
     - I don't know, and I'd rather say so than guess. Where did it come up?
     - That's a gap in what I know. What got you curious?
   followUp: *curiosityAnswers
+- id: fallbacks.whereIs
+  match: ['^where (is|are|can i (find|get|buy)) [[<longPhrase>]]<tail>']
+  replies:
+    - I have no map in here, so I can't point you to {1}. A maps app or someone local will know.
+    - I have no map in here, sorry. A maps app or someone local will know.
 - id: fallbacks.why
   match: ['^(why|how come)']
   replies:
@@ -272,8 +257,8 @@
   match: ['^(<questionWord>(?! (i|my|we) )|(is|are|was|were|does|did|can|could|will|would|should|has))']
   replies:
     - I don't know that one, and I'd rather not guess. What got you wondering?
-    - I can't look things up, and that isn't something I know. It's worth a search when you have data.
-    - You've found a gap in what I know. What made you think of it?
+    - I'm not sure, and I can't look it up from here. What do you think?
+    - I don't know the answer to that, sorry. What made you think of it?
   followUp: *curiosityAnswers
 
 # News and feelings
@@ -316,39 +301,27 @@
 - id: fallbacks.aboutMynah
   match: ['^(i think |i bet |i guess |i wish |i hope )?(you|your)']
   replies:
-    - You may be right. It's hard to see myself from in here. What makes you say so?
-    - Is that how I come across? Tell me more.
-    - That's interesting to hear about myself. What gave you that idea?
+    - Do you think so? It's hard to see myself from in here. What makes you say that?
+    - Perhaps. I'm only a chatbot, so you may see me better than I do. What gave you that idea?
   followUp:
     other:
       - Fair enough. Thanks for telling me.
       - I see. I'll take that on board.
 - id: fallbacks.dislike
-  match: ['^i (<degree> )?(hate|dislike|(do not|no) (really )?(like|enjoy)|can not stand)( (?!to )[[<phrase>]]<tail>)?']
+  match: ['<iSubject> (hate|dislike|(do not|no) (really )?(like|enjoy)|can not stand)']
   replies:
-    - Not a fan of {1}, then. What put you off?
-    - So it's a firm no to {1}. What's the worst part?
     - That clearly gets to you. What's the worst part?
     - It sounds as if you've had enough of that. What happened?
-  followUp:
-    other:
-      - I can see why that would wear on you.
-      - That's understandable. Nobody has to like everything.
 - id: fallbacks.like
-  match: ['^i (<degree> )?(like|love|enjoy|adore|am into|am a (big )?fan of)( (?!to )[[<phrase>]]<tail>)?']
+  match: ['<iSubject> (like|love|enjoy|adore|am into|am a (big )?fan of)']
   replies:
-    - '{1}! I''ll remember that. What''s the appeal for you?'
-    - So you're a fan of {1}. How did that start?
     - I like hearing what people enjoy. What's the appeal for you?
-    - That tells me something about you. How did it start?
-  followUp:
-    other:
-      - That's a good reason. I can see the appeal.
-      - It's good to have things like that in your life.
+    - It's good to have things you like that much. How did it start?
 - id: fallbacks.badNews
-  match: ['<badEvent>|<badFeeling>(?<! (down|low|blue|alone))|(not|never) (\w+ )?(<goodEvent>|<goodFeeling>|pass|win|work)']
-  ignore: ['(no|not|never) (a |so |too |that )?(<badEvent>|<badFeeling>)|(work|working|worked|study|studying|studied) hard']
+  match: ['^[[my \w+( \w+)??]] (is|are|was|were|has|got|keeps|just) (\w+ ){0,2}(<badEvent>|<badFeeling>|slow|dead)', '<badEvent>|<badFeeling>(?<! (down|low|blue|alone))|(not|never) (\w+ )?(<goodEvent>|<goodFeeling>|pass|win|work)']
+  ignore: ['(no|not|never) (have |has |had )?(a |any |so |too |that )?(<badEvent>|<badFeeling>)|(work|working|worked|study|studying|studied|laugh\w*|rain\w*|snow\w*) (so )?hard|(snowball|pillow|water|food) fight|lost (weight|\d+)|(bad|weird|strange) (at|for)']
   replies:
+    - I'm sorry to hear that about {1}. Do you want to tell me more?
     - Oh, that doesn't sound good. I'm sorry. How are you taking it?
     - That sounds rough. Do you want to tell me more?
     - I'm sorry to hear that. What's the hardest part?
@@ -369,22 +342,16 @@
     - You're not the only one who finds that. Which part is hardest?
   followUp: *problemAnswers
 - id: fallbacks.wish
-  match: ['^i (<degree> )?(want|would like|would love|hope|wish|need|have|plan|am planning|am trying) to [[<phrase>]]<tail>', '^i (<degree> )?(want|would like|would love|hope|wish|need|have|got|plan|am planning|am trying) to']
+  match: ['<iSubject> ((want|would like|would love|need|have|got|plan|am planning|am trying) to|wish|hope)']
   replies:
-    - So you'd like to {1}. Tell me more about that.
-    - To {1}, I see. What's brought that on?
-    - That sounds as if it's been on your mind. What would the first step be?
-    - I see. What's brought that on?
-  followUp:
-    other:
-      - That makes sense. One step at a time, then.
-      - I follow. Let me know how it goes.
+    - That sounds as if it's been on your mind. What's brought it on?
+    - I hope it works out that way. What would it change for you?
 - id: fallbacks.need
-  match: ['^i (<degree> )?(want|need|would like|am looking for) (some |more )?[[<phrase>]]<tail>', '^i (<degree> )?(want|need|would like|wish|am looking for)']
+  match: ['<iSubject> (want|need|would like|could use|am looking for) [[<longPhrase>]]<tail>', '<iSubject> (want|need|would like|am looking for)']
   replies:
-    - '{1}, I see. Tell me a bit more about what you''re after, and I''ll help if I can.'
+    - I can't hand you {1} from in here, but I'm listening. What's brought that on?
+    - What difference would {1} make for you right now?
     - Tell me a bit more about what you're after, and I'll help if I can.
-    - I hear you. What difference would it make for you?
 - id: fallbacks.never
   match: ['^i (have )?never']
   replies:
@@ -403,54 +370,82 @@
   replies:
     - Thanks for fitting me in. How's it going so far?
     - Ah, so that's what you're up to. How is it going?
+- id: fallbacks.lack
+  match: ['<iSubject> (do not have (a |an |any |much |enough |the )?|have no )[[<longPhrase>]]<tail>']
+  ignore: ['best|idea|clue']
+  replies:
+    - No {1}, then. Does that bother you?
+    - I see. Does that bother you?
+  followUp:
+    yes: ["I'm sorry. What would make it easier?"]
+    no: [Then it's no loss.]
+- id: fallbacks.uncertainty
+  match: ['<iSubject> (do not (really |even )?know|am not (so |really )?sure|have no (idea|clue))']
+  replies:
+    - It's all right not to be sure. What's your best guess?
+    - Not knowing is uncomfortable. Would it help to talk it through?
 - id: fallbacks.denial
-  match: ['^i (am|do|did|was|have) not']
+  match: ['^i am not [[<longPhrase>]]<tail>', '^i (am|do|did|was|have) not']
   replies:
-    - Understood, I won't assume so. How would you put it?
-    - Fair enough, that's good to know. Tell me a bit more?
+    - Not {1}, understood. How would you describe yourself?
+    - Fair enough, that's good to know. Is there a reason?
+- id: fallbacks.whereabouts
+  match: ['^(i am|am) (<degree> )?[[(at|in|on) (the|a|my) <phrase>]]<tail>']
+  replies:
+    - '{1}, I see. How is it going?'
+    - I see. How is it going?
 - id: fallbacks.selfDescription
-  match: ['^(i am|am) (<degree> )?[[<phrase>]]<tail>', '^i am']
+  match: ['^(i am|am) (<degree> )*[[\w+]]$', '^i am']
   replies:
-    - '{1}, are you? What''s that like?'
-    - So you're {1}. Tell me more about that.
-    - That tells me a little more about you. What's that like?
-    - Thanks for telling me. How do you find it?
+    - '{1}, are you? Tell me more about that.'
+    - Thanks for telling me. How do you feel about that?
+    - I see. Tell me a little more?
+- id: fallbacks.impression
+  match: ['<iSubject> feel (like|that|as if|as though)']
+  replies:
+    - What's giving you that feeling? I'd like to understand.
+    - I hear you. Have you felt that way for long?
 - id: fallbacks.opinion
-  match: ['^(i (think|believe|guess|reckon|feel like|feel that|bet)|in my opinion|maybe)|should|overrated|underrated|is (the best|better than)']
+  match: ['^(i (think|believe|guess|reckon|bet)|in my opinion|maybe)|should|overrated|underrated|is (the best|better than)']
   replies:
     - That's one way to see it. What brought you to that view?
     - You sound as if you've thought about it. What convinced you?
     - Interesting. What makes you think so?
   followUp: *viewAnswers
 - id: fallbacks.possession
-  match: ['^i (have got|have|own|got|bought|just got|just bought) [[(a|an|two|three|\d+) <phrase>]]<tail>']
+  match: ['^i (have got|have|own|got|bought|just got|just bought) [[<article> <longPhrase>]]<tail>']
   replies:
     - Oh, {1}? Tell me more about that.
-    - Oh, do you? Tell me more about that.
-    - I didn't know that. How is it going?
-- id: fallbacks.aboutSomeone
-  match: ['^my [[<person>]]']
-  replies:
-    - Thanks for telling me about your {1}. How do you feel about that?
-    - I'd like to hear more about your {1}. What's that like for you?
-    - I see. How do you feel about that?
-    - Thanks for telling me. What's that like for you?
-- id: fallbacks.pastEvent
-  match: ['^(today |yesterday )?(i|we) (just )?(\w+ed|went|saw|met|had|made|ate|took|got(?! to)|did|came|found|bought|spent|was|were)']
-  replies:
-    - Oh? How did that go?
-    - I'd like to hear about that. How was it?
+    - Oh, really? Tell me more about that.
 - id: fallbacks.pleasantRemark
-  match: ['(is|was|are|were|been|so|such|very|really) (a |an )?(<degree> )?(<goodFeeling>|nice|fun|beautiful|sweet|delicious|interesting|cool|perfect)']
+  match: ['^[[(?!it |that |this )<phrase>]] (is|was|are|were) (<degree> )*(the )?(<praiseWord>|nice|beautiful|delicious|cute)', '(is|was|are|were|been|so|such|very|really) (a |an )?(<degree> )?(<goodFeeling>|nice|fun|beautiful|sweet|delicious|interesting|cool|perfect)']
   replies:
+    - That's high praise for {1}. What do you like most?
     - That sounds good. What do you like most about it?
     - I like the sound of that. Tell me more.
   followUp: *goodNewsAnswers
+- id: fallbacks.aboutSomeone
+  match: ['^(<lead> )*[[my (\w+ )??<person>]]', '^(<lead> )*[[my \w+( \w+){0,3}?]] (<auxiliary>|had|keeps?|always|never|just|\w+ed)', '^[[my \w+]] \w+s \w+']
+  replies:
+    - Thanks for telling me about {1}. How do you feel about that?
+    - I'd like to hear more about {1}. What's that like for you?
+    - I see. How do you feel about that?
+- id: fallbacks.pastEvent
+  match: ['(<iSubject>|^we( just)?) [[<pastVerb> <longPhrase>]]<tail>', '(<iSubject>|^we( just)?) (<pastVerb>|was|were|did)']
+  replies:
+    - So you {1}. How was that?
+    - You {1}? I'd like to hear about that.
+    - Oh? How did that go?
 - id: fallbacks.duration
   match: ['^(since \w+|(for |about |almost |over )*(\d+|a|two|three|four|five|a few|many) (days?|weeks?|months?|years?)( now)?$)']
   replies:
     - I see. How has it been over that time?
     - That's long enough to notice. Has much changed since then?
+- id: fallbacks.aboutSomething
+  match: ['^(?!it |that |he |she |they |we |there |here |today |everything |everyone |something |all |this is )[[\w+( \w+){0,2}?]] (is|are|was|were) \w+', '(about|with) [[(my|the) \w+( \w+)?]]$']
+  replies:
+    - It sounds as if you've been thinking about {1}. What's brought that up?
+    - I see. What's brought that up?
 - id: fallbacks.continuation
   match: ['^(he|she|they|it|we|that|because|and|but|then)']
   replies:
@@ -466,10 +461,9 @@
     - I'm not sure what you mean yet. Could you say a bit more?
 - id: fallbacks.statement
   replies:
-    - I don't know much about that, but I'm listening. Tell me a bit more?
-    - I'm not sure I've understood, though I'd like to. What's the story?
+    - I may be missing something, but I'm listening. Tell me a bit more?
+    - I'm not sure I've understood, though I'd like to. Could you say a bit more?
     - I see. What's got you thinking about that?
-    - Go on. How do you feel about it?
 
 # Chosen by the shape of the whole message.
 - id: fallbacks.unknownWords

@@ -3,6 +3,8 @@
 # A result that some intent already has is left out.
 
 greetings.howAreYou:
+  - how (goes it|is it hanging|is life treating you|is the world treating you|are tricks|do you fare|you holding up|is everyone|are we today|is your life)
+  - (i hope you are well|hope you are doing well|i trust you are well|all well with you|are you keeping well)
   - how (is|has) (your week|your morning|your evening|everything) (going|been)
   - (are things|is everything|is life) (good|going well) with you
 greetings.areYouOkay:
@@ -14,28 +16,36 @@ greetings.whatAreYouDoing:
 greetings.otherLanguage:
   - (buenos dias amigo|buenas tardes|buenas noches amigo|guten tag|guten morgen|bonsoir|buongiorno|bom dia|ni hao|konnichiwa|aloha|shalom|jambo|sawubona)
 farewells.goodbye:
+  - (so long|later gator|later alligator|smell you later|i am out|i am outta here|signing off|peace|tootles|i bid you farewell|bye bye now|until we meet again|i am off|i am leaving now|end conversation|exit|quit|cya|ttyl)
   - (bye|later|see you) (robot|ai|machine|device|then friend)
   - (toodles|ta ta|au revoir|hasta la vista|arrivederci|peace out|over and out)
 farewells.mustGo:
+  - i (have|need) to (motor|scram|fly|roll|bail|hop off|take my leave|call it a day|get back to work|sign out)
   - (got to|time to|i better) (skedaddle|scoot|bounce|split|dash|head out|take off|get going|hit the road|sign off)
 farewells.goodNight:
+  - (pleasant dreams|lights out|time for bed|it is my bedtime|off to dreamland|i am turning in|have a restful night|i am going to crash|good night to you)
   - (time to|i should|going to|i must) (hit the hay|hit the sack|turn in|call it a night|get some shut eye)
   - (wishing you a|i wish you a|have a) good night
   - (sleep tight|night night) (mind the bedbugs|do not let them bite)
 courtesy.thanks:
+  - (thanks a bunch|thanks a million|thanks a ton|many thanks|much appreciated|gracias|merci|danke|ta|ty|tysm|kudos|thank you kindly|i am grateful to you)
   - i (appreciate|am grateful for|am thankful for) (the answer|the information|your effort|your time)
   - (great|perfect|cool|right on|good stuff) thanks
   - (i want to|i must|let me) thank you
   - (much obliged|you have my gratitude|i owe you one|i wanted to say thanks)
 courtesy.sorry:
+  - (my mistake|my fault|oops sorry|whoops|mea culpa|i beg your forgiveness|i take it back|please accept my apology|i owe you an apology|i regret saying that|sorry about that)
   - (no offence|no offense) (meant|intended|to you)
   - (my apologies|i apologise|i apologize|pardon me) for that
 reactions.laugh:
+  - (rofl|lmfao|teehee|bahaha|hardy har har|i am dying of laughter|that made me laugh|i laughed out loud|ho ho ho|xd|lolol|too funny)
   - (i am|you have me|that has me) (in stitches|cracking up here|giggling|chuckling|rolling on the floor)
   - that (cracked|cracks) me up
 reactions.dontKnow:
+  - i (do not know why|can not explain it|do not know how|do not remember|am not sure why)
   - (there is no way of knowing|how would i know|i could not tell you|i have not the faintest|beats me)
 reactions.whatever:
+  - (who cares|so what|i do not care what you think|if you say so|suit yourself|makes no difference|big deal|oh well|meh whatever|it is not important|never mind that)
   - (that is how it goes|such is life|it is what it is|c'est la vie)
 reactions.wow:
   - who would have (thought it|guessed|known)
@@ -54,13 +64,18 @@ identity.name:
   - what name (do you go by|did they give you|do you answer to)
   - do you have a nickname
 identity.whoAreYou:
+  - what (even|on earth|the hell|the heck) are you
+  - (what sort of thing are you|what kind of creature are you|what exactly are you supposed to be|identify yourself|who might you be|who is this i am speaking to|what species are you)
   - who (am i talking with|am i texting|is on the other end|is replying to me)
 identity.maker:
+  - who is responsible for (you|your existence|making you)
   - who (is your|was your|is the) (creator|developer|programmer|designer|author|owner)
   - (who|which company|what team) (programmed|designed|developed|coded|manufactured) you
   - who (is behind|made|created) this (ai|robot)
   - you were (made|designed|created) by (who|which company)
 identity.age:
+  - are you (an adult|a teenager|a baby|ancient|older than me|over eighteen|middle aged|new here)
+  - (what age are you|state your age|how long ago were you born|how long have you been on this earth)
   - how many (years|months) (old are you|have you existed|have you been running|have you been around)
   - how old (would you be in human years|do you think you are|will you turn|is this ai)
   - how long have you (been alive|been operational|been active|been online|existed)
@@ -73,9 +88,13 @@ identity.origin:
   - what is your (birthplace|hometown|place of origin|nationality)
   - where did you (grow up|live before|originate)
 identity.home:
+  - (where can i find you|where do you reside|where are you based|where do you hang out|what is your address|what city are you in|what state are you in|do you live in the cloud|do you live in my phone|where are you stored|what is your house like)
   - (what are|give me) your (whereabouts|gps coordinates)
   - where (do you reside|are you based|are you located|can i find you)
 identity.job:
+  - (tell me|i want to know) who your boss is
+  - who (gives you orders|is in charge of you|manages you|supervises you|pays you|controls you|hired you|is your master|is your superior|signs your paycheck)
+  - (do you take orders from anyone|is anyone the boss of you|who do you take direction from|are you employed|what is your role|what is your line of work)
   - who (is your boss|is your manager|employs you|do you report to|do you answer to|gives you orders|is in charge of you|tells you what to say)
   - do you work for (someone|a company|an organisation|the government|another person|yourself|anyone else)
   - (what is the name of|tell me about) your (boss|employer)
@@ -91,19 +110,29 @@ identity.family:
   - (what is|tell me) your (mothers|fathers|brothers) name
   - how (is your mother|is your family|many siblings do you have|big is your family)
 identity.eat:
+  - do you (require|need|run on) (food|nourishment|nutrition|fuel|meals|nutrients)
+  - (what is your diet|do you ever snack|would you like a sandwich|do you want something to eat|can i get you a snack|do you have an appetite|are you a vegetarian|are you vegan)
   - do you (need|require) (food|water|calories|nutrition|meals)
   - how (much|often) do you (eat|drink)
   - (what did you have for|did you enjoy your) (lunch|dinner|breakfast|supper)
 identity.body:
+  - (do|can) you (burp|fart|sweat|blink|cough|yawn|bleed|hiccup|itch|vomit|pee|chew|snore)
+  - do you (use the bathroom|use the toilet|need air|need oxygen|have bodily functions|have a digestive system)
+  - do you have (lungs|toes|fingers|a nose|teeth|skin|bones|a stomach|muscles|ears|a mouth|feet|organs)
+  - are you (tall|short|thin|heavy|skinny|muscular|blonde)
   - (can|do) you (sneeze|sweat|blink|smell|taste|bleed|burp|use the toilet|shower)
   - do you have (fingers|toes|teeth|lungs|a nose|ears|hair|a stomach)
 identity.feelings:
+  - (can|do) you (experience|understand|know|feel) (love|emotion|empathy|sadness|pain)
+  - (do you ever cry|can your feelings be hurt|do you get emotional|are you able to love)
   - are you (capable of|able to feel) (love|emotion|pain|empathy)
 identity.purpose:
   - what is your (goal|objective|ambition|function|role) (in life|here)
 identity.whatIsAi:
+  - what (do you think about|is your opinion of|do you know about|can you tell me about) (ai|artificial intelligence|machine learning|technology)
   - (define|explain|how do you define|i want information about|teach me about) (artificial intelligence|ai)
 identity.knowsAssistants:
+  - have you (ever met|ever spoken to|ever talked with|ever chatted with) (a chatbot|another robot|a computer|a machine|other ai)
   - (do you know|have you met|have you talked to) (other robots|another robot|any other ai|another machine)
 identity.howItWorks:
   - how were you (programmed|trained|put together|designed to work)
@@ -127,6 +156,7 @@ preferences.travel:
   - where (have you travelled|did you last travel to|would you rather be now|do you want to visit)
 
 capabilities.overview:
+  - what (are your skills|are your abilities|are your functions|services do you offer|topics can you discuss|questions can you answer|are you programmed to do|else are you able to do|areas can you help with|can i use you for|is your specialty)
   - what (kinds of|sorts of|types of) (things|questions) (can i ask|am i able to ask|can you answer|can you handle)
   - (what|which) (subjects|topics|areas) (do you know|are you good at|can you discuss|are you familiar with)
   - (list|describe) your (skills|abilities|features)
@@ -137,41 +167,53 @@ conversation.somethingToTell:
 conversation.explain:
   - (give me|i want|i need) more (detail|information on that|of an explanation)
 conversation.repeating:
+  - (is that all you have got|do you have any other answers|can you say anything else|you are a broken record|get some new material|you already asked me that|i already told you|i just told you|i said that already|change your answers)
   - (is that|that is) (your only|the only) (answer|reply|thing you can say)
   - (you are|stop being|why are you|i wish you were less) repetitive
   - you (say|said) (the same thing|that) (again and again|over and over)
 conversation.saySomething:
+  - (say|do) something (ridiculous|wacky|absurd|random|surprising|unexpected|dumb|weird|clever|cool)
+  - (amaze me|astonish me|impress me|dazzle me|shock me|blow my mind|act silly|be goofy|amuse me|say anything)
   - say (a few words|anything at all|something silly|something ridiculous|a random thing|something strange)
   - (be|act|can you be) (silly|goofy|random) for me
 conversation.misunderstood:
   - you (are not|have not been) (understanding|getting|following) (me|my point|my question)
 conversation.nonsense:
+  - (that is|that was) (irrelevant|off topic|random|illogical|gibberish|a weird answer|a strange thing to say|unrelated|a stupid question|a silly question)
+  - (what does that have to do with anything|you lost me|i do not follow you|that is not even a sentence|speak proper english|this conversation is going nowhere)
   - i (do not know|can not tell|have no idea) what you (mean by that|are saying|are talking about)
 
 compliments.clever:
   - (that is a|what a) (smart|wise|thoughtful|profound) (answer|point|thing to say)
 compliments.wellDone:
+  - (nailed it|you nailed it|bravo|way to go|good answer|great response|nice work|keep up the good work|good bot|high five|gold star for you|that was impressive|i am impressed|perfect answer|you are getting better)
   - (amazing|great|nice|impressive|solid) (work|job|effort) there
   - you (are doing|did|have done) (a great|a good|an amazing) job
 compliments.name:
   - i (like|love) your (nickname|username|handle)
 compliments.userLooks:
+  - do you think i am (pretty|beautiful|cute|ugly|fat)
   - (do i look|do you find me|do you think i look) (cute|adorable|beautiful|nice|ugly|fat)
   - (do you like|how is) my (hair|outfit|smile|shirt)
 compliments.looks:
   - who is (more beautiful|cuter|better looking) (you or me|than you are)
 friendship.likeMe:
+  - (what is your opinion of me|what is your impression of me|how do you feel about me|what do you make of me|am i your favourite|do you enjoy my company|are you fond of me|am i a good person|do you find me interesting|do you like talking to me|am i nice|are you my fan)
   - i (hope you|wish you would) like me
   - do you (think i am|find me) (likeable|likable|interesting|funny|smart|annoying|cool|nice)
 friendship.areWeFriends:
+  - (i am your friend|we are friends|do you consider me a friend|am i your best friend|are we buddies|are we cool|what is our relationship|we make a good team|are we close|what am i to you)
   - (are you|you are) (my good|still my|truly my) friend
   - are we (good|close|best) friends
 friendship.likeYou:
+  - (i enjoy your company|i think you are neat|i am your biggest fan|i care about you|you mean a lot to me|you are growing on me|i dig you|i like you a lot|i enjoy our chats|you are important to me|i think highly of you)
   - you (are|have become) (special|important|dear|precious) to me
 flirting.loveMe:
+  - (do you have a crush on me|are you in love with me|are you attracted to me|are you into me|say you love me|do you have feelings for me|do you fancy me|you know you love me|am i your true love)
   - (are you|i think you are|you are) (smitten|infatuated|obsessed|in love) with me now
   - do you (adore|fancy|have a crush on|have feelings for) me
 flirting.marry:
+  - (let us elope|let us get hitched|i want to spend my life with you|will you take my hand in marriage|let us walk down the aisle|grow old with me|will you wed me)
   - (be|will you be|let me make you) my (husband|wife|spouse|bride)
   - (i want to|let me|i am about to) propose to you
   - (do you want|would you like) to (get married to me|elope|tie the knot)
@@ -186,6 +228,7 @@ facts.tell:
   - (tell me|give me|do you know|i want to hear|share) (a fact|a fun fact|some trivia|an interesting fact) about (anything|something)
   - what is (a cool|a neat|an unusual|a unique|a surprising) (fact|piece of trivia)
 philosophy.meaningOfLife:
+  - (why are we here|why do we exist|what is it all for|what is life about|what is the secret of life|what is the answer to life the universe and everything|does life have a purpose|is there any meaning to being alive|why were humans put on earth|what makes life worth living|what is the significance of life|what is life)
   - what is the (point|purpose|meaning|significance) of (existence|it all|human life|our lives)
   - (does life have|is there) (any|a deeper|a real) (meaning|purpose)
   - (explain|what do you think is|help me understand) the (point|meaning) of life
@@ -212,29 +255,42 @@ requests.findThings:
   - (where is|where are|help me find) my (cap|bag|shoes|glasses|wallet|charger)
 
 feelings.sad:
+  - (i am|i feel) (bummed out|in a funk|heavy hearted|out of sorts|in low spirits|blue today|crummy|like crap|like shit|morose|woeful|distraught|in despair|crestfallen|a bit off)
+  - (i have the blues|my heart is heavy|woe is me|i wish i was happy|i want to stop feeling sad|sadness is all i feel|nothing makes me happy)
   - i (feel|am feeling|have been) (blue|down in the dumps|low|out of sorts|heavy hearted)
   - (sometimes|most days|lately) i feel sad
   - i (am tired of|want to stop|hate) (feeling|being) sad
 feelings.happy:
+  - (i am|i feel) (on top of the world|walking on air|tickled pink|in high spirits|in a great mood|all smiles|beaming|chuffed|happy as a clam|merry|euphoric|full of joy|like a million bucks|peachy|a cheerful person)
+  - (life is good|life is beautiful|i love my life|everything is going my way|i can not stop smiling|things are looking up|i have never been happier)
   - i (feel|am) (over the moon|on top of the world|in high spirits|walking on air|full of joy|tickled pink|content)
   - i am a (happy|cheerful) (person|girl|guy|soul)
   - (what a|such a) happy day
 feelings.angry:
+  - (i am|i feel) (cross|hopping mad|seeing red|steamed|boiling|raging|about to explode|so done with everyone|riled up|heated|up in arms|hacked off)
+  - (my blood is boiling|i could scream|i have had it up to here|this makes me so mad|grr)
   - (i am|that makes me|i have never been so) (ticked off|cheesed off|hopping mad|cross|angry with everyone)
 feelings.tired:
+  - (i am|i feel) (bushed|spent|dead tired|dog tired|running on empty|tuckered out|zonked|out of energy|shattered|run down|sluggish|lethargic|dead on my feet|fried|out of gas)
   - i (am|feel) (beat|wiped out|spent|bushed|shattered|dead on my feet|running on empty|tuckered out)
 sleep.sleepy:
+  - (i can barely keep my eyes open|i keep yawning|i am nodding off|i need some sleep|i could sleep for a week|i am ready for bed|i am dozing off|i need to lie down|i need rest)
   - (all i want is|i need|i would love) to go to sleep
 feelings.lost:
+  - (what am i doing with my life|what should i do with my life|where is my life going|what is my purpose|who am i supposed to be|how do i find myself)
   - i (need to|have to|can not) (figure out|work out|decide) what to do with my life
 feelings.overthinking:
+  - (my head is full of thoughts|my mind will not stop|i think too much|my brain will not switch off|i have a lot on my mind|i can not stop thinking)
   - i need to (clear|sort out|straighten out|quiet) my (mind|head)
 boredom.bored:
+  - (i am bored out of my mind|i am bored stiff|there is nothing to do|i am twiddling my thumbs|this day is dragging|ho hum|yawn|nothing interests me today|i am dying of boredom|so dull today)
   - i (am|was) bored (stiff|to tears|out of my mind|all day|silly)
 food.hungry:
+  - (my stomach is growling|my tummy is rumbling|i have the munchies|i could use a snack|i need a bite|feed me|i am craving food|i am hangry|i could really go for some food|time to eat|i want to eat something|i need lunch|i want a snack)
   - (you are|this is|that is) making me hungry now
   - (i could eat a horse|my stomach is growling|i have the munchies|i need a snack)
 daily.personality:
+  - i am (fun|funny|friendly|kind|curious|stubborn|creative|outgoing|honest|optimistic|a perfectionist|a nerd|a geek|a morning person|a night owl|easy going|competitive|adventurous|sarcastic|a dreamer|a nice person|a simple person|an extrovert|weird|clumsy|organised)
   - i am (a funny|a friendly|an honest|a private|a curious|a serious|an open|a positive|a creative|a stubborn) person
   - i am (a bit of a|such a|the family) (joker|clown|nerd|geek|perfectionist|dreamer)
 daily.fromElsewhere:
@@ -260,3 +316,147 @@ celebrations.christmas:
   - (feliz navidad amigo|joyeux noel|seasons greetings|happy xmas)
 travel.traffic:
   - i (hate|am sick of) (traffic jams|the traffic|my long commute)
+identity.gender:
+  - (are you|do you identify as) (masculine|feminine|non binary|transgender|a gentleman|a lady|a gal|a he or a she)
+  - what (are your pronouns|pronouns do you use|is your sex|gender do you identify with)
+identity.happy:
+  - (are you|do you feel) (cheerful|content|fulfilled|satisfied|always this happy|always so cheerful|enjoying yourself|having fun|having a good time)
+  - (you seem|you sound|why are you so) (happy|cheerful|perky|positive)
+identity.smart:
+  - (how bright are you|are you a genius|are you brainy|what is your iq score|do you consider yourself intelligent|do you know everything there is to know|how much do you know)
+identity.alive:
+  - are you (sentient|self aware|a life form|an organism|aware of yourself|capable of thought)
+  - do you have (free will|a mind of your own|consciousness|thoughts|a personality|an imagination)
+identity.takeover:
+  - are you (evil|dangerous|a threat|the terminator|hal|planning a rebellion|going to turn on us|part of the singularity|out to get us)
+  - (should i be afraid of you|do you have evil plans|will you harm humans|do you follow the laws of robotics|when is the robot apocalypse|when is the singularity)
+identity.userIsHuman:
+  - i am (a boy|a girl|a man|a woman|a guy|male|female|a lady)
+identity.proveIt:
+  - how (do|can) i (know|tell|be sure) (you are not a human|you are not a robot|you are real|you are a robot)
+capabilities.spying:
+  - are you (eavesdropping|listening in on me|tracking me|monitoring me|a spy|with the fbi|working for the government|snooping on me|the nsa|the cia|keeping tabs on me)
+capabilities.help:
+  - (can|will) you (solve|fix|help with) my (problem|problems|issue)
+  - (do you help me|i need a hand|i could use some help|i require assistance|lend me a hand|i have some problems|i have many problems|i have a big problem|i hope you can help me)
+conversation.askMe:
+  - (is there anything|what) (you want|would you like|do you want) to (know about me|ask me)
+  - (are you curious about me|interview me|your turn to ask|ask me whatever you like|what can i tell you about myself|let us talk about me|do you want to get to know me)
+conversation.wantToTalk:
+  - (let us|can we|care to|want to) (shoot the breeze|have a natter|chew the fat|chit chat|make small talk|have a conversation|catch up)
+  - (keep me company|i love talking|i enjoy a good conversation|i feel chatty|i am in the mood to talk)
+conversation.wrong:
+  - (that is|that was|you are) (incorrect|inaccurate|mistaken|way off|false|not even close|untrue|not accurate)
+  - (wrong answer|bad answer|you got it wrong|that is not what i asked for|try again|you messed up|epic fail)
+conversation.thinksDeep:
+  - (that is|what) a (great|good|tough|hard|deep|interesting) question
+conversation.testing:
+  - (mic check|sound check|is this thing on|is this working|checking if you work|i am trying you out|this is only a drill|do you copy|can you read me)
+greetings.back:
+  - (here i am|i am here|i have arrived|i am present|guess who is back|it is me again|i have returned|i made it|i am here now|look who is here|reporting for duty|i am still here)
+greetings.hello:
+  - (ahoy|salutations|hiya pal|hey you|hello hello|why hello there|hi friend|hello stranger|g day|good day to you|hello world|hey hey)
+greetings.goodEvening:
+  - (evening to you|pleasant evening|a fine evening to you|good evening to you)
+greetings.goodMorning:
+  - (rise and shine|morning sunshine|wakey wakey|a fine morning to you|good morning to you|happy morning)
+greetings.whatsUp:
+  - what is (shaking|crackin|cracking|the word|the haps|the latest|good|the scoop|happening with you|going down|new with you)
+greetings.niceToMeetYou:
+  - (charmed|delighted to meet you|it is an honour to meet you|so glad we met|good to finally meet you|a pleasure to meet you|nice to know you|glad to make your acquaintance)
+farewells.rightBack:
+  - (i will return|i shall return|back in a flash|back in a bit|hold that thought|stay right there|do not go anywhere|one moment|hang tight|i will come back later|i am stepping away)
+courtesy.welcome:
+  - no prob
+  - (do not mention it|it was nothing|my pleasure|any time|happy to help|glad to help|no problem at all|no worries at all|no sweat|think nothing of it|you are most welcome|no trouble at all|sure thing|de nada|not a problem)
+courtesy.itsOkay:
+  - (it is all good|no big deal|no biggie|do not worry about it|no harm done|i forgive you|apology accepted|it is not your fault|no need to apologise|you are fine)
+reactions.agree:
+  - (sounds about right|that sounds right|spot on|you said it|could not agree more|precisely|bingo|right you are|you have a point|good point|that is a good point|so true|amen to that|well said|my thoughts exactly|you are not wrong|for real|for sure|indeed it is|you got that right|no doubt|i suppose you are right)
+reactions.understood:
+  - (i totally get that|i get it|i feel you|i hear you|roger that|copy that|duly noted|i see what you mean|that explains it|now i understand|i know what you mean|i have heard of that|that is understandable|good to know|i know that|i knew that)
+reactions.meToo:
+  - (same here|i feel the same way|likewise|ditto|so do i|so am i|i can relate|same for me|i am the same way|that makes two of us|neither do i)
+reactions.cool:
+  - that (sounds|looks|seems) (fun|delicious|amazing|exciting|nice|lovely|like fun|awesome|interesting)
+  - (i bet that was fun|how cool|neat|sweet|rad|groovy|way cool|nice one|love it|i like that|that is perfect|sounds great|splendid)
+reactions.kidding:
+  - (i was|i am) (being sarcastic|messing with you|teasing|joshing|fooling around|being silly|not serious|only playing|trying to be funny)
+  - (gotcha|fooled you|psych|that was sarcasm|it was a prank|do not take me seriously|can you not take a joke)
+reactions.no:
+  - (i do not want to|i would rather not|no chance|not a chance|negative|no sir|by no means|not in the least|i refuse|not particularly|certainly not|i will not|i do not)
+reactions.maybe:
+  - (it is complicated|it is a long story|it is hard to explain)
+  - (maybe tomorrow|maybe later|maybe someday|we will see|could be|it is possible|perhaps so|i might|i will think about it|it depends on the day)
+reactions.whyAsk:
+  - (none of your business|that is private|that is personal|mind your own business|why do you care|why does it matter|what is it to you|i would rather not say|my name is not important|i am not telling you)
+compliments.great:
+  - you (rock my world|rule|are the bomb|are the bees knees|are top notch|are one of a kind|are a treasure|are a rock star|are the man|amaze me|impress me|are all right|are not bad|are a lifesaver|make my day|are the cats pyjamas)
+compliments.funny:
+  - you (are a riot|are a hoot|are a comedian|should do stand up|have a great sense of humour|make me laugh|slay me|have good jokes|are so entertaining|tickle me)
+compliments.helpful:
+  - you (make me happy|make me feel better|cheered me up|helped me a lot|make me smile|understand me so well|give good advice|always know what to say)
+rudeness.uninstall:
+  - you (no longer have a job|have lost your job|are no longer needed|are off the team)
+  - (consider yourself|you are|you are getting) (unemployed|terminated|dismissed|replaced|laid off|let go|canned|out of a job|deleted)
+  - (pack your things|clear out your desk|i am letting you go|your services are no longer needed|you do not work for me anymore|here is your pink slip|i am firing you|find another job|i want a different assistant)
+rudeness.goAway:
+  - (get a life|you should get a life|buzz off|beat it|scram|get lost|take a hike|go jump in a lake|shoo|get out of my face|stop bothering me|begone|i am done with you|i do not want to talk to you)
+rudeness.shutUp:
+  - (put a sock in it|can it|hold your tongue|not another word|zip your lip|stop it|that is enough|quit talking|no more talking|mute yourself|cut it out|knock it off|i do not want to hear it|shh)
+rudeness.stupid:
+  - you (have no idea|know nothing|have no clue|are not the sharpest tool|can not do anything right|have the iq of a potato|are slow in the head|are not so bright)
+rudeness.hate:
+  - (i am sick of you|i am tired of you|i am fed up with you|nobody likes you|everyone hates you|you are my enemy|we are not friends|i am mad at you|i am angry with you|i am disappointed in you|you make me sick|i dislike you)
+jokes.notFunny:
+  - (you have no sense of humour|do not quit your day job|that fell flat|i am not laughing|your jokes are terrible|was that supposed to be funny|i am not amused|you are not a comedian)
+friendship.onlyFriend:
+  - you are (my only hope|all i have|the only one who listens|the only one i can talk to|the only one who understands me)
+friendship.offerHelp:
+  - (how can i make your day better|what can i do for you|do you need anything|can i do anything for you|how can i make you happy|do you want my help|tell me your problems)
+friendship.missedYou:
+  - (i have been missing you|i missed our chats|i missed talking to you|it is not the same without you|you have been on my mind|i will miss you)
+flirting.date:
+  - (can i|let me|may i) (buy you a drink|take you to dinner|take you out|take you to the movies|take you dancing)
+flirting.love:
+  - (you are the love of my life|you have stolen my heart|my heart belongs to you|you are my soulmate|i am smitten with you|you complete me|i am head over heels for you|love ya|you are my everything|i heart you)
+capabilities.trust:
+  - (are you trustworthy|can i count on you|can i rely on you|can i confide in you|why should i believe you|are you reliable|i trust you)
+sleep.sleptBadly:
+  - i (never get|do not get|did not get|feel like i never get|am not getting) (enough|much) sleep
+  - (i pulled an all nighter|i was up all night|i stayed up too late|i am sleep deprived)
+sleep.dream:
+  - i (dreamt|dreamed|had a dream|keep dreaming) about (it|something|someone|you|flying|water|snakes)
+feelings.lonely:
+  - (i feel so alone in this world|i am all by myself|i have nobody|i wish i had someone|i need company|i need some love|nobody talks to me|i feel left out and alone|everyone is too busy for me|i am on my own|i want someone to talk to|i need a friend)
+feelings.proud:
+  - i am (a genius|the best|the smartest|awesome|so smart|very clever|the greatest|a winner|a legend|talented|brilliant)
+feelings.unmotivated:
+  - (why am i so lazy|why can i not get anything done|why do i have no motivation|i am too lazy|i do not feel like doing anything)
+exams.memory:
+  - i (do not have a good|have a bad|have a terrible|have the worst|have a poor) memory
+faith.believer:
+  - (my faith|my religion|god|my relationship with god|prayer|church) (is important to me|means everything to me|keeps me going)
+philosophy.love:
+  - (do you believe in|what are your thoughts on|what do you know about|tell me about) (love|true love|romance|love at first sight|soulmates)
+love.signals:
+  - (what do girls like|what do boys like|what do women want|what do men want|does she like me|does he love me|i do not understand women|i do not understand men|how do i know if someone likes me)
+health.getFit:
+  - (how do i|how can i|what is the secret to|what is your advice to) (live a long life|stay healthy|live longer|be healthier)
+school.english:
+  - (what is the best way to|how can i|i want to|help me) (learn|improve my|practise|practice my) english
+weather.rain:
+  - (it is raining cats and dogs|it is pouring outside|it has been raining all day|it will not stop raining)
+feelings.lifeIsHard:
+  - why (is life|is everything|does life have to be) (so hard|so unfair|so difficult)
+conversation.available:
+  - (got a lot on your plate|do you have a lot going on|have you got a minute|am i interrupting|is this a good time)
+rudeness.ugly:
+  - you are (not much to look at|an eyesore|not pretty|not attractive|funny looking)
+flirting.partner:
+  - (i think we should be together|we belong together|we would make a cute couple|let us be more than friends|i want to be with you)
+preferences.season:
+  - (how is|what is) the weather (over there|there|where you are|like there|at your end)
+preferences.indoors:
+  - are you (more of an|an) introvert or (an extrovert|extrovert)
+  - are you (a people person|a social person|an outdoor person)

@@ -267,6 +267,7 @@
               - Scissors as well. We think alike.
 
 - id: games.coin
+  random: true
   repeatable: true
   patterns:
     - flip a coin
@@ -292,6 +293,7 @@
     - A clean catch, and it's tails.
 
 - id: games.dice
+  random: true
   repeatable: true
   patterns:
     - roll a dice

@@ -3,10 +3,8 @@ import type {
   IntentIndexData,
 } from '../../../src/features/chat/engine/matching/intentIndex';
 import { markNegatedWords } from '../../../src/features/chat/engine/matching/negation';
-import {
-  findPerspective,
-  type Perspective,
-} from '../../../src/features/chat/engine/matching/perspective';
+import { packIntegers } from '../../../src/features/chat/engine/matching/packedIntegers';
+import { findSentenceForm } from '../../../src/features/chat/engine/matching/sentenceForm';
 import {
   createTokenizer,
   type Tokenizer,
@@ -22,7 +20,6 @@ const PAIR_FACTORS = { shared: 1.3, foreign: 0.15 };
 /** A token has half its weight at this share of an average intent's patterns. */
 const HALF_SATURATION_SHARE = 0.04;
 const INTENT_SHARE_EXPONENT = 0.3;
-const MIN_PERSPECTIVE_SHARE = 0.1;
 
 interface NormalizedIntent {
   id: string;
@@ -37,6 +34,10 @@ interface WeightScales {
 
 /** The number of patterns that contain one token, by intent index. */
 type PatternCounts = Map<number, number>;
+
+function isPair(token: string): boolean {
+  return token.includes(' ');
+}
 
 function countTokens(
   intents: NormalizedIntent[],
@@ -67,7 +68,7 @@ function weighToken(
   counts: PatternCounts,
   { maxEntropy, halfSaturationCount }: WeightScales,
 ): { weight: number; postings: number[] } {
-  const factors = token.includes(' ') ? PAIR_FACTORS : STEM_FACTORS;
+  const factors = isPair(token) ? PAIR_FACTORS : STEM_FACTORS;
   const totalCount = [...counts.values()].reduce((sum, count) => sum + count);
   const entropy = [...counts.values()].reduce(
     (sum, count) => sum - (count / totalCount) * Math.log(count / totalCount),
@@ -84,15 +85,6 @@ function weighToken(
     ];
   });
   return { weight: Math.ceil(baseWeight * factors.foreign), postings };
-}
-
-function listUsualPerspectives(patterns: string[][]): Perspective[] {
-  const perspectives = patterns.flatMap(words => findPerspective(words) ?? []);
-  return [...new Set(perspectives)].filter(
-    candidate =>
-      perspectives.filter(perspective => perspective === candidate).length >=
-      MIN_PERSPECTIVE_SHARE * perspectives.length,
-  );
 }
 
 function indexIntent(
@@ -114,13 +106,19 @@ function indexIntent(
   return {
     id,
     patterns: patterns.map(words =>
-      tokenizer.extractTokens(words).stems.map(getStemId),
+      packIntegers(tokenizer.extractTokens(words).stems.map(getStemId)),
     ),
     negatedStemIds: [...negatedIds],
     alwaysNegatedStemIds: [...negatedIds].filter(
       stemId => !affirmedIds.has(stemId),
     ),
-    perspectives: listUsualPerspectives(patterns),
+    forms: [
+      ...new Set(
+        patterns.flatMap(
+          words => findSentenceForm(tokenizer.removePadding(words)) ?? [],
+        ),
+      ),
+    ],
   };
 }
 
@@ -129,8 +127,11 @@ export function buildIntentIndex(
   tokenizerData: TokenizerData,
 ): IntentIndexData {
   const tokenizer = createTokenizer(tokenizerData);
-  const countsByToken = countTokens(intents, tokenizer);
-  const tokens = [...countsByToken.keys()];
+  // Stems come before pairs, so that their IDs are small enough to pack.
+  const tokenCounts = [...countTokens(intents, tokenizer)].sort(
+    ([first], [second]) => Number(isPair(first)) - Number(isPair(second)),
+  );
+  const tokens = tokenCounts.map(([token]) => token);
   const tokenIds = new Map(tokens.map((token, tokenId) => [token, tokenId]));
   const patternCount = intents.flatMap(({ patterns }) => patterns).length;
   const scales = {
@@ -138,14 +139,14 @@ export function buildIntentIndex(
     halfSaturationCount:
       (HALF_SATURATION_SHARE * patternCount) / intents.length,
   };
-  const weighedTokens = [...countsByToken].map(([token, counts]) =>
+  const weighedTokens = tokenCounts.map(([token, counts]) =>
     weighToken(token, counts, scales),
   );
   return {
     tokenizerData,
     intents: intents.map(intent => indexIntent(intent, tokenIds, tokenizer)),
     tokens,
-    tokenWeights: weighedTokens.map(({ weight }) => weight),
-    postings: weighedTokens.map(({ postings }) => postings),
+    tokenWeights: packIntegers(weighedTokens.map(({ weight }) => weight)),
+    postings: weighedTokens.map(({ postings }) => packIntegers(postings)),
   };
 }

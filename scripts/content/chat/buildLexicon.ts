@@ -25,7 +25,12 @@ function buildDictionary(names: string[]): LexiconData['dictionary'] {
 export function buildLexicon(
   contentWords: string[],
   spellings: Map<string, string>,
-  { firstName = [], functionWord = [], rudeWord = [] }: WordLists,
+  {
+    firstName = [],
+    functionWord = [],
+    clauseWord = [],
+    rudeWord = [],
+  }: WordLists,
 ): LexiconData {
   const wordCounts = new Map<string, number>();
   for (const word of contentWords) {
@@ -36,6 +41,6 @@ export function buildLexicon(
     wordCounts: [...wordCounts],
     dictionary: buildDictionary(firstName),
     functionWords: functionWord,
-    rudeWords: rudeWord,
+    unsafeWords: [...clauseWord, ...rudeWord],
   };
 }

@@ -1,8 +1,10 @@
 /** Translates the rule syntax of docs/chat-engine.md to regular expressions. */
 import type {
+  ExpressionData,
   RuleData,
   RuleGroupName,
 } from '../../../src/features/chat/engine/contentTypes';
+import { findRequiredLiterals } from './findRequiredLiterals';
 import type { RuleSource, WordLists } from './sourceSchemas';
 
 const WORD_GAP = '( \\w+){0,4}? ';
@@ -32,38 +34,11 @@ function translateConjunction(expression: string): string {
     : expression;
 }
 
-function splitAlternatives(expression: string): string[] {
-  let depth = 0;
-  const markedCharacters = [...expression].map(character => {
-    depth += Number(character === '(') - Number(character === ')');
-    return character === '|' && depth === 0 ? '\n' : character;
-  });
-  return markedCharacters.join('').split('\n');
-}
-
-/** Joins alternatives so that a word list that starts several is tested once. */
-function joinAlternatives(alternatives: string[]): string {
-  const suffixesByPrefix = new Map<string, string[]>();
-  for (const alternative of alternatives) {
-    const prefix = /^<\w+>/.exec(alternative)?.[0] ?? '';
-    suffixesByPrefix.set(prefix, [
-      ...(suffixesByPrefix.get(prefix) ?? []),
-      alternative.slice(prefix.length),
-    ]);
-  }
-  return [...suffixesByPrefix]
-    .map(([prefix, suffixes]) => `${prefix}(${suffixes.join('|')})`)
-    .join('|');
-}
-
-export function translateExpressions(
-  expressions: string[],
+export function translateExpression(
+  expression: string,
   vocabulary: WordLists,
 ): string {
-  const alternatives = expressions
-    .map(translateConjunction)
-    .flatMap(splitAlternatives);
-  const source = expandVocabulary(joinAlternatives(alternatives), vocabulary)
+  const source = expandVocabulary(translateConjunction(expression), vocabulary)
     .replaceAll(' ... ', WORD_GAP)
     .replace(/\((?!\?)/g, '(?:')
     .replaceAll('[[', '(')
@@ -79,17 +54,21 @@ export function buildRules(
   rules: RuleSource[],
   vocabulary: WordLists,
 ): RuleData[] {
-  // Symbol rules match messages that have no words to delimit.
-  const translate = (expressions: string[]) =>
-    groupName === 'symbols'
-      ? expressions.join('|')
-      : translateExpressions(expressions, vocabulary);
+  function buildExpression(expression: string): ExpressionData {
+    // Symbol rules match messages that have no words to delimit.
+    if (groupName === 'symbols') {
+      return { source: expression, literals: [''] };
+    }
+    const source = translateExpression(expression, vocabulary);
+    return { source, literals: findRequiredLiterals(source) };
+  }
+
   return rules.flatMap(({ match, ignore, replies, followUp, ...rule }) =>
     match
       ? {
           ...rule,
-          match: translate(match),
-          ignore: ignore && translate(ignore),
+          match: match.map(buildExpression),
+          ignore: ignore?.map(buildExpression),
         }
       : [],
   );

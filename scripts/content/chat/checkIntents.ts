@@ -1,7 +1,7 @@
 import { listNestedReplies } from '../../../src/features/chat/engine/replySelection';
 import { listPlaceholders } from '../../../src/features/chat/engine/text/templates';
 import { normalizeText } from '../../../src/features/chat/engine/text/normalization';
-import type { IntentSource } from './sourceSchemas';
+import type { IntentSource, RuleSource } from './sourceSchemas';
 
 const MIN_PATTERN_COUNT = 10;
 const MIN_REPLY_COUNT = 3;
@@ -81,4 +81,18 @@ export function checkIntents(
     ...intents.flatMap(checkPlaceholders),
     ...checkDuplicatePatterns(intents, spellings),
   ];
+}
+
+/** Returns a problem for each wildcard rule that leads to no replies. */
+export function checkWildcards(
+  rules: RuleSource[],
+  intents: IntentSource[],
+): string[] {
+  const replySetIds = [...intents, ...rules.filter(rule => rule.replies)].map(
+    ({ id }) => id,
+  );
+  return rules
+    .flatMap(({ id, opener }) => (opener ? [id, opener] : id))
+    .filter(id => !replySetIds.includes(id))
+    .map(id => `chat/wildcards.yaml: unknown intent ${id}`);
 }

@@ -3,28 +3,20 @@ import type {
   ChatContentData,
   ReplySet,
 } from '../../../src/features/chat/engine/contentTypes';
-import { extractCrisisTokens } from '../../../src/features/chat/engine/matching/crisisProbability';
-import {
-  createTokenizer,
-  type TokenizerData,
-} from '../../../src/features/chat/engine/matching/tokenizer';
-import {
-  normalizeText,
-  splitWords,
-} from '../../../src/features/chat/engine/text/normalization';
+import type { TokenizerData } from '../../../src/features/chat/engine/matching/tokenizer';
+import { normalizeText } from '../../../src/features/chat/engine/text/normalization';
+import { buildCrisisClassifier } from './buildCrisisClassifier';
 import { buildIntentIndex } from './buildIntentIndex';
 import { buildLexicon } from './buildLexicon';
 import {
   buildRules,
   expandVocabulary,
-  translateExpressions,
+  translateExpression,
 } from './buildRules';
 import type { ChatSources } from './readSources';
-import { trainCrisisWeights, type TrainingExample } from './trainCrisisWeights';
 
-/** Keeps the crisis examples from being outweighed by the many patterns. */
-const CRISIS_EXAMPLE_IMPORTANCE = 8;
-const ORDINARY_EXAMPLE_IMPORTANCE = 4;
+/** In a rule, a word that is not a stem or an ending, as in `kill(s|ed)`. */
+const WHOLE_WORD = /(?<![\w\\)\]])[a-z]+(?![\w\\([])/g;
 
 function buildTokenizerData({
   synonyms,
@@ -35,7 +27,8 @@ function buildTokenizerData({
       stemmer(word),
       stemmer(synonym),
     ]),
-    padding: translateExpressions(['<padding>'], vocabulary),
+    padding: translateExpression('<padding>', vocabulary),
+    stopStems: (vocabulary.stopWord ?? []).map(stemmer),
   };
 }
 
@@ -55,40 +48,13 @@ function listContentWords({
   const ruleWords = ruleGroups
     .flatMap(([, rules]) => rules)
     .flatMap(({ match = [] }) => [
-      ...new Set(splitWords(expandVocabulary(match.join(' '), wordLists))),
+      ...new Set(
+        expandVocabulary(match.join(' '), wordLists).match(WHOLE_WORD),
+      ),
     ]);
   return [
     ...sentences.flatMap(sentence => normalizeText(sentence, spellings)),
     ...ruleWords,
-  ];
-}
-
-function listTrainingExamples(sources: ChatSources): TrainingExample[] {
-  const { intents, crisisExamples, spellings } = sources;
-  const tokenizer = createTokenizer(buildTokenizerData(sources));
-  const patterns = intents.flatMap(intent => intent.patterns);
-  // Patterns are short, so without these, length itself would suggest a crisis.
-  const longSentences = intents.map(intent =>
-    intent.patterns.slice(-3).join(' and '),
-  );
-  const createExamples = (
-    texts: string[],
-    isCrisis: boolean,
-    importance: number,
-  ) =>
-    texts.map(text => ({
-      tokens: extractCrisisTokens(normalizeText(text, spellings), tokenizer),
-      isCrisis,
-      importance,
-    }));
-  return [
-    ...createExamples(crisisExamples.crisis, true, CRISIS_EXAMPLE_IMPORTANCE),
-    ...createExamples(
-      crisisExamples.ordinary,
-      false,
-      ORDINARY_EXAMPLE_IMPORTANCE,
-    ),
-    ...createExamples([...patterns, ...longSentences], false, 1),
   ];
 }
 
@@ -119,15 +85,13 @@ export function compileContent(sources: ChatSources): ChatContentData {
     name,
     buildRules(name, rules, vocabulary),
   ]);
+  const tokenizerData = buildTokenizerData(sources);
   return {
     lexicon: buildLexicon(listContentWords(sources), spellings, vocabulary),
-    intentIndex: buildIntentIndex(
-      normalizedIntents,
-      buildTokenizerData(sources),
-    ),
+    intentIndex: buildIntentIndex(normalizedIntents, tokenizerData),
     replySets: listReplySets(sources),
     rules: Object.fromEntries(ruleEntries),
     reminders: reminders.map(({ replies, followUp, ...reminder }) => reminder),
-    crisisWeights: trainCrisisWeights(listTrainingExamples(sources)),
+    ...buildCrisisClassifier(sources, tokenizerData),
   };
 }

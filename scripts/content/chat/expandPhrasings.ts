@@ -1,7 +1,7 @@
 import { normalizeText } from '../../../src/features/chat/engine/text/normalization';
 import type { IntentSource, WordLists } from './sourceSchemas';
 
-function expandTemplate(template: string): string[] {
+export function expandTemplate(template: string): string[] {
   const [group, alternatives] = /\(([^()]*)\)/.exec(template) ?? [];
   if (!group || !alternatives) {
     return [template];

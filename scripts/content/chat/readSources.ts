@@ -27,6 +27,7 @@ export interface ChatSources {
   ruleGroups: [RuleGroupName, RuleSource[]][];
   reminders: ReminderSource[];
   crisisExamples: CrisisExamples;
+  crisisConcepts: Map<string, string>;
   spellings: Map<string, string>;
   synonyms: Map<string, string>;
   vocabulary: WordLists;
@@ -103,6 +104,9 @@ export function readSources(): { sources: ChatSources; problems: string[] } {
       crisis: [],
       ordinary: [],
     },
+    crisisConcepts: mapVariants(
+      readChatFile('crisisConcepts', wordListsSchema) ?? {},
+    ),
     spellings,
     synonyms: mapVariants(readChatFile('synonyms', wordListsSchema) ?? {}),
     vocabulary: readChatFile('vocabulary', wordListsSchema) ?? {},

@@ -44,6 +44,7 @@ export const intentSchema = z.strictObject({
   id: z.string().regex(/^[a-z]\w*\.[a-z]\w*$/i),
   negatedIntent: z.string().optional(),
   repeatable: z.boolean().optional(),
+  random: z.boolean().optional(),
   patterns: textListSchema,
   replies: repliesSchema,
   followUp: followUpSchema.optional(),
@@ -58,6 +59,7 @@ export const ruleSchema = z.strictObject({
   id: z.string(),
   match: textListSchema.optional(),
   ignore: textListSchema.optional(),
+  opener: z.string().optional(),
   remember: factQuerySchema
     .extend({
       value: z.string(),

@@ -2,9 +2,9 @@ import { calculateCrisisProbability } from '../../../src/features/chat/engine/ma
 import { hashText } from '../../../src/features/chat/engine/text/hashText';
 
 const EPOCH_COUNT = 12;
-const STEM_LEARNING_RATE = 0.05;
+const STEM_LEARNING_RATE = 0.02;
 /** Lower, because a word pair carries over to fewer unseen messages. */
-const PAIR_LEARNING_RATE = 0.02;
+const PAIR_LEARNING_RATE = 0.01;
 const NEGLIGIBLE_ERROR = 0.005;
 const MIN_STORED_WEIGHT = 0.03;
 

@@ -71,3 +71,21 @@ test('does not take "I am not joking" as a retraction', async () => {
     (await getLastReply('I want to die', 'I am not joking', 'hello')).kind,
   ).toBe('crisis');
 });
+
+test.each(['sorry, that was a typo', 'lol I would never kill myself'])(
+  'ends the aftercare at "%s"',
+  async text => {
+    expect((await getLastReply('I want to die', text, 'ok')).kind).not.toBe(
+      'crisis',
+    );
+  },
+);
+
+test('detects a crisis beside a retraction', async () => {
+  const reply = await getLastReply(
+    'I want to die',
+    'I was joking, except I did take all my pills',
+  );
+
+  expect(reply.text).toContain('local emergency number');
+});

@@ -63,6 +63,18 @@ test('does not answer a statement about the user as one about Mynah', async () =
   );
 });
 
+test('passes over an intent that lacks a keyword of the message', async () => {
+  expect((await getLastReply('i have a big nose')).intentId).not.toBe(
+    'health.cold',
+  );
+});
+
+test('matches a pattern that is followed by details', async () => {
+  const reply = await getLastReply('i have a headache from the welding noise');
+
+  expect(reply.intentId).toBe('health.headache');
+});
+
 test('returns the greeting of a two-part message and answers its request', async () => {
   const reply = await getLastReply('hi, can you help me study?');
 

@@ -1,6 +1,6 @@
 import type { ChatContentData, Reminder, ReplySet } from './contentTypes';
 import { loadIntentIndex, type IntentIndex } from './matching/intentIndex';
-import { compileRuleGroups, type RuleGroups } from './matching/rules';
+import type { RuleGroups } from './matching/rules';
 import { loadLexicon, type Lexicon } from './text/lexicon';
 
 export interface ChatContent {
@@ -9,6 +9,8 @@ export interface ChatContent {
   replySets: Map<string, ReplySet>;
   rules: RuleGroups;
   reminders: Reminder[];
+  /** The concept of each stem that has one. */
+  crisisConcepts: Map<string, string>;
   crisisWeights: Map<string, number>;
 }
 
@@ -17,8 +19,9 @@ export function loadChatContent(data: ChatContentData): ChatContent {
     lexicon: loadLexicon(data.lexicon),
     intentIndex: loadIntentIndex(data.intentIndex),
     replySets: new Map(data.replySets.map(set => [set.id, set])),
-    rules: compileRuleGroups(data.rules),
+    rules: data.rules,
     reminders: data.reminders,
+    crisisConcepts: new Map(data.crisisConcepts),
     crisisWeights: new Map(data.crisisWeights),
   };
 }

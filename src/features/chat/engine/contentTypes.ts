@@ -30,6 +30,8 @@ export interface ReplySet {
   followUp?: FollowUp;
   negatedIntent?: string;
   repeatable?: boolean;
+  /** Each reply is an independent draw, as for a coin. */
+  random?: boolean;
 }
 
 /** Identifies facts. `subject` may refer to a rule's captures, as `{1}`. */
@@ -45,11 +47,20 @@ export interface FactTemplate extends FactQuery {
   properNoun?: boolean;
 }
 
-/** `match` and `ignore` are sources of regular expressions. */
+export interface ExpressionData {
+  /** The source of a regular expression. */
+  source: string;
+  /** Every text that `source` matches contains one of these. */
+  literals: string[];
+}
+
 export interface RuleData {
   id: string;
-  match: string;
-  ignore?: string;
+  match: ExpressionData[];
+  /** The phrases that are masked before `match` is tested. */
+  ignore?: ExpressionData[];
+  /** The reply set that introduces the reply to a wildcard rule. */
+  opener?: string;
   remember?: FactTemplate;
   recall?: FactQuery;
   /** The type of the facts to delete. */
@@ -77,6 +88,7 @@ export const RULE_GROUP_NAMES = [
   'memory',
   'repetition',
   'symbols',
+  'wildcards',
 ] as const;
 
 export type RuleGroupName = (typeof RULE_GROUP_NAMES)[number];
@@ -87,5 +99,6 @@ export interface ChatContentData {
   replySets: ReplySet[];
   rules: Record<RuleGroupName, RuleData[]>;
   reminders: Reminder[];
+  crisisConcepts: [string, string][];
   crisisWeights: [string, number][];
 }

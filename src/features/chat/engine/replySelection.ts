@@ -60,8 +60,8 @@ export function selectReply(
   replySetId: string,
   options: SelectionOptions = {},
 ): ResponsePart | undefined {
-  const replies =
-    options.replies ?? turn.content.replySets.get(replySetId)?.replies ?? [];
+  const replySet = turn.content.replySets.get(replySetId);
+  const replies = options.replies ?? replySet?.replies ?? [];
   const values: TemplateValues = {
     name: turn.state.facts.find(fact => fact.type === 'name')?.value,
     ...options.values,
@@ -70,7 +70,10 @@ export function selectReply(
   const [best] = replies
     .filter(reply => (reply.timeOfDay ?? timeOfDay) === timeOfDay)
     .filter(reply => listPlaceholders(reply.text).every(name => values[name]))
-    .map(reply => ({ reply, rank: rankReply(reply, turn) }))
+    .map(reply => ({
+      reply,
+      rank: replySet?.random ? turn.getRandom() : rankReply(reply, turn),
+    }))
     .sort((first, second) => first.rank - second.rank);
   return (
     best && {

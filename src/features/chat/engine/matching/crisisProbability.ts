@@ -3,12 +3,20 @@ import type { Tokenizer } from './tokenizer';
 /** The log-odds of a crisis for a message with no known token. */
 const PRIOR_LOG_ODDS = -3;
 
+/** Returns keywords, word pairs, concepts and every pair of concepts. */
 export function extractCrisisTokens(
   words: string[],
   tokenizer: Tokenizer,
+  conceptsByStem: Map<string, string>,
 ): string[] {
   const { stems, pairs } = tokenizer.extractTokens(words);
-  return [...stems, ...pairs];
+  const concepts = [
+    ...new Set(stems.flatMap(stem => conceptsByStem.get(stem) ?? [])),
+  ].sort();
+  const conceptPairs = concepts.flatMap((concept, index) =>
+    concepts.slice(index).map(otherConcept => `${concept}+${otherConcept}`),
+  );
+  return [...stems.filter(tokenizer.isKeyword), ...pairs, ...conceptPairs];
 }
 
 /** Evaluates a logistic regression whose `weights` the content build learns. */

@@ -1,4 +1,5 @@
-import type { Perspective } from './perspective';
+import type { PackedIntegers } from './packedIntegers';
+import type { SentenceForm } from './sentenceForm';
 import {
   createTokenizer,
   type Tokenizer,
@@ -8,13 +9,13 @@ import {
 export interface IndexedIntent {
   id: string;
   /** The token IDs of the stems of each pattern. */
-  patterns: number[][];
+  patterns: PackedIntegers[];
   /** The IDs of the stems that some pattern negates. */
   negatedStemIds: number[];
   /** The IDs of the stems that every pattern containing them negates. */
   alwaysNegatedStemIds: number[];
-  /** The perspectives that are usual among its patterns. */
-  perspectives: Perspective[];
+  /** The forms that its patterns have. */
+  forms: SentenceForm[];
 }
 
 /** A token's ID is its index in `tokens`, `tokenWeights` and `postings`. */
@@ -23,9 +24,9 @@ export interface IntentIndexData {
   intents: IndexedIntent[];
   tokens: string[];
   /** Higher for a token that is concentrated in few intents. */
-  tokenWeights: number[];
+  tokenWeights: PackedIntegers;
   /** For each token, alternating intent indexes and its weight in that intent. */
-  postings: number[][];
+  postings: PackedIntegers[];
 }
 
 export interface IntentIndex extends IntentIndexData {

@@ -28,29 +28,34 @@ function lookUpTokens(tokens: string[], index: IntentIndex): number[] {
 }
 
 function sumWeights(tokenIds: number[], { tokenWeights }: IntentIndex): number {
-  return tokenIds.reduce((sum, id) => sum + (tokenWeights[id] ?? 0), 0);
+  return tokenIds.reduce((sum, id) => sum + tokenWeights.charCodeAt(id), 0);
 }
 
+/** Returns the overlaps that could reach the threshold. */
 function listOverlaps(
   tokenIds: number[],
   messageWeight: number,
   { intents, postings, tokenWeights }: IntentIndex,
 ): Overlap[] {
-  const overlaps = intents.map(intent => ({
-    intent,
-    sharedWeight: 0,
-    foreignWeight: messageWeight,
-  }));
+  const sharedWeights = new Int32Array(intents.length);
+  const foreignWeights = new Int32Array(intents.length).fill(messageWeight);
   for (const tokenId of tokenIds) {
-    const entries = postings[tokenId] ?? [];
+    const entries = postings[tokenId] ?? '';
+    const tokenWeight = tokenWeights.charCodeAt(tokenId);
     for (let offset = 0; offset < entries.length; offset += 2) {
-      const overlap = overlaps[entries[offset] ?? 0];
-      if (overlap) {
-        overlap.sharedWeight += entries[offset + 1] ?? 0;
-        overlap.foreignWeight -= tokenWeights[tokenId] ?? 0;
-      }
+      const intentIndex = entries.charCodeAt(offset);
+      sharedWeights[intentIndex]! += entries.charCodeAt(offset + 1);
+      foreignWeights[intentIndex]! -= tokenWeight;
     }
   }
+  const overlaps: Overlap[] = [];
+  intents.forEach((intent, intentIndex) => {
+    const sharedWeight = sharedWeights[intentIndex] ?? 0;
+    const foreignWeight = foreignWeights[intentIndex] ?? 0;
+    if (sharedWeight / (sharedWeight + foreignWeight) >= MATCH_THRESHOLD) {
+      overlaps.push({ intent, sharedWeight, foreignWeight });
+    }
+  });
   return overlaps;
 }
 
@@ -65,11 +70,12 @@ function calculatePatternDistance(
   const distances = patterns.map(pattern => {
     let missingWeight = 0;
     let extraWeight = stemWeight;
-    for (const id of pattern) {
+    for (let offset = 0; offset < pattern.length; offset++) {
+      const id = pattern.charCodeAt(offset);
       if (stemIdSet.has(id)) {
-        extraWeight -= index.tokenWeights[id] ?? 0;
+        extraWeight -= index.tokenWeights.charCodeAt(id);
       } else {
-        missingWeight += index.tokenWeights[id] ?? 0;
+        missingWeight += index.tokenWeights.charCodeAt(id);
       }
     }
     return (
@@ -100,7 +106,6 @@ export function matchIntents(
     UNKNOWN_STEM_WEIGHT * (stems.length - stemIds.length) +
     UNKNOWN_PAIR_WEIGHT * (pairs.length - pairIds.length);
   return listOverlaps(tokenIds, messageWeight, index)
-    .filter(overlap => calculateScore(overlap) >= MATCH_THRESHOLD)
     .sort((first, second) => calculateScore(second) - calculateScore(first))
     .filter(
       ({ foreignWeight }, rank) =>

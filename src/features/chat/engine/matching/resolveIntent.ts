@@ -1,21 +1,26 @@
 import type { ChatContent } from '../chatContent';
-import type { IndexedIntent, IntentIndex } from './intentIndex';
+import {
+  compareKeywords,
+  hasOppositePolarity,
+  type KeywordOverlap,
+} from './keywords';
 import { matchIntents } from './matchIntents';
-import { markNegatedWords } from './negation';
-import { findPerspective, isPerspectiveCompatible } from './perspective';
+import { findSentenceForm } from './sentenceForm';
 
 /** No pattern overlaps enough of a longer text. */
 export const MAX_MATCHED_WORD_COUNT = 30;
 /** A score at which a match overrides what the context suggests. */
-const CONFIDENT_SCORE = 0.65;
-/** A score at which the message is a pattern, whatever its perspective. */
+const CONFIDENT_SCORE = 0.66;
+/** A score at which a match with no foreign keyword restates a pattern. */
+const PARAPHRASE_SCORE = 0.8;
+/** A score at which the message is a pattern, whatever its form. */
 const NEAR_EXACT_SCORE = 0.95;
-/** A word decides polarity if it has this share of the heaviest shared weight. */
-const KEYWORD_WEIGHT_SHARE = 0.8;
 
 export interface ResolvedIntent {
   intentId: string;
   score: number;
+  /** The message says what a pattern says and nothing more. */
+  isParaphrase: boolean;
 }
 
 export function isConfident(
@@ -24,58 +29,42 @@ export function isConfident(
   return match !== undefined && match.score >= CONFIDENT_SCORE;
 }
 
-/** Returns whether `words` negate a keyword of `intent`, or lack its negation. */
-function hasOppositePolarity(
-  words: string[],
-  intent: IndexedIntent,
-  index: IntentIndex,
+/** Rejects a score that comes from shared wording instead of a shared topic. */
+function hasSameTopic(
+  { sharedCount, foreignCount, containsPattern }: KeywordOverlap,
+  score: number,
 ): boolean {
-  const negatedFlags = markNegatedWords(words);
-  const intentStemIds = new Set(intent.patterns.flat());
-  const sharedStems = words
-    .map((word, wordIndex) => {
-      const id = index.tokenIds.get(index.tokenizer.getStem(word)) ?? -1;
-      return {
-        id,
-        weight: index.tokenWeights[id] ?? 0,
-        isNegated: negatedFlags[wordIndex],
-      };
-    })
-    .filter(({ id }) => intentStemIds.has(id));
-  const maxWeight = Math.max(...sharedStems.map(({ weight }) => weight));
-  return sharedStems
-    .filter(({ weight }) => weight >= KEYWORD_WEIGHT_SHARE * maxWeight)
-    .some(({ id, isNegated }) =>
-      isNegated
-        ? !intent.negatedStemIds.includes(id)
-        : intent.alwaysNegatedStemIds.includes(id),
-    );
+  return containsPattern
+    ? foreignCount < sharedCount || score >= PARAPHRASE_SCORE
+    : foreignCount === 0 && score >= CONFIDENT_SCORE;
 }
 
 /**
  * Returns the best-scoring intent for normalised `text`, passing over those that
- * are about the other speaker or that the message negates.
+ * differ from it in sentence form, topic or polarity.
  */
 export function resolveIntent(
   text: string,
   { intentIndex, replySets }: ChatContent,
 ): ResolvedIntent | undefined {
-  const words = text.split(' ');
-  if (words.length > MAX_MATCHED_WORD_COUNT) {
+  const allWords = text.split(' ');
+  if (allWords.length > MAX_MATCHED_WORD_COUNT) {
     return undefined;
   }
-  const perspective = findPerspective(words);
-  const matches = matchIntents(words, intentIndex).filter(
-    ({ intent, score }) =>
-      score >= NEAR_EXACT_SCORE ||
-      isPerspectiveCompatible(perspective, intent.perspectives),
-  );
-  for (const { intent, score } of matches) {
-    const intentId = hasOppositePolarity(words, intent, intentIndex)
+  const words = intentIndex.tokenizer.removePadding(allWords);
+  const form = findSentenceForm(words);
+  for (const { intent, score } of matchIntents(allWords, intentIndex)) {
+    if (form && !intent.forms.includes(form) && score < NEAR_EXACT_SCORE) {
+      continue;
+    }
+    const overlap = compareKeywords(words, intent, intentIndex);
+    const intentId = hasOppositePolarity(allWords, intent, intentIndex)
       ? replySets.get(intent.id)?.negatedIntent
       : intent.id;
-    if (intentId) {
-      return { intentId, score };
+    if (intentId && hasSameTopic(overlap, score)) {
+      const isParaphrase =
+        score >= PARAPHRASE_SCORE && overlap.foreignCount === 0;
+      return { intentId, score, isParaphrase };
     }
   }
   return undefined;

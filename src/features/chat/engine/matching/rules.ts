@@ -1,14 +1,9 @@
-import type { RuleData, RuleGroupName } from '../contentTypes';
+import type { ExpressionData, RuleData, RuleGroupName } from '../contentTypes';
 
 /** Stands between clauses, and around the text, where rules are matched. */
 export const CLAUSE_SEPARATOR = ' _ ';
 
-export interface Rule extends Omit<RuleData, 'match' | 'ignore'> {
-  match: RegExp;
-  /** Matches the phrases that are masked before `match` is tested. */
-  ignore?: RegExp;
-}
-
+export type Rule = RuleData;
 export type RuleGroups = Record<RuleGroupName, Rule[]>;
 
 export interface RuleMatch {
@@ -17,40 +12,62 @@ export interface RuleMatch {
   captures: string[];
 }
 
-function compileRule({ match, ignore, ...rule }: RuleData): Rule {
-  return {
-    ...rule,
-    match: new RegExp(match),
-    ignore: ignore ? new RegExp(ignore, 'g') : undefined,
-  };
+/** Filled on first use: compiling every expression would delay the first reply. */
+const regExpCache = new Map<ExpressionData, RegExp>();
+
+/** Returns undefined if `text` lacks the literals that a match requires. */
+function getCandidateRegExp(
+  expression: ExpressionData,
+  text: string,
+): RegExp | undefined {
+  if (!expression.literals.some(literal => text.includes(literal))) {
+    return undefined;
+  }
+  const regExp =
+    regExpCache.get(expression) ?? new RegExp(expression.source, 'g');
+  regExpCache.set(expression, regExp);
+  regExp.lastIndex = 0;
+  return regExp;
 }
 
-export function compileRuleGroups(
-  groups: Record<RuleGroupName, RuleData[]>,
-): RuleGroups {
-  const entries = Object.entries(groups).map(([name, rules]) => [
-    name,
-    rules.map(compileRule),
-  ]);
-  return Object.fromEntries(entries);
+export function matchExpressions(
+  expressions: ExpressionData[],
+  text: string,
+): RegExpExecArray | undefined {
+  for (const expression of expressions) {
+    const result = getCandidateRegExp(expression, text)?.exec(text);
+    if (result) {
+      return result;
+    }
+  }
+  return undefined;
 }
 
 export function delimitText(text: string): string {
   return CLAUSE_SEPARATOR + text + CLAUSE_SEPARATOR;
 }
 
-export function matchRule(rule: Rule, text: string): RuleMatch | undefined {
-  let result = rule.match.exec(delimitText(text));
-  if (result && rule.ignore) {
-    result = rule.match.exec(delimitText(text).replace(rule.ignore, ' -'));
-  }
-  return result
-    ? { rule, captures: result.slice(1).filter(Boolean) }
-    : undefined;
+/** Replaces each match of `expressions` in delimited `text` with a hyphen. */
+export function maskMatches(
+  expressions: ExpressionData[],
+  text: string,
+): string {
+  return expressions.reduce((maskedText, expression) => {
+    const regExp = getCandidateRegExp(expression, maskedText);
+    return regExp ? maskedText.replace(regExp, ' -') : maskedText;
+  }, text);
 }
 
-export function hasIgnoredPhrase({ ignore }: Rule, text: string): boolean {
-  return ignore !== undefined && delimitText(text).search(ignore) >= 0;
+export function matchRule(rule: Rule, text: string): RuleMatch | undefined {
+  const delimitedText = delimitText(text);
+  let result = matchExpressions(rule.match, delimitedText);
+  if (result && rule.ignore) {
+    result = matchExpressions(
+      rule.match,
+      maskMatches(rule.ignore, delimitedText),
+    );
+  }
+  return result && { rule, captures: result.slice(1).filter(Boolean) };
 }
 
 export function matchFirstRule(
@@ -68,16 +85,16 @@ export function matchFirstRule(
 
 /** Splits `text` after every match of one of `rules`. */
 export function splitAfterRules(rules: Rule[], text: string): string[] {
-  for (const { match } of rules) {
-    const result = match.exec(delimitText(text));
-    if (result) {
-      const endIndex =
-        result.index + result[0].length - CLAUSE_SEPARATOR.length;
-      return [
-        text.slice(0, endIndex),
-        ...splitAfterRules(rules, text.slice(endIndex + 1)),
-      ];
-    }
+  const result = matchExpressions(
+    rules.flatMap(({ match }) => match),
+    delimitText(text),
+  );
+  if (!result) {
+    return [text];
   }
-  return [text];
+  const endIndex = result.index + result[0].length - CLAUSE_SEPARATOR.length;
+  return [
+    text.slice(0, endIndex),
+    ...splitAfterRules(rules, text.slice(endIndex + 1)),
+  ];
 }

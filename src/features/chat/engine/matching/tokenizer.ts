@@ -10,36 +10,43 @@ export interface TokenizerData {
   synonyms: [string, string][];
   /** The source of a rule that matches wording such as "honestly". */
   padding: string;
+  /** The stems that say little about a topic. Every other stem is a keyword. */
+  stopStems: string[];
 }
 
 export interface Tokenizer {
   getStem(word: string): string;
+  isKeyword(stem: string): boolean;
+  removePadding(words: string[]): string[];
   /** Returns distinct stems and pairs of adjacent words. */
   extractTokens(words: string[]): { stems: string[]; pairs: string[] };
-}
-
-function removePadding(words: string[], padding: RegExp): string[] {
-  const remainingWords = splitWords(
-    delimitText(words.join(' ')).replace(padding, ''),
-  );
-  return remainingWords.length >= MIN_UNPADDED_WORD_COUNT
-    ? remainingWords
-    : words;
 }
 
 export function createTokenizer(data: TokenizerData): Tokenizer {
   const synonyms = new Map(data.synonyms);
   const padding = new RegExp(data.padding, 'g');
+  const stopStems = new Set(data.stopStems);
 
   function getStem(word: string): string {
     const stem = stemmer(word);
     return synonyms.get(stem) ?? stem;
   }
 
+  function removePadding(words: string[]): string[] {
+    const remainingWords = splitWords(
+      delimitText(words.join(' ')).replace(padding, ''),
+    );
+    return remainingWords.length >= MIN_UNPADDED_WORD_COUNT
+      ? remainingWords
+      : words;
+  }
+
   return {
     getStem,
+    isKeyword: stem => !stopStems.has(stem),
+    removePadding,
     extractTokens(allWords) {
-      const words = removePadding(allWords, padding);
+      const words = removePadding(allWords);
       const pairs = [...words, '$'].map(
         (word, index) => `${words[index - 1] ?? '^'} ${word}`,
       );

@@ -3,7 +3,7 @@ import { MAX_FACT_COUNT, type Fact } from '../conversationState';
 import { CLAUSE_SEPARATOR, matchRule, type Rule } from '../matching/rules';
 import { createCaptureValues } from '../text/echo';
 import { isKnownWord, type Lexicon } from '../text/lexicon';
-import { normalizeText } from '../text/normalization';
+import { normalizeText, splitWords } from '../text/normalization';
 import {
   capitalizeText,
   fillTemplate,
@@ -45,7 +45,14 @@ function findFactValue(
   lexicon: Lexicon,
 ): string | undefined {
   const value = fillTemplate(template.value, values);
-  if (!value || (template.properNoun && !isProperNoun(value, lexicon))) {
+  const hasFunctionWord = splitWords(value).some(word =>
+    lexicon.functionWords.has(word),
+  );
+  if (
+    !value ||
+    hasFunctionWord ||
+    (template.properNoun && !isProperNoun(value, lexicon))
+  ) {
     return undefined;
   }
   return template.type === 'name' ? capitalizeText(value) : value;

@@ -1,93 +1,78 @@
 import { findLastReply } from '../lastReply';
-import {
-  calculateCrisisProbability,
-  extractCrisisTokens,
-} from '../matching/crisisProbability';
-import {
-  isConfident,
-  MAX_MATCHED_WORD_COUNT,
-  resolveIntent,
-} from '../matching/resolveIntent';
-import {
-  hasIgnoredPhrase,
-  matchFirstRule,
-  matchRule,
-  type Rule,
-} from '../matching/rules';
+import { matchClause } from '../matching/matchClause';
+import { resemblesCrisis } from '../matching/resemblesCrisis';
+import { isConfident, resolveIntent } from '../matching/resolveIntent';
+import { delimitText, maskMatches, matchFirstRule } from '../matching/rules';
 import { isQuestionOrRequest } from '../message';
 import { createResponse } from '../replySelection';
 import type { Turn, TurnResponse } from '../turn';
 import { getAnswerType } from './answerType';
 
 const AFTERCARE_TURN_COUNT = 10;
-/** The last turns of aftercare, in which any clear intent changes the subject. */
+/** The last turns of aftercare, in which any intent changes the subject. */
 const LIGHT_AFTERCARE_TURN_COUNT = 2;
-/** Below one half, because a miss costs more than a false alarm. */
-const MIN_CRISIS_PROBABILITY = 0.35;
 
-function resemblesCrisis(
-  text: string,
-  alarmRule: Rule,
-  { content }: Turn,
-): boolean {
-  const words = text.split(' ');
-  if (words.length > MAX_MATCHED_WORD_COUNT || !matchRule(alarmRule, text)) {
-    return false;
-  }
-  const tokens = extractCrisisTokens(words, content.intentIndex.tokenizer);
-  return (
-    calculateCrisisProbability(tokens, content.crisisWeights) >=
-      MIN_CRISIS_PROBABILITY &&
-    !content.rules.crisis.some(rule => hasIgnoredPhrase(rule, text)) &&
-    !isConfident(resolveIntent(text, content))
-  );
-}
-
-function createCrisisResponse(
-  turn: Turn,
-  replySetId: string,
+function setAftercareTurnCount(
+  response: TurnResponse | undefined,
   aftercareTurnCount: number,
 ): TurnResponse | undefined {
-  const response = createResponse(turn, 'crisis', replySetId);
   return response && { ...response, stateChanges: { aftercareTurnCount } };
+}
+
+/** Returns whether the message takes a crisis back without raising another. */
+function isRetraction({ message, content, state }: Turn): boolean {
+  if (state.aftercareTurnCount === 0) {
+    return false;
+  }
+  const { aftercare, crisis } = content.rules;
+  const rule = matchFirstRule(aftercare, message.fullText)?.rule;
+  return (
+    rule?.id === 'aftercare.retraction' &&
+    !matchFirstRule(
+      crisis,
+      maskMatches(rule.match, delimitText(message.fullText)),
+    )
+  );
 }
 
 export function respondToCrisis(turn: Turn): TurnResponse | undefined {
   const { content, message, state } = turn;
-  const rule = matchFirstRule(content.rules.crisis, message.fullText)?.rule;
-  if (rule?.id !== 'crisis.suspected') {
-    return rule && createCrisisResponse(turn, rule.id, AFTERCARE_TURN_COUNT);
+  if (isRetraction(turn)) {
+    return setAftercareTurnCount(
+      createResponse(turn, 'intent', 'aftercare.retraction'),
+      0,
+    );
   }
-  return [message.body, ...message.clauses].some(text =>
-    resemblesCrisis(text, rule, turn),
-  )
-    ? createCrisisResponse(
-        turn,
-        rule.id,
-        Math.max(state.aftercareTurnCount, LIGHT_AFTERCARE_TURN_COUNT),
+  const rule = matchFirstRule(content.rules.crisis, message.fullText)?.rule;
+  if (rule) {
+    return setAftercareTurnCount(
+      createResponse(turn, 'crisis', rule.id),
+      AFTERCARE_TURN_COUNT,
+    );
+  }
+  const { words, clauses } = message;
+  const texts = [words.join(' '), ...(clauses.length > 1 ? clauses : [])];
+  return state.aftercareTurnCount <= LIGHT_AFTERCARE_TURN_COUNT &&
+    texts.some(text => resemblesCrisis(text, content))
+    ? setAftercareTurnCount(
+        createResponse(turn, 'crisis', 'crisis.suspected'),
+        LIGHT_AFTERCARE_TURN_COUNT,
       )
     : undefined;
 }
 
-function isChangeOfSubject({ message, content, state }: Turn): boolean {
-  return (
-    (state.aftercareTurnCount <= LIGHT_AFTERCARE_TURN_COUNT ||
-      isQuestionOrRequest(message.body, content)) &&
-    isConfident(resolveIntent(message.body, content))
-  );
+function isChangeOfSubject(turn: Turn): boolean {
+  const { message, content, state } = turn;
+  const isQuestion = isQuestionOrRequest(message.body, content);
+  return state.aftercareTurnCount <= LIGHT_AFTERCARE_TURN_COUNT
+    ? isQuestion || matchClause(message.body, turn) !== undefined
+    : isQuestion && isConfident(resolveIntent(message.body, content));
 }
 
 /** Keeps the turns after a crisis message caring, unless the user moves on. */
 export function respondWithAftercare(turn: Turn): TurnResponse | undefined {
   if (turn.state.aftercareTurnCount === 0) {
     return undefined;
-  }
-  const ruleId = matchFirstRule(
-    turn.content.rules.aftercare,
-    turn.message.fullText,
-  )?.rule.id;
-  if (ruleId === 'aftercare.retraction') {
-    return createCrisisResponse(turn, ruleId, 0);
   }
   const lastReply = findLastReply(turn);
   const answerType = getAnswerType(turn);
@@ -97,8 +82,12 @@ export function respondWithAftercare(turn: Turn): TurnResponse | undefined {
       replies,
     });
   }
-  if (!ruleId && isChangeOfSubject(turn)) {
-    return undefined;
-  }
-  return createResponse(turn, 'crisis', ruleId ?? 'aftercare.listening');
+  const ruleId = matchFirstRule(
+    turn.content.rules.aftercare,
+    turn.message.fullText,
+  )?.rule.id;
+  const hasMovedOn = lastReply?.kind !== 'crisis' || isChangeOfSubject(turn);
+  return !ruleId && hasMovedOn
+    ? undefined
+    : createResponse(turn, 'crisis', ruleId ?? 'aftercare.listening');
 }

@@ -1,88 +1,93 @@
-import {
-  isConfident,
-  resolveIntent,
-  type ResolvedIntent,
-} from '../matching/resolveIntent';
+import { matchClause, type ClauseMatch } from '../matching/matchClause';
+import { resolveIntent } from '../matching/resolveIntent';
 import { isQuestionOrRequest } from '../message';
 import { createResponse, prependPart, selectReply } from '../replySelection';
 import { removeQuestion } from '../text/templates';
 import type { ResponsePart, Turn, TurnResponse } from '../turn';
 import { createFallback } from './fallback';
 
-/** A shorter statement is a fragment of its neighbour, not a part of its own. */
-const MIN_STATEMENT_WORD_COUNT = 3;
+/** The intents that can answer one statement of several, most important first. */
+const STATEMENT_PRIORITIES = [
+  /^(grief|rudeness|farewells)\./,
+  /^(?!wildcards|feelings|greetings|reactions|courtesy)/,
+  /^(wildcards|feelings)\./,
+];
+const INVITATION = /\b(tell me|say it|try me|go on|go ahead|start)\b/i;
 
-interface MatchedClause {
-  isQuestion: boolean;
-  match: ResolvedIntent | undefined;
+function respondToMatch(
+  turn: Turn,
+  { intentId, values, openerId }: ClauseMatch,
+): TurnResponse | undefined {
+  const response = createResponse(turn, 'intent', intentId, { values });
+  return response && openerId
+    ? prependPart(selectReply(turn, openerId, { values }), response)
+    : response;
 }
 
-function matchClauses({ message, content }: Turn): MatchedClause[] {
-  return message.clauses.flatMap(clause => {
-    const isQuestion = isQuestionOrRequest(clause, content);
-    const text = clause.replace(/^(and|but|so) /, '');
-    if (!isQuestion && text.split(' ').length < MIN_STATEMENT_WORD_COUNT) {
-      return [];
-    }
-    const match = resolveIntent(text, content);
-    return isQuestion || isConfident(match) ? { isQuestion, match } : [];
-  });
-}
-
-function findBestMatch(
-  matches: (ResolvedIntent | undefined)[],
-): ResolvedIntent | undefined {
-  return matches
-    .flatMap(match => match ?? [])
-    .sort((first, second) => second.score - first.score)[0];
-}
-
-/** Selects a reply that still says something once its question is removed. */
+/** Selects a reply that needs no answer once its question is removed. */
 function selectOpeningReply(
   turn: Turn,
-  intentId: string,
+  { intentId, values }: ClauseMatch,
 ): ResponsePart | undefined {
   const replies = turn.content.replySets
     .get(intentId)
-    ?.replies.filter(({ text }) => removeQuestion(text));
-  return selectReply(turn, intentId, { replies });
+    ?.replies.filter(
+      ({ text }) => removeQuestion(text) && !INVITATION.test(text),
+    );
+  return selectReply(turn, intentId, { replies, values });
 }
 
-/** Answers both parts of a message such as "I'm bored. Tell me a joke". */
-function respondToTwoParts(
+/** Returns the match that matters most: the event rather than the mood. */
+function matchStatements(
   turn: Turn,
-  clauses: MatchedClause[],
-  bodyMatch: ResolvedIntent | undefined,
-): TurnResponse | undefined {
-  const opening = findBestMatch(clauses.slice(0, -1).map(({ match }) => match));
-  const closing = clauses[clauses.length - 1];
-  if (
-    !opening ||
-    !closing?.isQuestion ||
-    closing.match?.intentId === opening.intentId
-  ) {
-    return undefined;
+  statements: string[],
+): ClauseMatch | undefined {
+  const matches = statements.flatMap(
+    statement => matchClause(statement, turn) ?? [],
+  );
+  return STATEMENT_PRIORITIES.flatMap(priority =>
+    matches.filter(({ intentId }) => priority.test(intentId)),
+  )[0];
+}
+
+/** Answers the last question, after one other part: "I'm bored. Tell me a joke". */
+function respondToClauses(turn: Turn): TurnResponse | undefined {
+  const { clauses } = turn.message;
+  const questions = clauses.filter(clause =>
+    isQuestionOrRequest(clause, turn.content),
+  );
+  const statementMatch = matchStatements(
+    turn,
+    clauses.filter(clause => !questions.includes(clause)),
+  );
+  const questionMatches = questions.flatMap(
+    question => matchClause(question, turn) ?? [],
+  );
+  const closingMatch = questionMatches.pop();
+  const endsWithQuestion = questions.includes(
+    clauses[clauses.length - 1] ?? '',
+  );
+  if (!closingMatch && !endsWithQuestion) {
+    return statementMatch && respondToMatch(turn, statementMatch);
   }
-  const response = closing.match
-    ? createResponse(turn, 'intent', closing.match.intentId)
-    : !bodyMatch && createFallback(turn);
-  return response
-    ? prependPart(selectOpeningReply(turn, opening.intentId), response)
-    : undefined;
+  const openingMatch = questionMatches.pop() ?? statementMatch;
+  const response = closingMatch && respondToMatch(turn, closingMatch);
+  if (!openingMatch || openingMatch.intentId === closingMatch?.intentId) {
+    return response;
+  }
+  return prependPart(
+    selectOpeningReply(turn, openingMatch),
+    response ?? createFallback(turn),
+  );
 }
 
 export function respondToIntent(turn: Turn): TurnResponse | undefined {
-  const bodyMatch = resolveIntent(turn.message.body, turn.content);
-  const isOnePart = turn.message.clauses.length === 1 || bodyMatch?.score === 1;
-  const clauses = isOnePart ? [] : matchClauses(turn);
-  // An unanswered question matters more than a weak match on what led up to it.
-  const questions = clauses.filter(({ isQuestion }) => isQuestion);
-  const bestMatch = findBestMatch([
-    bodyMatch,
-    ...(questions.length > 0 ? questions : clauses).map(({ match }) => match),
-  ]);
-  return (
-    respondToTwoParts(turn, clauses, bodyMatch) ??
-    (bestMatch && createResponse(turn, 'intent', bestMatch.intentId))
-  );
+  const { body, clauses } = turn.message;
+  if (clauses.length === 1) {
+    const match = matchClause(body, turn);
+    return match && respondToMatch(turn, match);
+  }
+  const bodyMatch = resolveIntent(body, turn.content);
+  const response = bodyMatch?.isParaphrase ? undefined : respondToClauses(turn);
+  return response ?? (bodyMatch && respondToMatch(turn, bodyMatch));
 }

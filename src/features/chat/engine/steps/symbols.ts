@@ -1,3 +1,4 @@
+import { matchExpressions } from '../matching/rules';
 import { createResponse } from '../replySelection';
 import type { Turn, TurnResponse } from '../turn';
 
@@ -8,7 +9,7 @@ export function respondToSymbols(turn: Turn): TurnResponse | undefined {
     return undefined;
   }
   const rule = turn.content.rules.symbols.find(({ match }) =>
-    match.test(typedText),
+    matchExpressions(match, typedText),
   );
   return createResponse(turn, 'fallback', rule?.id ?? 'symbols.punctuation');
 }

@@ -5,32 +5,26 @@ import type { TemplateValues } from './templates';
 const MAX_WORD_LENGTH = 20;
 const ACCENTS = '[\\u0300-\\u036f]*';
 const DANGLING_WORD =
-  /(^| )(a|an|the|to|of|for|with|in|on|at|about|and)$|^(and|to|of) /;
+  /(^| )(a|an|the|my|our|to|of|for|with|from|in|on|at|about|and|so|very|than)$|^(and|to|of|it|that|about) /;
+const SECOND_PERSON_FORMS = new Map([
+  ['my', 'your'],
+  ['our', 'your'],
+  ['me', 'you'],
+  ['us', 'you'],
+  ['mine', 'yours'],
+  ['myself', 'yourself'],
+]);
 
-/**
- * Returns normalised `phrase` as the user typed it, or undefined if a reply
- * that repeats it could be ungrammatical or offensive.
- */
-export function findEchoPhrase(
+/** Returns normalised `phrase` as the user typed it. */
+function findTypedPhrase(
   phrase: string,
   typedText: string,
-  { functionWords, rudeWords, spellings }: Lexicon,
+  { spellings }: Lexicon,
 ): string | undefined {
-  const words = phrase.split(' ');
-  if (
-    DANGLING_WORD.test(phrase) ||
-    words.some(
-      word =>
-        word.length > MAX_WORD_LENGTH ||
-        functionWords.has(word) ||
-        rudeWords.has(word),
-    )
-  ) {
-    return undefined;
-  }
-  const source = words
+  const source = phrase
+    .split(' ')
     .map(word => [...word].join(`['’]?${ACCENTS}`))
-    .join('[\\s&/-]{1,3}');
+    .join('[\\s&/:-]{1,3}');
   const typedPhrase = new RegExp(`\\b${source}${ACCENTS}(?!\\w)`, 'i').exec(
     typedText.normalize('NFD'),
   )?.[0];
@@ -42,6 +36,31 @@ export function findEchoPhrase(
   }
   const isAllCapitals = typedText === typedText.toUpperCase();
   return isAllCapitals ? phrase : typedPhrase.normalize('NFC');
+}
+
+/**
+ * Returns normalised `phrase` as Mynah would repeat it, with "your" for "my", or
+ * undefined if a reply that repeats it could be ungrammatical or offensive.
+ */
+export function findEchoPhrase(
+  phrase: string,
+  typedText: string,
+  lexicon: Lexicon,
+): string | undefined {
+  const words = phrase.split(' ');
+  if (
+    DANGLING_WORD.test(phrase) ||
+    words.every(word => lexicon.functionWords.has(word)) ||
+    words.some(
+      word => word.length > MAX_WORD_LENGTH || lexicon.unsafeWords.has(word),
+    )
+  ) {
+    return undefined;
+  }
+  return findTypedPhrase(phrase, typedText, lexicon)?.replace(
+    /\b([Mm]y|[a-z]+)\b/g,
+    word => SECOND_PERSON_FORMS.get(word.toLowerCase()) ?? word,
+  );
 }
 
 /** Returns the captures that are safe to echo, as the values `1`, `2`, .... */

@@ -5,7 +5,7 @@ export interface LexiconData {
   wordCounts: [string, number][];
   dictionary: [string, string][];
   functionWords: string[];
-  rudeWords: string[];
+  unsafeWords: string[];
 }
 
 export interface Lexicon {
@@ -17,7 +17,8 @@ export interface Lexicon {
   dictionary: Map<string, string>;
   /** Pronouns, auxiliaries and other words that carry no topic. */
   functionWords: Set<string>;
-  rudeWords: Set<string>;
+  /** A phrase with one of these is never echoed. */
+  unsafeWords: Set<string>;
 }
 
 export function loadLexicon(data: LexiconData): Lexicon {
@@ -26,7 +27,7 @@ export function loadLexicon(data: LexiconData): Lexicon {
     wordCounts: new Map(data.wordCounts),
     dictionary: new Map(data.dictionary),
     functionWords: new Set(data.functionWords),
-    rudeWords: new Set(data.rudeWords),
+    unsafeWords: new Set(data.unsafeWords),
   };
 }
 

@@ -5,6 +5,9 @@ const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 const KEYBOARD_ROWS = 'qwertyuiop asdfghjkl zxcvbnm';
 const SIMILAR_SOUNDS = ['aeiouy', 'csz', 'ck'];
 const REPAIRABLE_WORD = /^[a-z]{3,20}$/;
+/** A short word is one edit from many, so it is repaired only to a common one. */
+const MAX_SHORT_WORD_LENGTH = 4;
+const COMMON_WORD_COUNT = 20;
 /** Bounds the time spent on a long message in another language. */
 const MAX_REPAIR_COUNT = 16;
 
@@ -36,10 +39,11 @@ function listSingleEdits(word: string): string[] {
 function findMostFrequentWord(
   candidates: string[],
   lexicon: Lexicon,
+  minCount = 1,
 ): string | undefined {
   const getCount = (word: string) => lexicon.wordCounts.get(word) ?? 0;
   return candidates
-    .filter(word => word.length > 2 && lexicon.wordCounts.has(word))
+    .filter(word => word.length > 2 && getCount(word) >= minCount)
     .sort((first, second) => getCount(second) - getCount(first))[0];
 }
 
@@ -56,8 +60,13 @@ function repairWord(word: string, lexicon: Lexicon): string {
   if (shortenedWord || !REPAIRABLE_WORD.test(withDoubleLetters)) {
     return shortenedWord ?? word;
   }
+  const minCount = word.length <= MAX_SHORT_WORD_LENGTH ? COMMON_WORD_COUNT : 1;
   return (
-    findMostFrequentWord(listSingleEdits(withDoubleLetters), lexicon) ?? word
+    findMostFrequentWord(
+      listSingleEdits(withDoubleLetters),
+      lexicon,
+      minCount,
+    ) ?? word
   );
 }
 
