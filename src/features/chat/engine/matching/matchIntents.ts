@@ -44,8 +44,10 @@ function listOverlaps(
     const tokenWeight = tokenWeights.charCodeAt(tokenId);
     for (let offset = 0; offset < entries.length; offset += 2) {
       const intentIndex = entries.charCodeAt(offset);
-      sharedWeights[intentIndex]! += entries.charCodeAt(offset + 1);
-      foreignWeights[intentIndex]! -= tokenWeight;
+      sharedWeights[intentIndex] =
+        (sharedWeights[intentIndex] ?? 0) + entries.charCodeAt(offset + 1);
+      foreignWeights[intentIndex] =
+        (foreignWeights[intentIndex] ?? 0) - tokenWeight;
     }
   }
   const overlaps: Overlap[] = [];
