@@ -64,14 +64,19 @@ async def client(api):
 
 
 @pytest.fixture
-def run_command(settings):
-    """Run a CLI command on the test database. Keyword arguments are environment variables."""
-    default_environment = {
+def default_environment(settings):
+    """The environment variables that give another process the test's database and files."""
+    return {
         "DATABASE_URL": settings.database_url,
         "SIGNING_KEY": settings.signing_key.get_secret_value(),
         "MEDIA_DIRECTORY": str(settings.media_directory),
         "TRANSLATION_MODEL_DIRECTORY": str(settings.translation_model_directory),
     }
+
+
+@pytest.fixture
+def run_command(default_environment):
+    """Run a CLI command on the test database. Keyword arguments are environment variables."""
 
     async def run_command(*arguments, **environment):
         # A command starts its own event loop, so it needs a thread that has none.

@@ -3,10 +3,12 @@
 import asyncio
 import json
 from contextlib import AsyncExitStack
+from dataclasses import replace
 from datetime import timedelta
 from uuid import uuid4
 
 import pytest
+from httpx import AsyncClient
 from websockets.asyncio.client import connect
 from websockets.exceptions import ConnectionClosedError
 
@@ -15,6 +17,7 @@ from mynah.events.service import EventQueue, enqueue_event
 from mynah.main import create_api, wrap_in_middleware
 from mynah.tokens import TokenAudience, sign_token
 from tests.support.database import terminate_connections
+from tests.support.servers import run_server_process
 
 
 async def receive_event(socket):
@@ -27,12 +30,12 @@ async def create_token(member):
 
 @pytest.fixture
 async def open_socket(settings, start_server):
-    origin = await start_server(wrap_in_middleware(create_api(settings)))
-    url = origin.replace("http", "ws") + "/events"
+    default_origin = await start_server(wrap_in_middleware(create_api(settings)))
     async with AsyncExitStack() as stack:
 
-        async def open_socket(token):
-            socket = await stack.enter_async_context(connect(url, proxy=None))
+        async def open_socket(token, origin=None):
+            url = (origin or default_origin).replace("http", "ws") + "/events"
+            socket = await stack.enter_async_context(connect(url, proxy=None, open_timeout=60))
             await socket.send(token)
             return socket
 
@@ -41,25 +44,31 @@ async def open_socket(settings, start_server):
 
 @pytest.fixture
 def subscribe_member(open_socket):
-    async def subscribe_member(member):
-        socket = await open_socket(await create_token(member))
+    async def subscribe_member(member, origin=None):
+        socket = await open_socket(await create_token(member), origin)
         assert await receive_event(socket) == {"type": "ready", "requestId": None}
         return socket
 
     return subscribe_member
 
 
-async def test_message_reaches_socket_on_another_worker(
-    subscribe_member, student, instructor, accepted_request_id
+async def test_message_reaches_sockets_on_two_server_processes(
+    subscribe_member, default_environment, student, instructor, accepted_request_id
 ):
-    socket = await subscribe_member(instructor)
+    async with (
+        run_server_process(default_environment) as student_origin,
+        run_server_process(default_environment) as instructor_origin,
+        AsyncClient(base_url=student_origin, trust_env=False) as student_client,
+    ):
+        sockets = [
+            await subscribe_member(student, student_origin),
+            await subscribe_member(instructor, instructor_origin),
+        ]
 
-    await student.send_message(accepted_request_id)
+        await replace(student, client=student_client).send_message(accepted_request_id)
 
-    assert await receive_event(socket) == {
-        "type": "message_created",
-        "requestId": accepted_request_id,
-    }
+        expected_event = {"type": "message_created", "requestId": accepted_request_id}
+        assert [await receive_event(socket) for socket in sockets] == [expected_event] * 2
 
 
 async def test_acceptance_reaches_student(

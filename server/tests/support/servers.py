@@ -1,10 +1,15 @@
 """ASGI applications on loopback ports, for tests that need a real socket."""
 
+import asyncio
+import os
 import socket
+import sys
 from contextlib import AsyncExitStack, asynccontextmanager
 
 import pytest
 import uvicorn
+
+from mynah.settings import SERVER_DIRECTORY
 
 
 @asynccontextmanager
@@ -19,6 +24,25 @@ async def run_server(app, **config_options):
             yield f"http://127.0.0.1:{listener.getsockname()[1]}"
         finally:
             await server.shutdown()
+
+
+@asynccontextmanager
+async def run_server_process(environment):
+    """Serve the API in a child process. The socket queues connections until it has started."""
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        process = await asyncio.create_subprocess_exec(
+            *(sys.executable, "-m", "uvicorn", "--factory", "mynah.main:create_app"),
+            f"--fd={listener.fileno()}",
+            cwd=SERVER_DIRECTORY,
+            env=os.environ | environment,
+            pass_fds=[listener.fileno()],
+        )
+        origin = f"http://127.0.0.1:{listener.getsockname()[1]}"
+    try:
+        yield origin
+    finally:
+        process.terminate()
+        await process.wait()
 
 
 @pytest.fixture
