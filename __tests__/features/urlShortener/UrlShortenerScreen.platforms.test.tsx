@@ -129,6 +129,27 @@ test('copies a link from the history offline after a restart', async () => {
   expect(services.clipboard.text).toBe(SHORT_URL);
 });
 
+test('asks before Back discards a typed address', async () => {
+  await renderShortener();
+  await fillField('Long URL', 'example.com');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('closes without asking once the address is shortened', async () => {
+  await renderShortener();
+  await shortenUrl('example.com');
+  await screen.findByText(SHORT_URL);
+
+  await pressButton('Back');
+
+  expect(
+    screen.queryByLabelText('Long URL', { includeHiddenElements: true }),
+  ).toBeNull();
+});
+
 test('searches the history', async () => {
   await renderShortener([
     buildShortLink(),

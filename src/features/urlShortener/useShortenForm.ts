@@ -3,6 +3,7 @@ import { useForm, type Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import type { ToolRequest } from '../../api/useToolRequest';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormChanges } from '../../hooks/useFormChanges';
 import { createFormResolver } from '../../i18n/formResolver';
 import { webAddressSchema } from '../../utils/webAddress';
@@ -32,6 +33,7 @@ export function useShortenForm(): ShortenFormState {
     request.sendRequest(longUrl);
   });
 
+  useDiscardGuard(form.formState.isDirty);
   useFormChanges(form, request.resetRequest);
   const { reset: resetForm } = form;
   useEffect(() => {
