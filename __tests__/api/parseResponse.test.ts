@@ -2,7 +2,9 @@ import {
   ApiInvalidResponseError,
   ApiUnreachableError,
 } from '../../src/api/apiErrors';
+import { JSON_SCHEMAS } from '../../src/api/generated/jsonSchemas';
 import { parseResponse } from '../../src/api/parseResponse';
+import { buildPage, buildTopic } from '../../test/communityRecords';
 
 test('accepts a field that a newer server added', () => {
   const response = { status: 200, body: { status: 'ok', version: 2 } };
@@ -11,6 +13,30 @@ test('accepts a field that a newer server added', () => {
     status: 'ok',
   });
 });
+
+test('accepts a field that a newer server added to a nested object', () => {
+  const topic = buildTopic();
+  const body = buildPage([{ ...topic, author: { ...topic.author, rank: 2 } }]);
+
+  expect(parseResponse({ status: 200, body }, 'TopicPage')).toMatchObject({
+    items: [{ author: { nickname: 'Grace' } }],
+  });
+});
+
+test('no schema of the server forbids additional fields', () => {
+  expect(JSON.stringify(JSON_SCHEMAS)).not.toContain('additionalProperties');
+});
+
+test.each([409, 503])(
+  'keeps the message of an unknown refusal code with status %d',
+  status => {
+    const body = { code: 'app_outdated', message: 'Update Mynah.' };
+
+    expect(() => parseResponse({ status, body }, 'HealthResponse')).toThrow(
+      expect.objectContaining({ name: 'ApiRefusalError', ...body }),
+    );
+  },
+);
 
 test.each([
   { status: 200, body: {} },

@@ -1,12 +1,20 @@
-import type { ApiErrorCode, ApiSchema } from './apiTypes';
+import { z } from 'zod';
+import type { ApiErrorCode } from './apiTypes';
+
+/** Accepts any `code`, since a newer server can use one that this version does not know. */
+export const refusalSchema = z.object({
+  code: z.string(),
+  message: z.string(),
+});
+type Refusal = z.infer<typeof refusalSchema>;
 
 /** The server refused the request. `message` is the server's text for users. */
 export class ApiRefusalError extends Error {
   override readonly name = 'ApiRefusalError';
   readonly status: number;
-  readonly code: ApiErrorCode;
+  readonly code: string;
 
-  constructor(status: number, { code, message }: ApiSchema<'ErrorResponse'>) {
+  constructor(status: number, { code, message }: Refusal) {
     super(message);
     this.status = status;
     this.code = code;
@@ -31,6 +39,10 @@ export class ApiAbortError extends Error {
 /** The response does not match the OpenAPI document, such as a captive portal's page. */
 export class ApiInvalidResponseError extends Error {
   override readonly name = 'ApiInvalidResponseError';
+}
+
+export function isRefusal(error: unknown, code: ApiErrorCode): boolean {
+  return error instanceof ApiRefusalError && error.code === code;
 }
 
 /** Returns whether `error` means that no valid answer came from the server. */

@@ -3,6 +3,7 @@ import {
   ApiInvalidResponseError,
   ApiRefusalError,
   ApiUnreachableError,
+  refusalSchema,
 } from './apiErrors';
 import { getApiSchema } from './apiSchemas';
 import type { SchemaName } from './apiTypes';
@@ -36,7 +37,7 @@ export function parseResponse(
 }
 
 function createResponseError({ status, body }: ApiResponse): Error {
-  const refusal = getApiSchema('ErrorResponse').safeParse(body);
+  const refusal = refusalSchema.safeParse(body);
   if (refusal.success) {
     return new ApiRefusalError(status, refusal.data);
   }

@@ -1,8 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isRefusal } from '../../api/apiErrors';
 import { useStores } from '../../storage/StoresContext';
-import { isRefusal, useMembership, useOutboxSender } from '../members';
+import { useMembership, useOutboxSender } from '../members';
 import { createMessageOutbox } from './messageOutbox';
 import { sendMessage } from './queries/messages';
 import { useLiveUpdates } from './useLiveUpdates';

@@ -1,12 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { isRefusal } from '../../api/apiErrors';
 import type { Stores } from '../../storage/stores';
 import { getImageMimeType } from '../../utils/pickImage';
-import {
-  callAsMember,
-  createRefusal,
-  isRefusal,
-  refreshQueries,
-} from '../members';
+import { callAsMember, createRefusal, refreshQueries } from '../members';
 import { createPostOutbox } from './postOutbox';
 import { TOPICS_KEY } from './queries/queryKeys';
 import { addCachedReply } from './queries/replies';

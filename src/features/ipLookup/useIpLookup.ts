@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { ApiRefusalError } from '../../api/apiErrors';
+import { isRefusal } from '../../api/apiErrors';
 import { callApi } from '../../api/callApi';
 import { useToolRequest } from '../../api/useToolRequest';
 import { useServices } from '../../services/ServicesContext';
@@ -31,8 +31,7 @@ export function useIpLookup(): IpLookup {
           })
         : callApi(api, 'lookUpOwnAddress', { signal }),
     );
-  const isRefusedAsPrivate =
-    error instanceof ApiRefusalError && error.code === 'private_address';
+  const isRefusedAsPrivate = isRefusal(error, 'private_address');
 
   return {
     lookUpAddress(text) {

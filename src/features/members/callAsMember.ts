@@ -1,4 +1,4 @@
-import { ApiRefusalError } from '../../api/apiErrors';
+import { ApiRefusalError, isRefusal } from '../../api/apiErrors';
 import type {
   ApiErrorCode,
   OperationId,
@@ -11,10 +11,6 @@ import type { Stores } from '../../storage/stores';
 import { getCredentialHeaders, loadCredentials } from './credentials';
 import { loadMembership } from './membershipStore';
 import type { Membership } from './schemas';
-
-export function isRefusal(error: unknown, code: ApiErrorCode): boolean {
-  return error instanceof ApiRefusalError && error.code === code;
-}
 
 /** Calls an operation with this phone's credentials, and records a refusal that ends the membership. */
 export async function callAsMember<Id extends OperationId>(

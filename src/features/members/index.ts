@@ -1,4 +1,4 @@
-export { callAsMember, createRefusal, isRefusal } from './callAsMember';
+export { callAsMember, createRefusal } from './callAsMember';
 export { Avatar } from './components/Avatar';
 export { ProfileView } from './components/ProfileView';
 export { ResourceList } from './components/ResourceList';

@@ -1,9 +1,10 @@
+import { isRefusal } from '../../api/apiErrors';
 import type { ApiSchema } from '../../api/apiTypes';
 import { callApi } from '../../api/callApi';
 import { i18n } from '../../i18n/i18n';
 import type { Stores } from '../../storage/stores';
 import type { ServerResource } from '../featureDefinition';
-import { callAsMember, isRefusal, isRegistered } from './callAsMember';
+import { callAsMember, isRegistered } from './callAsMember';
 import { getCredentialHeaders, loadCredentials } from './credentials';
 import { loadMembership } from './membershipStore';
 import { getOfflineCache } from './resources/offlineCache';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { isRefusal } from '../../api/apiErrors';
 import { describeError } from '../../i18n/describeError';
 import { i18n } from '../../i18n/i18n';
-import { isRefusal } from './callAsMember';
 import { ROLES } from './schemas';
 
 const MAX_SUBJECT_COUNT = 10;

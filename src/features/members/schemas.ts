@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { refusalSchema } from '../../api/apiErrors';
 import type { ApiSchema } from '../../api/apiTypes';
 import { defineCollection } from '../../storage/collection';
 
@@ -36,7 +37,7 @@ export const outboxItemSchema = z.object({
   id: z.uuid(),
   /** The sending order, which does not depend on the phone's clock. */
   position: z.int(),
-  refusal: z.object({ code: z.string(), message: z.string() }).nullable(),
+  refusal: refusalSchema.nullable(),
 });
 export type OutboxItem = z.infer<typeof outboxItemSchema>;
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isRefusal } from '../../../api/apiErrors';
 import { EmptyState } from '../../../components/EmptyState';
 import {
   NoConnectionNotice,
@@ -11,7 +12,6 @@ import { SkeletonRows } from '../../../components/SkeletonRows';
 import { Column } from '../../../components/Stack';
 import { useScreenLayout } from '../../../hooks/useScreenLayout';
 import { describeError } from '../../../i18n/describeError';
-import { isRefusal } from '../callAsMember';
 import type { Resource } from '../resources/useResource';
 
 interface ResourceStateProps {

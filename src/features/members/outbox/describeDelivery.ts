@@ -1,5 +1,4 @@
 import { ApiRefusalError } from '../../../api/apiErrors';
-import type { ApiSchema } from '../../../api/apiTypes';
 import type { IconName } from '../../../components/Icon';
 import { describeRefusal } from '../../../i18n/describeError';
 import { i18n } from '../../../i18n/i18n';
@@ -20,7 +19,7 @@ export function describeDelivery(
   lastError: unknown,
 ): DeliveryDescription {
   if (refusal) {
-    const reason = describeRefusal(refusal as ApiSchema<'ErrorResponse'>);
+    const reason = describeRefusal(refusal);
     return {
       label: i18n.t('members:outbox.refused', { reason }),
       icon: 'alert-circle-outline',

@@ -121,7 +121,7 @@ export function listUnsentItems<Item extends OutboxItem>(
 function getFinalRefusal(error: unknown): OutboxItem['refusal'] {
   if (
     error instanceof ApiRefusalError &&
-    !TEMPORARY_REFUSAL_CODES.includes(error.code)
+    !TEMPORARY_REFUSAL_CODES.some(code => code === error.code)
   ) {
     return { code: error.code, message: error.message };
   }

@@ -1,9 +1,9 @@
 import { hashKey, useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { isRefusal } from '../../../api/apiErrors';
 import { getApiSchema } from '../../../api/apiSchemas';
 import type { SchemaName } from '../../../api/apiTypes';
 import { useStores } from '../../../storage/StoresContext';
-import { isRefusal } from '../callAsMember';
 import { getOfflineCache } from './offlineCache';
 
 interface OfflineCopyFormat<Data> {

@@ -6,10 +6,9 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { isConnectionError } from '../../../api/apiErrors';
+import { isConnectionError, isRefusal } from '../../../api/apiErrors';
 import type { SchemaName } from '../../../api/apiTypes';
 import { useIsOnline } from '../../../services/ConnectivityProvider';
-import { isRefusal } from '../callAsMember';
 import { useOfflineCopy } from './useOfflineCopy';
 
 /** Server data as a screen shows it. */

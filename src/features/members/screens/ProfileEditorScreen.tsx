@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { isRefusal } from '../../../api/apiErrors';
 import { Button } from '../../../components/Button';
 import { Field } from '../../../components/Field';
 import { FormTextField } from '../../../components/FormTextField';
@@ -11,7 +12,6 @@ import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { describeError } from '../../../i18n/describeError';
 import { createFormResolver } from '../../../i18n/formResolver';
 import type { RouteProps } from '../../../navigation/routes';
-import { isRefusal } from '../callAsMember';
 import { getNicknameError, profileFormSchema } from '../profileForm';
 import { useUpdateProfile } from '../queries/members';
 import { requireMembership, useMember } from '../requireMembership';
