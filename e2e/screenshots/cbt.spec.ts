@@ -158,6 +158,16 @@ test('CBT exam', async ({ page }) => {
   const download = page.waitForEvent('download');
   await getButton(page, /^Share test/).click();
   const testFilePath = await (await download).path();
+
+  await getButton(page, 'Take test').click();
+  await getTextbox(page, 'Choose a PIN').fill('2580');
+  await captureScreenshot(page, 'cbt-lock');
+  await getButton(page, 'Lock').click();
+  await getButton(page, /^For the teacher/).waitFor();
+  await captureScreenshot(page, 'cbt-locked');
+  await getButton(page, /^For the teacher/).click();
+  await captureScreenshot(page, 'cbt-unlock');
+  await getButton(page, 'Close').click();
   await getButton(page, 'Back').click();
   await getButton(page, 'Import').click();
   const fileChooser = page.waitForEvent('filechooser');

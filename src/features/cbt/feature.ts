@@ -2,6 +2,7 @@ import { i18n } from '../../i18n/i18n';
 import type { FeatureDefinition } from '../featureDefinition';
 import {
   attemptCollection,
+  examLockCollection,
   questionCollection,
   sessionCollection,
   snapshotCollection,
@@ -24,6 +25,7 @@ export const cbtFeature: FeatureDefinition = {
     snapshotCollection,
     sessionCollection,
     attemptCollection,
+    examLockCollection,
   ],
   tile: {
     icon: 'timer-outline',

@@ -55,7 +55,7 @@ export async function applyImportPlan(
   }
   const { createTest } = await getLoadedState(stores, createTestStore);
   const test = await createTest(
-    { ...settings, isLocked: settings.isExamMode },
+    { ...settings, isImportedExam: settings.isExamMode },
     questions,
   );
   return test.id;

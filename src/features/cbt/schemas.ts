@@ -49,8 +49,8 @@ const testSchema = testSettingsSchema.extend({
   id: z.uuid(),
   /** Each question is a record of its own, so typing rewrites only that question. */
   questionIds: z.array(z.string()).max(MAX_QUESTION_COUNT),
-  /** True for an exam imported from a file: this phone can take it but not read its questions. */
-  isLocked: z.boolean(),
+  /** This phone can take an imported exam, but not read its questions. */
+  isImportedExam: z.boolean(),
   createdAt: z.iso.datetime(),
 });
 export type Test = z.infer<typeof testSchema>;
@@ -111,6 +111,15 @@ export const attemptSchema = answerSheetSchema.extend({
 });
 export type Attempt = WithQuestions<z.infer<typeof attemptSchema>>;
 
+const examLockSchema = z.object({
+  /** Equal to the ID of its test. */
+  id: z.uuid(),
+  pin: z.string().min(1),
+  /** When the exam was locked, or a candidate last started it. */
+  renewedAt: z.iso.datetime(),
+});
+export type ExamLock = z.infer<typeof examLockSchema>;
+
 const databaseName = 'cbt';
 
 export const testCollection = defineCollection({
@@ -146,4 +155,12 @@ export const attemptCollection = defineCollection({
   databaseName,
   name: 'attempt',
   schema: attemptSchema,
+});
+
+/** A backup must not reveal the PIN. */
+export const examLockCollection = defineCollection({
+  databaseName,
+  name: 'examLock',
+  schema: examLockSchema,
+  isDeviceOnly: true,
 });

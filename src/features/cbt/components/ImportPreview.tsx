@@ -72,6 +72,7 @@ export function ImportPreview({
             <TestCoverCard
               settings={settings}
               questionCount={questions.length}
+              examInstructions={t('import.examInstructions')}
             />
           ) : (
             <ProblemSummary problemCount={problems.length} onEdit={onBack} />

@@ -4,6 +4,7 @@ import { TextPromptSheet } from '../../../components/TextPromptSheet';
 import { useToast } from '../../../components/ToastProvider';
 import { getLoadedState } from '../../../storage/loadingSlice';
 import { useStores } from '../../../storage/StoresContext';
+import { createExamLockStore, requiresLock } from '../examLockStore';
 import { describeTest } from '../formatters';
 import { assertQuestionsComplete } from '../questions';
 import { getQuestionStoreFactory } from '../questionStore';
@@ -31,6 +32,11 @@ export function StartSessionSheet({
       getQuestionStoreFactory(test.id),
     );
     assertQuestionsComplete(questions);
+    if (requiresLock(test)) {
+      const renewedAt = new Date().toISOString();
+      const locks = await getLoadedState(stores, createExamLockStore);
+      await locks.updateRecord(test.id, lock => ({ ...lock, renewedAt }));
+    }
     const { startSession } = await getLoadedState(stores, createSessionStore);
     await startSession(test, questions, candidateName);
     hideToast();

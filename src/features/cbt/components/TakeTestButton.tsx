@@ -5,19 +5,22 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { getLoadedState } from '../../../storage/loadingSlice';
 import { useStores } from '../../../storage/StoresContext';
-import { useHasSession } from '../hooks/useRecords';
+import { requiresLock } from '../examLockStore';
+import { useExamLock, useHasSession } from '../hooks/useRecords';
 import { assertQuestionsComplete } from '../questions';
 import { getQuestionStoreFactory } from '../questionStore';
 import type { Test } from '../schemas';
+import { LockSheet } from './PinSheets';
 import { StartSessionSheet } from './StartSessionSheet';
 
-/** Continues the open session of `test`, starts one, or says why the test cannot be taken. */
+/** Continues the open session of `test`, starts one, or says why the test cannot be taken. An exam is locked first. */
 export function TakeTestButton({ test }: { test: Test }): ReactNode {
   const { t } = useTranslation('cbt');
   const stores = useStores();
   const navigation = useAppNavigation();
   const hasSession = useHasSession(test.id);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const needsLock = !useExamLock(test.id) && requiresLock(test);
+  const [openSheet, setOpenSheet] = useState<'lock' | 'start' | null>(null);
 
   const openSheetAction = useAsyncAction(async () => {
     const { questions } = await getLoadedState(
@@ -25,7 +28,7 @@ export function TakeTestButton({ test }: { test: Test }): ReactNode {
       getQuestionStoreFactory(test.id),
     );
     assertQuestionsComplete(questions);
-    setIsSheetOpen(true);
+    setOpenSheet(needsLock ? 'lock' : 'start');
   });
 
   function openSession(): void {
@@ -39,13 +42,16 @@ export function TakeTestButton({ test }: { test: Test }): ReactNode {
         icon="play"
         variant={test.questionIds.length > 0 ? 'primary' : 'secondary'}
         label={t(hasSession ? 'start.continueTest' : 'start.takeTest')}
-        onPress={hasSession ? openSession : openSheetAction.run}
+        onPress={hasSession && !needsLock ? openSession : openSheetAction.run}
       />
-      {isSheetOpen && (
+      {openSheet === 'lock' && (
+        <LockSheet testId={test.id} onClose={() => setOpenSheet(null)} />
+      )}
+      {openSheet === 'start' && (
         <StartSessionSheet
           test={test}
           onStarted={openSession}
-          onClose={() => setIsSheetOpen(false)}
+          onClose={() => setOpenSheet(null)}
         />
       )}
     </>

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
@@ -10,14 +9,16 @@ import type { TestSettings } from '../schemas';
 interface TestCoverCardProps {
   settings: TestSettings;
   questionCount: number;
+  /** Shown only in exam mode. */
+  examInstructions: string;
 }
 
-/** Introduces a test that came from another phone. */
+/** Introduces a test without showing its questions. */
 export function TestCoverCard({
   settings,
   questionCount,
+  examInstructions,
 }: TestCoverCardProps): ReactNode {
-  const { t } = useTranslation('cbt');
   const { title, timeLimitMin, isExamMode } = settings;
   return (
     <Card style={styles.card}>
@@ -34,7 +35,7 @@ export function TestCoverCard({
       </AppText>
       {isExamMode && (
         <AppText isCentered variant="supporting" color="textMuted">
-          {t('lockedExam')}
+          {examInstructions}
         </AppText>
       )}
     </Card>

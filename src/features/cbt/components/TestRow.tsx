@@ -4,9 +4,10 @@ import { Badge } from '../../../components/Badge';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { requiresLock } from '../examLockStore';
 import { describeTest } from '../formatters';
 import { useDeleteTest } from '../hooks/useDeleteTest';
-import { useSession } from '../hooks/useRecords';
+import { useExamLock, useSession } from '../hooks/useRecords';
 import type { Test } from '../schemas';
 import { hasExpired } from '../timer';
 
@@ -14,11 +15,12 @@ export function TestRow({ test }: { test: Test }): ReactNode {
   const { t } = useTranslation(['cbt', 'common']);
   const navigation = useAppNavigation();
   const session = useSession(test.id);
+  const isLocked = useExamLock(test.id) !== undefined;
   const deleteTest = useDeleteTest(test);
 
   function openTest(): void {
     navigation.navigate('CbtTest', { testId: test.id });
-    if (session) {
+    if (session && (isLocked || !requiresLock(test))) {
       navigation.navigate('CbtSession', { testId: test.id });
     }
   }
@@ -30,7 +32,11 @@ export function TestRow({ test }: { test: Test }): ReactNode {
       subtitle={describeTest(test.questionIds.length, test.timeLimitMin)}
       startContent={
         <IconTile
-          icon={test.isLocked ? 'lock-closed-outline' : 'timer-outline'}
+          icon={
+            isLocked || test.isImportedExam
+              ? 'lock-closed-outline'
+              : 'timer-outline'
+          }
           tone="learning"
         />
       }
@@ -46,14 +52,18 @@ export function TestRow({ test }: { test: Test }): ReactNode {
           test.isExamMode && <Badge label={t('list.exam')} />
         )
       }
-      swipeActions={[
-        {
-          label: t('common:delete'),
-          icon: 'trash-outline',
-          color: 'danger',
-          onPress: deleteTest,
-        },
-      ]}
+      swipeActions={
+        isLocked
+          ? undefined
+          : [
+              {
+                label: t('common:delete'),
+                icon: 'trash-outline',
+                color: 'danger',
+                onPress: deleteTest,
+              },
+            ]
+      }
       onPress={openTest}
     />
   );

@@ -7,13 +7,20 @@ import {
   type LoadState,
 } from '../../../storage/StoresContext';
 import { getAttemptStoreFactory } from '../attemptStore';
+import { createExamLockStore, findActiveLock } from '../examLockStore';
 import { getQuestionStoreFactory } from '../questionStore';
-import type { Attempt, Question, Session, Test } from '../schemas';
+import type { Attempt, ExamLock, Question, Session, Test } from '../schemas';
 import { createSessionStore, findSession } from '../sessionStore';
 import { createTestStore, findTest } from '../testStore';
 
 export function useTest(testId: string): Test | undefined {
   return useAppStore(createTestStore, state => findTest(state, testId));
+}
+
+export function useExamLock(testId: string): ExamLock | undefined {
+  return useAppStore(createExamLockStore, state =>
+    findActiveLock(state, testId),
+  );
 }
 
 export function useSession(testId: string): Session | undefined {

@@ -37,7 +37,7 @@ export function ScoreScreen({ route }: RouteProps<'CbtScore'>): ReactNode {
     return <PendingScreen loadState={loadState} />;
   }
 
-  const isCandidateView = origin !== 'results' || test?.isLocked;
+  const isCandidateView = origin !== 'results' || test?.isImportedExam;
   const isReviewHidden = test?.isExamMode && isCandidateView;
   const reviews = attempt.questions.map((question, index) => ({
     question,

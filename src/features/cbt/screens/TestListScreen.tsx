@@ -9,6 +9,7 @@ import { combineLoadStates } from '../../../storage/combineLoadStates';
 import { useAppStore, useLoadState } from '../../../storage/StoresContext';
 import { TestRow } from '../components/TestRow';
 import { TestSettingsSheet } from '../components/TestSettingsSheet';
+import { createExamLockStore } from '../examLockStore';
 import { DEFAULT_TEST_SETTINGS, type TestSettings } from '../schemas';
 import { createSessionStore } from '../sessionStore';
 import { createTestStore } from '../testStore';
@@ -20,6 +21,7 @@ export function TestListScreen({
   const loadState = combineLoadStates(
     useLoadState(createTestStore),
     useLoadState(createSessionStore),
+    useLoadState(createExamLockStore),
   );
   const { tests, createTest } = useAppStore(createTestStore, state => state);
   const [isCreating, setIsCreating] = useState(false);

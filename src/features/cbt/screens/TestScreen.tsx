@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
+import { PendingScreen } from '../../../components/PendingScreen';
 import type { RouteProps } from '../../../navigation/routes';
 import { combineLoadStates } from '../../../storage/combineLoadStates';
 import { useLoadState } from '../../../storage/StoresContext';
-import { PendingScreen } from '../../../components/PendingScreen';
-import { ExamInProgress } from '../components/ExamInProgress';
+import { ImportedExam } from '../components/ImportedExam';
 import { LockedExam } from '../components/LockedExam';
 import { TestEditor } from '../components/TestEditor';
-import { useHasSession, useTest } from '../hooks/useRecords';
+import { createExamLockStore } from '../examLockStore';
+import { useExamLock, useTest } from '../hooks/useRecords';
 import { getQuestionStoreFactory } from '../questionStore';
 import { createSessionStore } from '../sessionStore';
 
@@ -15,18 +16,19 @@ export function TestScreen({ route }: RouteProps<'CbtTest'>): ReactNode {
   const loadState = combineLoadStates(
     useLoadState(getQuestionStoreFactory(testId)),
     useLoadState(createSessionStore),
+    useLoadState(createExamLockStore),
   );
   const test = useTest(testId);
-  const hasSession = useHasSession(testId);
+  const lock = useExamLock(testId);
   if (!test || loadState.status !== 'ready') {
     return <PendingScreen title={test?.title} loadState={loadState} />;
   }
-  if (test.isLocked) {
-    return <LockedExam test={test} />;
+  if (test.isImportedExam) {
+    return <ImportedExam test={test} />;
   }
-  return test.isExamMode && hasSession ? (
-    <ExamInProgress test={test} />
+  return lock ? (
+    <LockedExam test={test} lock={lock} />
   ) : (
-    <TestEditor test={test} />
+    <TestEditor key={testId} test={test} />
   );
 }
