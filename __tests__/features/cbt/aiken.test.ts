@@ -71,6 +71,12 @@ test.each([
   expect(questions[1].prompt).toBe(prompt);
 });
 
+test('distinguishes options that differ only by letter case', () => {
+  const { questions } = parseAiken('Cobalt?\nA. CO\nB. Co\nAnswer: Co');
+
+  expect(questions[0].correctIndex).toBe(1);
+});
+
 test('reads a wrapped explanation', () => {
   const { questions } = parseAiken(
     `1. ${FIRST_TEXT}\nExplanation: On the\ncoast.\n2. ${SECOND_TEXT}`,
@@ -99,6 +105,12 @@ test.each([
   [
     'an answer past the options',
     'Why?\nA. x\nB. y\nANSWER: D',
+    4,
+    'unknownAnswer',
+  ],
+  [
+    'an answer that fits two options',
+    'Why?\nA. CO\nB. Co\nANSWER: co',
     4,
     'unknownAnswer',
   ],

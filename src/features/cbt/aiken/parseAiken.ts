@@ -89,15 +89,21 @@ function findCorrectIndex(answerText: string, optionTexts: string[]): number {
   if (letter) {
     return getLetterIndex(letter);
   }
+  // Options can differ by letter case alone, as "CO" and "Co" do.
+  if (optionTexts.includes(answerText)) {
+    return optionTexts.indexOf(answerText);
+  }
   const answer = answerText.toLowerCase();
+  const texts = optionTexts.map(text => text.toLowerCase());
   const labeledAnswer = parseOptionText(answer);
-  return optionTexts
-    .map(text => text.toLowerCase())
-    .findIndex(
-      (text, index) =>
-        text === answer ||
-        (text === labeledAnswer?.text && index === labeledAnswer.letterIndex),
-    );
+  if (
+    labeledAnswer &&
+    texts[labeledAnswer.letterIndex] === labeledAnswer.text
+  ) {
+    return labeledAnswer.letterIndex;
+  }
+  const index = texts.indexOf(answer);
+  return index === texts.lastIndexOf(answer) ? index : -1;
 }
 
 /** Removes the question number and unwraps the lines. Paragraphs and list items keep their line break. */
