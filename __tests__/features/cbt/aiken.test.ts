@@ -42,6 +42,11 @@ test.each([
   ],
   ['a wrapped prompt', STRICT_TEXT.replace('Capital of', 'Capital\nof')],
   ['a wrapped option', STRICT_TEXT.replace('The Pacific', 'The\nPacific')],
+  ['options on one line', STRICT_TEXT.replaceAll('\nB.', '\t\tB.')],
+  [
+    'options on the line of their prompt',
+    STRICT_TEXT.replaceAll('\nA.', ' (a)').replaceAll('\nB.', ' (b)'),
+  ],
   ['French labels', STRICT_TEXT.replaceAll('ANSWER:', 'Réponse\u00a0:')],
   [
     'Arabic labels',
@@ -77,6 +82,15 @@ test('distinguishes options that differ only by letter case', () => {
   expect(questions[0].correctIndex).toBe(1);
 });
 
+test.each(['Arthur C. Clarke', 'Both (a) and (b) apply'])(
+  'keeps the option %j whole',
+  option => {
+    const { questions } = parseAiken(`Who?\nA. x\nB. ${option}\nANSWER: A`);
+
+    expect(questions[0].options).toEqual(['x', option]);
+  },
+);
+
 test('reads a wrapped explanation', () => {
   const { questions } = parseAiken(
     `1. ${FIRST_TEXT}\nExplanation: On the\ncoast.\n2. ${SECOND_TEXT}`,
@@ -93,7 +107,13 @@ test.each([
   ['a question without options', 'Why?\nANSWER: A', 1, 'missingOptions'],
   ['options without a prompt', 'A. x\nB. y\nANSWER: A', 1, 'missingPrompt'],
   ['a missing answer', 'Why?\nA. x\nB. y', 1, 'missingAnswer'],
-  ['one option', 'Why?\nA. x B. y\nANSWER: A', 1, 'optionCount'],
+  ['one option', 'Why?\nA. x\nANSWER: A', 1, 'optionCount'],
+  [
+    'ambiguous options on one line',
+    'Who?\nA. Lyndon B. Johnson B. Ford\nANSWER: A',
+    1,
+    'optionCount',
+  ],
   [
     'seven options',
     'Why?\nA. 1\nB. 2\nC. 3\nD. 4\nE. 5\nF. 6\nG. 7\nANSWER: A',

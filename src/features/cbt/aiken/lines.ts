@@ -2,6 +2,7 @@ const OPTION_ALPHABETS = ['abcdefgh', 'أبجدهو'];
 
 /** "A. text", "a) text" or "(a) text", but not an abbreviation such as "e.g." */
 const OPTION_PATTERN = /^\(?([a-hأبجدهو])ـ?(?:[):]|\.(?![a-z]\.))\s*(.*)$/i;
+const INLINE_OPTION_SEPARATOR = / (?=\(?[a-h][.)] )/i;
 /** "1." or "1)", but not a decimal such as "2.5". */
 const NUMBER_PATTERN = /^\(?(\d{1,3})(?:\)|\.(?!\d))\s*(.*)$/;
 /** "Q1." or "Question 1:". */
@@ -32,19 +33,49 @@ export interface OptionText {
 
 export function readLines(source: string): Line[] {
   const texts = source.split(/\r\n|[\n\r\u2028]/).map(normalizeLine);
-  return texts.flatMap((text, index) =>
-    text === ''
-      ? []
-      : {
-          lineNumber: index + 1,
-          text,
-          isAfterBlankLine: texts[index - 1] === '',
-          numbered: parseNumberedText(text),
-          option: parseOptionText(text),
-          answer: ANSWER_PATTERN.exec(text)?.[1],
-          explanation: EXPLANATION_PATTERN.exec(text)?.[1],
-        },
-  );
+  return texts
+    .flatMap((text, index) =>
+      text === '' ? [] : createLine(text, index + 1, texts[index - 1] === ''),
+    )
+    .flatMap((line, index, lines) =>
+      lines[index + 1]?.answer !== undefined && !lines[index - 1]?.option
+        ? splitInlineOptions(line)
+        : line,
+    );
+}
+
+function createLine(
+  text: string,
+  lineNumber: number,
+  isAfterBlankLine: boolean,
+): Line {
+  return {
+    lineNumber,
+    text,
+    isAfterBlankLine,
+    numbered: parseNumberedText(text),
+    option: parseOptionText(text),
+    answer: ANSWER_PATTERN.exec(text)?.[1],
+    explanation: EXPLANATION_PATTERN.exec(text)?.[1],
+  };
+}
+
+/** Splits "Why? (a) x (b) y" before each label, provided that the labels run in order from A. */
+function splitInlineOptions(line: Line): Line[] {
+  const parts = line.text
+    .split(INLINE_OPTION_SEPARATOR)
+    .map((text, index) =>
+      createLine(
+        text.trimEnd(),
+        line.lineNumber,
+        index === 0 && line.isAfterBlankLine,
+      ),
+    );
+  const options = parts.flatMap(({ option }) => option ?? []);
+  const isOptionList =
+    options.length > 1 &&
+    options.every(({ letterIndex }, index) => letterIndex === index);
+  return isOptionList ? parts : [line];
 }
 
 export function parseOptionText(source: string): OptionText | undefined {
