@@ -227,6 +227,22 @@ describe('importing Aiken', () => {
     expect(listPrompts()).toEqual(['What is 1 + 1?', 'What is 9 + 9?']);
   });
 
+  test.each(['Back', 'Choose file'])(
+    '%s asks before discarding typed questions',
+    async buttonName => {
+      await renderTool(CBT_TOOL);
+      await pressButton('Import');
+      await fillField('Paste your questions', 'Why?');
+
+      await pressButton(buttonName);
+      await pressButton('Keep editing');
+
+      expect(screen.getByLabelText('Paste your questions')).toHaveDisplayValue(
+        'Why?',
+      );
+    },
+  );
+
   test('previews a problem with its line', async () => {
     const { services } = await renderTool(CBT_TOOL);
 

@@ -8,6 +8,7 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { Column, Row } from '../../../components/Stack';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useBackButton } from '../../../hooks/useBackButton';
 import type { AikenProblem } from '../aiken/parseAiken';
 import type { ImportPlan } from '../importQuestions';
 import { MAX_LENGTHS } from '../questions';
@@ -30,6 +31,7 @@ export function ImportPreview({
   const { t } = useTranslation(['cbt', 'common']);
   const { source, settings, questions, problems } = plan;
   const importAction = useAsyncAction(onImport);
+  useBackButton(onBack);
 
   function renderItem({
     item,

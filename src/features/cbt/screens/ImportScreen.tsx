@@ -9,7 +9,7 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { TextField } from '../../../components/TextField';
 import { useConfirmDiscard } from '../../../components/useConfirmDiscard';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useBackButton } from '../../../hooks/useBackButton';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import type { RouteProps } from '../../../navigation/routes';
 import { useStores } from '../../../storage/StoresContext';
 import { pickTextFile } from '../../../utils/textFiles';
@@ -30,8 +30,13 @@ export function ImportScreen({
   const [file, setFile] = useState({ fileName: '', text: '' });
   const [text, setText] = useState('');
   const [plan, setPlan] = useState<ImportPlan | null>(null);
+  const hasTypedText = text !== file.text;
+  const closeScreen = useDiscardGuard(hasTypedText);
 
   const chooseFileAction = useAsyncAction(async () => {
+    if (hasTypedText && !(await confirmDiscard())) {
+      return;
+    }
     const pickedFile = await pickTextFile(stores.services);
     if (pickedFile === null) {
       return;
@@ -49,24 +54,14 @@ export function ImportScreen({
     setPlan(createImportPlan(text, file.fileName)),
   );
 
-  const closeAction = useAsyncAction(async () => {
-    if (text === file.text || (await confirmDiscard())) {
-      navigation.goBack();
-    }
-  });
-  useBackButton(plan ? () => setPlan(null) : closeAction.run);
-
   async function handleImport(confirmedPlan: ImportPlan): Promise<void> {
     const testId = await applyImportPlan(
       stores,
       confirmedPlan,
       route.params.testId,
     );
-    if (testId === route.params.testId) {
-      navigation.goBack();
-    } else {
-      navigation.replace('CbtTest', { testId });
-    }
+    closeScreen();
+    navigation.navigate('CbtTest', { testId });
   }
 
   if (plan) {
@@ -81,11 +76,6 @@ export function ImportScreen({
   return (
     <ScrollScreen
       title={t('import.title')}
-      startAction={{
-        icon: 'chevron-back',
-        label: t('common:back'),
-        onPress: closeAction.run,
-      }}
       footer={
         <>
           <Button
