@@ -10,12 +10,42 @@ const MIN_WORD_COUNT = 550;
 
 /** Each book's chapters are the files of content/<stories or speeches>/<id>/, in name order. */
 const BOOKS: Omit<BookInfo, 'chapters'>[] = [
-  { id: 'african-tales', collection: 'story', title: 'Folk Tales of Africa', cover: { color: 'clay', icon: 'leaf-outline' } },
-  { id: 'asian-tales', collection: 'story', title: 'Folk Tales of Asia and the Middle East', cover: { color: 'indigo', icon: 'moon-outline' } },
-  { id: 'study', collection: 'speech', title: 'School and study', cover: { color: 'indigo', icon: 'school-outline' } },
-  { id: 'work', collection: 'speech', title: 'Work and trade', cover: { color: 'forest', icon: 'storefront-outline' } },
-  { id: 'hard-times', collection: 'speech', title: 'Hard times', cover: { color: 'plum', icon: 'rainy-outline' } },
-  { id: 'courage', collection: 'speech', title: 'Courage and character', cover: { color: 'clay', icon: 'flame-outline' } },
+  {
+    id: 'african-tales',
+    collection: 'story',
+    title: 'Folk Tales of Africa',
+    cover: { color: 'clay', icon: 'leaf-outline' },
+  },
+  {
+    id: 'asian-tales',
+    collection: 'story',
+    title: 'Folk Tales of Asia and the Middle East',
+    cover: { color: 'indigo', icon: 'moon-outline' },
+  },
+  {
+    id: 'study',
+    collection: 'speech',
+    title: 'School and study',
+    cover: { color: 'indigo', icon: 'school-outline' },
+  },
+  {
+    id: 'work',
+    collection: 'speech',
+    title: 'Work and trade',
+    cover: { color: 'forest', icon: 'storefront-outline' },
+  },
+  {
+    id: 'hard-times',
+    collection: 'speech',
+    title: 'Hard times',
+    cover: { color: 'plum', icon: 'rainy-outline' },
+  },
+  {
+    id: 'courage',
+    collection: 'speech',
+    title: 'Courage and character',
+    cover: { color: 'clay', icon: 'flame-outline' },
+  },
 ];
 
 const frontMatterSchema = z.strictObject({

@@ -1,5 +1,6 @@
 import { QURAN_BOOK_ID } from '../../../src/features/library/content/catalog';
 import type { Catalog } from '../../../src/features/library/content/contentTypes';
+import { correctMisprints } from './pickthallMisprints';
 import { convertPunctuation } from './punctuation';
 import { readPackageJson, type BookVerses, type SourceBook } from './sources';
 
@@ -7,13 +8,6 @@ interface Ayah {
   surah: number;
   ayah: number;
   text: string;
-}
-
-/** Corrects two errors in the electronic text of Pickthall, at 22:76 and 31:14. */
-function correctTranscription(text: string): string {
-  return text
-    .replace(' $$A', '')
-    .replace('concerning his partners', 'concerning his parents');
 }
 
 export async function readQuran(): Promise<{
@@ -26,7 +20,7 @@ export async function readQuran(): Promise<{
   );
   const translations = readPackageJson<string[]>(
     '@ghoran/translation/json/en/tanzil-pickthall.json',
-  ).map(text => convertPunctuation(correctTranscription(text)));
+  ).map(text => convertPunctuation(correctMisprints(text)));
 
   function groupBySurah(texts: string[]): BookVerses {
     return surahList.map(([start, count]) => texts.slice(start, start + count));

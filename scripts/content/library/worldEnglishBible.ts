@@ -45,7 +45,12 @@ export function readWorldEnglishBook(bookId: string): BookVerses {
       const verses = (chapters[chapterNumber - 1] ??= []);
       const marker = getMarker(boundary, type === 'line text');
       const precedingText = verses[verseNumber - 1] ?? '';
-      verses[verseNumber - 1] = (heading + precedingText + marker + text).trim();
+      verses[verseNumber - 1] = (
+        heading +
+        precedingText +
+        marker +
+        text
+      ).trim();
       boundary = 'none';
       heading = '';
     }
