@@ -31,14 +31,26 @@ interface BookmarkState extends RecordListSlice<Bookmark> {
 }
 
 export function createBookmarkStore(stores: Stores): StoreApi<BookmarkState> {
-  return createStore<BookmarkState>((set, get) => ({
-    ...createRecordListSlice(stores.records, bookmarkCollection, set, get),
+  return createStore<BookmarkState>((setState, getState) => ({
+    ...createRecordListSlice(
+      stores.records,
+      bookmarkCollection,
+      setState,
+      getState,
+    ),
     saveBookmark({ bookId, chapter, verse }, note) {
       const id = getLocationId({ bookId, chapter, verse });
       const createdAt =
-        get().records.find(bookmark => bookmark.id === id)?.createdAt ??
+        getState().records.find(bookmark => bookmark.id === id)?.createdAt ??
         new Date().toISOString();
-      return get().saveRecord({ id, bookId, chapter, verse, note, createdAt });
+      return getState().saveRecord({
+        id,
+        bookId,
+        chapter,
+        verse,
+        note,
+        createdAt,
+      });
     },
   }));
 }
@@ -48,10 +60,15 @@ interface PositionState extends RecordListSlice<ReadingPosition> {
 }
 
 export function createPositionStore(stores: Stores): StoreApi<PositionState> {
-  return createStore<PositionState>((set, get) => ({
-    ...createRecordListSlice(stores.records, positionCollection, set, get),
+  return createStore<PositionState>((setState, getState) => ({
+    ...createRecordListSlice(
+      stores.records,
+      positionCollection,
+      setState,
+      getState,
+    ),
     savePosition: ({ bookId, chapter, verse }) =>
-      get().saveRecord({
+      getState().saveRecord({
         id: bookId,
         bookId,
         chapter,
@@ -69,26 +86,26 @@ interface LibraryState extends LoadingSlice {
 /** Holds the preferences. Loading it also loads the bookmarks and positions. */
 export function createLibraryStore(stores: Stores): StoreApi<LibraryState> {
   const { records } = stores;
-  return createStore<LibraryState>((set, get) => ({
-    ...createLoadingSlice(set, async () => {
+  return createStore<LibraryState>((setState, getState) => ({
+    ...createLoadingSlice(setState, async () => {
       const [preferences] = await Promise.all([
         records.getRecord(preferencesCollection, PREFERENCES_KEY),
         getLoadedState(stores, createBookmarkStore),
         getLoadedState(stores, createPositionStore),
       ]);
       if (preferences) {
-        set({ preferences });
+        setState({ preferences });
       }
     }),
     preferences: preferencesSchema.parse({}),
     async updatePreferences(change) {
-      const preferences = { ...get().preferences, ...change };
+      const preferences = { ...getState().preferences, ...change };
       await records.saveRecord(
         preferencesCollection,
         PREFERENCES_KEY,
         preferences,
       );
-      set({ preferences });
+      setState({ preferences });
     },
   }));
 }

@@ -1,4 +1,5 @@
 import { useAppStore } from '../../../storage/StoresContext';
+import { compareStrings } from '../../../utils/compareStrings';
 import { getBook } from '../content/catalog';
 import type { CollectionId } from '../content/contentTypes';
 import { isKnownLocation } from '../content/locations';
@@ -13,7 +14,9 @@ function usePositions<Selection>(
     selector(
       records
         .filter(isKnownLocation)
-        .sort((first, second) => (first.updatedAt < second.updatedAt ? 1 : -1)),
+        .sort((first, second) =>
+          compareStrings(second.updatedAt, first.updatedAt),
+        ),
     ),
   );
 }

@@ -6,6 +6,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenList } from '../../../components/ScreenList';
 import { useLoadState } from '../../../storage/StoresContext';
 import { GUTTER } from '../../../theme/layout';
+import { sortNewestFirst } from '../../../utils/sortNewestFirst';
 import { BookmarkCard } from '../components/BookmarkCard';
 import {
   CollectionChips,
@@ -19,7 +20,6 @@ import { useBookmarks } from '../hooks/useBookmarks';
 import type { Bookmark } from '../schemas';
 import { createLibraryStore } from '../stores';
 
-/** Returns the newest first. */
 function filterBookmarks(
   bookmarks: Bookmark[],
   filter: CollectionFilter,
@@ -28,8 +28,7 @@ function filterBookmarks(
     .filter(isKnownLocation)
     .filter(
       ({ bookId }) => filter === 'all' || getBook(bookId).collection === filter,
-    )
-    .sort((first, second) => (first.createdAt < second.createdAt ? 1 : -1));
+    );
 }
 
 export function BookmarksScreen(): ReactNode {
@@ -40,7 +39,7 @@ export function BookmarksScreen(): ReactNode {
     null,
   );
   const rows = useMemo(
-    () => filterBookmarks(bookmarks, filter),
+    () => sortNewestFirst(filterBookmarks(bookmarks, filter)),
     [bookmarks, filter],
   );
   return (

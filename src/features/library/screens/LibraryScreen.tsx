@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../components/Screen';
+import { PendingScreen } from '../../../components/PendingScreen';
 import { useLoadState } from '../../../storage/StoresContext';
 import { TabCapsule } from '../components/TabCapsule';
 import type { CollectionId } from '../content/contentTypes';
@@ -20,7 +20,7 @@ export function LibraryScreen(): ReactNode {
   const loadState = useLoadState(createLibraryStore);
   const lastCollection = useLastReadCollection();
   if (loadState.status !== 'ready') {
-    return <Screen title={t('title')} loadState={loadState} children={null} />;
+    return <PendingScreen title={t('title')} loadState={loadState} />;
   }
   return (
     <Tabs.Navigator
