@@ -133,17 +133,48 @@ test('marks a thread that holds an unsent message in the inbox', async () => {
   expect(await screen.findByText('Not sent')).toBeOnTheScreen();
 });
 
-test('drops a message whose thread no longer exists', async () => {
-  const { services, api } = await openThread();
+test('keeps a message whose thread no longer exists in the inbox', async () => {
+  const { api, requests } = await openThread();
+  requests.pop();
   api.setRefusal('sendMessage', 'not_found', { status: 404 });
-
   await sendText('Message', 'Hello Grace');
 
-  await waitFor(() =>
-    expect(JSON.stringify(services.storage.listEntries())).not.toContain(
-      'Hello Grace',
-    ),
-  );
+  await pressButton('Back');
+
+  expect(await screen.findByText('Hello Grace')).toBeOnTheScreen();
+});
+
+describe('when the other member deletes their membership', () => {
+  async function deleteOtherMember({ api, request }) {
+    Object.assign(request, {
+      status: 'withdrawn',
+      studentId: null,
+      otherMember: null,
+      lastMessage: null,
+    });
+    api.setSuccess('listMessages', buildPage([]));
+    api.setRefusal('sendMessage', 'request_not_accepted');
+    await emitEvent(api, 'request_changed', request.id);
+    await screen.findByText('Former member');
+  }
+
+  test('their messages leave the thread', async () => {
+    await deleteOtherMember(await openThread());
+
+    await waitFor(() => expect(screen.queryByText('Good evening')).toBeNull());
+  });
+
+  test('a queued message keeps its text', async () => {
+    const connect = await openThread();
+    connect.api.setUnreachable('sendMessage');
+    await sendText('Message', 'Hello Grace');
+
+    await deleteOtherMember(connect);
+    await advanceTime(2000);
+
+    expect(await screen.findByText(/^Not sent\./)).toBeOnTheScreen();
+    expect(screen.getByText('Hello Grace')).toBeOnTheScreen();
+  });
 });
 
 test('becomes read-only when the other side ends the thread', async () => {

@@ -136,8 +136,8 @@ def upgrade() -> None:
     op.create_table(
         "connect_requests",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("student_id", sa.Uuid(), nullable=False),
-        sa.Column("instructor_id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=True),
+        sa.Column("instructor_id", sa.Uuid(), nullable=True),
         sa.Column("message", sa.Text(), nullable=False),
         sa.Column(
             "status",
@@ -168,16 +168,10 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.ForeignKeyConstraint(
-            ["instructor_id"],
-            ["members.id"],
-            name=op.f("fk_connect_requests_instructor_id"),
-            ondelete="CASCADE",
+            ["instructor_id"], ["members.id"], name=op.f("fk_connect_requests_instructor_id")
         ),
         sa.ForeignKeyConstraint(
-            ["student_id"],
-            ["members.id"],
-            name=op.f("fk_connect_requests_student_id"),
-            ondelete="CASCADE",
+            ["student_id"], ["members.id"], name=op.f("fk_connect_requests_student_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_connect_requests")),
         sa.UniqueConstraint(

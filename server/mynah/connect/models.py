@@ -20,10 +20,9 @@ class ConnectRequest(Model):
     __table_args__ = (UniqueConstraint("student_id", "instructor_id"),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    student_id: Mapped[UUID] = mapped_column(ForeignKey(Member.id, ondelete="CASCADE"))
-    instructor_id: Mapped[UUID] = mapped_column(
-        ForeignKey(Member.id, ondelete="CASCADE"), index=True
-    )
+    # None once that member is deleted. The request then remains for the other member.
+    student_id: Mapped[UUID | None] = mapped_column(ForeignKey(Member.id))
+    instructor_id: Mapped[UUID | None] = mapped_column(ForeignKey(Member.id), index=True)
     message: Mapped[str]
     status: Mapped[ConnectRequestStatus] = mapped_column(default=ConnectRequestStatus.PENDING)
     # The sequence numbers of the latest message, and of the latest that each side has read.
@@ -34,8 +33,8 @@ class ConnectRequest(Model):
     # The time of the latest status change or message.
     updated_at: Mapped[InsertionTime]
 
-    student: Mapped[Member] = relationship(foreign_keys=student_id, lazy="raise")
-    instructor: Mapped[Member] = relationship(foreign_keys=instructor_id, lazy="raise")
+    student: Mapped[Member | None] = relationship(foreign_keys=student_id, lazy="raise")
+    instructor: Mapped[Member | None] = relationship(foreign_keys=instructor_id, lazy="raise")
     last_message: Mapped["ConnectMessage | None"] = relationship(
         primaryjoin=lambda: (
             (ConnectMessage.request_id == ConnectRequest.id)

@@ -57,16 +57,20 @@ class ConnectMessageResponse(ResponseSchema):
     id: UUID
     request_id: UUID
     sender_id: UUID
-    sequence: int = Field(description="Counts from 1 within the thread, with no gaps.")
+    sequence: int = Field(
+        description="Counts from 1 within the thread. Only a deleted member leaves gaps."
+    )
     text: str
     created_at: UtcDateTime
 
 
 class ConnectRequestResponse(ResponseSchema):
     id: UUID
-    student_id: UUID
-    instructor_id: UUID
-    other_member: MemberSummary
+    student_id: UUID | None
+    instructor_id: UUID | None
+    other_member: MemberSummary | None = Field(
+        description="Null once that member and their messages are deleted."
+    )
     message: str
     status: ConnectRequestStatus
     last_message: ConnectMessageResponse | None

@@ -36,7 +36,8 @@ async def notify_participants(
     session: AsyncSession, request: ConnectRequest, event_type: ConnectEventType
 ) -> None:
     event = ConnectEvent(type=event_type, request_id=request.id)
-    await publish_event(session, event, [request.student_id, request.instructor_id])
+    recipient_ids = list(filter(None, [request.student_id, request.instructor_id]))
+    await publish_event(session, event, recipient_ids)
 
 
 async def lock_available_instructor(

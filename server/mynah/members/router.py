@@ -55,7 +55,7 @@ async def update_own_profile(
 async def delete_membership(
     member: PossiblyBannedMemberDependency, session: SessionDependency, settings: SettingsDependency
 ) -> None:
-    """Also deletes the caller's posts and Connect threads. Other members' replies remain."""
+    """Also deletes the caller's posts and messages. Other members' replies remain."""
     await service.delete_member(session, settings, member)
 
 

@@ -6,6 +6,7 @@ from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mynah.connect import service as connect_service
+from mynah.connect.deletion import detach_member_from_requests
 from mynah.errors import NotFoundError
 from mynah.forum.deletion import delete_member_posts
 from mynah.members.blocks import has_blocked
@@ -63,9 +64,10 @@ async def update_profile(
 
 
 async def delete_member(session: AsyncSession, settings: Settings, member: Member) -> None:
-    """Foreign keys delete the member's blocks, reports, requests and messages."""
+    """Foreign keys delete the member's blocks, reports and messages."""
     await delete_member_posts(session, settings, member)
     await connect_service.disconnect_member(session, member)
+    await detach_member_from_requests(session, member)
     await session.delete(member)
 
 

@@ -1,3 +1,8 @@
+import asyncio
+
+from sqlalchemy import select
+
+from mynah.connect.models import ConnectRequest
 from tests.support.files import list_media_files
 from tests.support.responses import get_item_values, get_refusal
 
@@ -62,9 +67,36 @@ async def test_deletion_removes_images(settings, reader, topic_id):
     assert list_media_files(settings) == []
 
 
-async def test_deletion_removes_connect_threads(student, instructor, accepted_request_id):
-    await student.send_message(accepted_request_id)
+async def test_deletion_keeps_other_members_messages(student, instructor, accepted_request_id):
+    await student.send_message(accepted_request_id, "Mine")
+    await instructor.send_message(accepted_request_id, "Theirs")
 
     await student.delete("/members/me")
 
-    assert get_item_values(await instructor.get("/requests"), "id") == []
+    response = await instructor.get(f"/requests/{accepted_request_id}/messages")
+    assert get_item_values(response, "text") == ["Theirs"]
+
+
+async def test_deletion_leaves_an_anonymous_withdrawn_request(
+    student, instructor, accepted_request_id
+):
+    await student.delete("/members/me")
+
+    [request] = (await instructor.get("/requests")).json()["items"]
+    assert (request["status"], request["otherMember"], request["message"]) == (
+        "withdrawn",
+        None,
+        "",
+    )
+
+
+async def test_concurrent_deletion_of_both_members_deletes_their_request(
+    session_factory, student, instructor, accepted_request_id
+):
+    await student.send_message(accepted_request_id)
+    await instructor.send_message(accepted_request_id)
+
+    await asyncio.gather(student.delete("/members/me"), instructor.delete("/members/me"))
+
+    async with session_factory() as session:
+        assert await session.scalar(select(ConnectRequest)) is None

@@ -1,7 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isRefusal } from '../../api/apiErrors';
 import { useStores } from '../../storage/StoresContext';
 import { useMembership, useOutboxSender } from '../members';
 import { createMessageOutbox } from './messageOutbox';
@@ -19,16 +18,8 @@ function MessageExchange(): null {
   const queryClient = useQueryClient();
   useLiveUpdates();
   useOutboxSender(createMessageOutbox, {
-    sendItem: message =>
-      sendMessage(stores, queryClient, message).catch(ignoreDeletedThread),
+    sendItem: message => sendMessage(stores, queryClient, message),
     refusalMessage: t('thread.refused'),
   });
   return null;
-}
-
-/** Drops a message whose thread was deleted with a member, because no screen could show it. */
-function ignoreDeletedThread(error: unknown): void {
-  if (!isRefusal(error, 'not_found')) {
-    throw error;
-  }
 }

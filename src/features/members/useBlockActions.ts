@@ -2,36 +2,41 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components/ToastProvider';
 import { useConfirm } from '../../components/useConfirm';
 import { useAsyncAction, type AsyncAction } from '../../hooks/useAsyncAction';
-import { useSetBlocked } from './queries/blocks';
+import { useBlockMutation } from './queries/blocks';
 import type { MemberSummary } from './schemas';
 
 interface BlockActions {
   /** Asks for confirmation first. */
-  blockAction: AsyncAction<[]>;
-  unblockAction: AsyncAction<[]>;
+  blockAction: AsyncAction<[MemberSummary]>;
+  unblockAction: AsyncAction<[MemberSummary]>;
 }
 
-export function useBlockActions({ id, nickname }: MemberSummary): BlockActions {
+export function useBlockActions(): BlockActions {
   const { t } = useTranslation('members');
-  const setBlocked = useSetBlocked(id);
+  const blockMember = useBlockMutation('blockMember');
+  const unblockMember = useBlockMutation('unblockMember');
   const requestConfirmation = useConfirm();
   const { showToast } = useToast();
 
-  const blockAction = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('block.title', { nickname }),
-      message: t('block.warning'),
-      confirmLabel: t('block.action'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await setBlocked(true);
-      showToast(t('block.done', { nickname }));
-    }
-  });
-  const unblockAction = useAsyncAction(async () => {
-    await setBlocked(false);
-    showToast(t('block.undone', { nickname }));
-  });
+  const blockAction = useAsyncAction(
+    async ({ id, nickname }: MemberSummary) => {
+      const isConfirmed = await requestConfirmation({
+        title: t('block.title', { nickname }),
+        message: t('block.warning'),
+        confirmLabel: t('block.action'),
+        isDestructive: true,
+      });
+      if (isConfirmed) {
+        await blockMember(id);
+        showToast(t('block.done', { nickname }));
+      }
+    },
+  );
+  const unblockAction = useAsyncAction(
+    async ({ id, nickname }: MemberSummary) => {
+      await unblockMember(id);
+      showToast(t('block.undone', { nickname }));
+    },
+  );
   return { blockAction, unblockAction };
 }

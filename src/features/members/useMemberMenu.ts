@@ -11,22 +11,28 @@ interface MemberMenuOptions {
   options?: Option[];
 }
 
-/** Returns the menu that blocks or reports another `member`. */
+/** Returns the menu that blocks or reports another `member`, who is null once deleted. */
 export function useMemberMenu(
-  member: MemberSummary,
+  member: MemberSummary | null,
   { isBlocked = false, options = [] }: MemberMenuOptions,
 ): MenuControls {
   const { t } = useTranslation('members');
-  const { blockAction } = useBlockActions(member);
+  const { blockAction } = useBlockActions();
+  const reportMember = useReportMember();
   const blockOption: Option = {
     icon: 'ban-outline',
     label: t('block.action'),
     isDestructive: true,
-    onPress: blockAction.run,
+    onPress: () => member && blockAction.run(member),
   };
-  return useMenu({
-    title: member.nickname,
-    options: isBlocked ? options : [...options, blockOption],
-    report: { label: t('report.member'), onReport: useReportMember(member.id) },
-  });
+  return useMenu(
+    member && {
+      title: member.nickname,
+      options: isBlocked ? options : [...options, blockOption],
+      report: {
+        label: t('report.member'),
+        onReport: reason => reportMember({ memberId: member.id, reason }),
+      },
+    },
+  );
 }

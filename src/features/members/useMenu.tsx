@@ -5,7 +5,7 @@ import type { Option } from '../../components/OptionRow';
 import { OptionSheet } from '../../components/OptionSheet';
 import { ReportSheet } from './components/ReportSheet';
 
-export interface Menu {
+interface Menu {
   title: string;
   options: Option[];
   /** Adds an option that asks for a reason and sends a report. */
@@ -18,10 +18,11 @@ export interface MenuControls {
   menuSheet: ReactNode;
 }
 
-export function useMenu({ title, options, report }: Menu): MenuControls {
+export function useMenu(menu: Menu | null): MenuControls {
   const { t } = useTranslation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isReportOpen, setIsReportOpen] = useState(false);
+  const report = menu?.report;
   const reportOptions: Option[] = report
     ? [
         {
@@ -39,10 +40,10 @@ export function useMenu({ title, options, report }: Menu): MenuControls {
     },
     menuSheet: (
       <>
-        {isMenuOpen && (
+        {isMenuOpen && menu && (
           <OptionSheet
-            title={title}
-            options={[...options, ...reportOptions]}
+            title={menu.title}
+            options={[...menu.options, ...reportOptions]}
             onClose={() => setIsMenuOpen(false)}
           />
         )}

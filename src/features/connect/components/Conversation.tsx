@@ -6,7 +6,9 @@ import type { Option } from '../../../components/OptionRow';
 import { Screen } from '../../../components/Screen';
 import { useAppStore } from '../../../storage/StoresContext';
 import { useMember, useMemberMenu, type PagedResource } from '../../members';
+import { getOtherNickname } from '../getOtherNickname';
 import { createMessageOutbox } from '../messageOutbox';
+import { useDeletedMessageEviction } from '../queries/messages';
 import {
   MAX_MESSAGE_LENGTH,
   type ConnectMessage,
@@ -42,11 +44,18 @@ export function Conversation({
   const isActive =
     request.status === 'pending' || request.status === 'accepted';
   useReadMarker(request, messages.value);
+  useDeletedMessageEviction(request, messages.value);
 
   return (
     <Screen
-      title={<ThreadTitle member={request.otherMember} />}
-      actions={[menuButton]}
+      title={
+        request.otherMember ? (
+          <ThreadTitle member={request.otherMember} />
+        ) : (
+          getOtherNickname(request)
+        )
+      }
+      actions={request.otherMember ? [menuButton] : []}
       footer={
         isActive && (
           <ThreadControls

@@ -7,6 +7,7 @@ import { Touchable } from '../../../components/Touchable';
 import { formatTimestamp } from '../../../i18n/formatters';
 import { GUTTER, MIN_TARGET_SIZE } from '../../../theme/layout';
 import { Avatar } from '../../members';
+import { getOtherNickname } from '../getOtherNickname';
 import type { ConnectRequest } from '../schemas';
 import { useOpenThread } from '../useOpenThread';
 import { AnswerButtons } from './AnswerButtons';
@@ -24,9 +25,7 @@ export function IncomingRequestCard({
         <Row gap={12}>
           <Avatar member={request.otherMember} />
           <Column isExpanded>
-            <AppText variant="bodyStrong">
-              {request.otherMember.nickname}
-            </AppText>
+            <AppText variant="bodyStrong">{getOtherNickname(request)}</AppText>
             <AppText variant="metadata" color="textMuted">
               {formatTimestamp(request.createdAt)}
             </AppText>

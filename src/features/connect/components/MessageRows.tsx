@@ -5,21 +5,24 @@ import { Icon } from '../../../components/Icon';
 import { MessageBubble } from '../../../components/MessageBubble';
 import { Row } from '../../../components/Stack';
 import { formatRelativeDay, formatTime } from '../../../i18n/formatters';
-import { DeliveryStatus, type MemberSummary } from '../../members';
+import { useAppStore } from '../../../storage/StoresContext';
+import { GUTTER } from '../../../theme/layout';
+import { DeliveryStatus, listUnsentItems, useMember } from '../../members';
 import { createMessageOutbox } from '../messageOutbox';
 import type { ConnectMessage, QueuedMessage } from '../schemas';
 
 interface SentMessageRowProps {
   message: ConnectMessage;
-  otherMember: MemberSummary;
+  otherNickname: string;
   startsDay: boolean;
 }
 
 export const SentMessageRow = memo(function SentMessageRow({
   message,
-  otherMember,
+  otherNickname,
   startsDay,
 }: SentMessageRowProps): ReactNode {
+  const isReceived = message.senderId !== useMember().id;
   const date = new Date(message.createdAt);
   return (
     <View>
@@ -33,10 +36,10 @@ export const SentMessageRow = memo(function SentMessageRow({
           {formatRelativeDay(date)}
         </AppText>
       )}
-      {message.senderId === otherMember.id ? (
+      {isReceived ? (
         <MessageBubble
           text={message.text}
-          senderName={`${otherMember.nickname} · ${formatTime(date)}`}
+          senderName={`${otherNickname} · ${formatTime(date)}`}
         />
       ) : (
         <>
@@ -71,7 +74,20 @@ export function QueuedMessageRow({
   );
 }
 
+/** The queued messages whose thread the server no longer has, so that no conversation can show them. */
+export function OrphanedMessages(): ReactNode {
+  const messages = useAppStore(createMessageOutbox, state => state.records);
+  return listUnsentItems(messages)
+    .filter(({ refusal }) => refusal?.code === 'not_found')
+    .map(message => (
+      <View key={message.id} style={styles.orphan}>
+        <QueuedMessageRow message={message} />
+      </View>
+    ));
+}
+
 const styles = StyleSheet.create({
   day: { paddingTop: 14, paddingBottom: 4 },
+  orphan: { paddingHorizontal: GUTTER },
   receipt: { alignSelf: 'flex-end', marginTop: -4 },
 });

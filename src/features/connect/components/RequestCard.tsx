@@ -5,6 +5,7 @@ import { Card } from '../../../components/Card';
 import { Column, Row } from '../../../components/Stack';
 import { formatTimestamp } from '../../../i18n/formatters';
 import { useMember } from '../../members';
+import { getOtherNickname } from '../getOtherNickname';
 import type { ConnectRequest } from '../schemas';
 import { StatusBadge } from './StatusBadge';
 
@@ -23,7 +24,7 @@ export function RequestCard({
           <AppText variant="labelStrong">
             {isOwn
               ? t('request.own')
-              : t('request.from', { nickname: request.otherMember.nickname })}
+              : t('request.from', { nickname: getOtherNickname(request) })}
           </AppText>
           <AppText variant="metadata" color="textMuted">
             {formatTimestamp(request.createdAt)}

@@ -3,6 +3,7 @@ import { ResourceList, useMember } from '../../members';
 import { useRequests } from '../queries/requests';
 import type { ConnectRequest } from '../schemas';
 import { IncomingRequestCard } from './IncomingRequestCard';
+import { OrphanedMessages } from './MessageRows';
 import { RequestRow } from './RequestRow';
 
 interface RequestListProps {
@@ -22,7 +23,12 @@ export function RequestList({
   return (
     <ResourceList
       resource={requests}
-      header={tabs}
+      header={
+        <>
+          {tabs}
+          <OrphanedMessages />
+        </>
+      }
       emptyState={emptyState}
       renderItem={request =>
         request.status === 'pending' && request.instructorId === memberId ? (

@@ -7,7 +7,8 @@ import { CountBadge } from '../../../components/CountBadge';
 import { ListRow } from '../../../components/ListRow';
 import { Column, Row } from '../../../components/Stack';
 import { TEXT_VARIANTS } from '../../../theme/typography';
-import { Avatar, formatActivityTime } from '../../members';
+import { Avatar, formatActivityTime, useMember } from '../../members';
+import { getOtherNickname } from '../getOtherNickname';
 import { useQueuedMessages } from '../messageOutbox';
 import type { ConnectRequest } from '../schemas';
 import { useOpenThread } from '../useOpenThread';
@@ -19,15 +20,15 @@ export function RequestRow({
   request: ConnectRequest;
 }): ReactNode {
   const { t } = useTranslation('connect');
+  const memberId = useMember().id;
   const openThread = useOpenThread();
   const hasUnsentMessage = useQueuedMessages(request.id).length > 0;
   const { otherMember, lastMessage, unreadCount, status } = request;
   const text = (lastMessage?.text ?? request.message).replace(/\s+/g, ' ');
-  const isOwnText =
-    (lastMessage?.senderId ?? request.studentId) !== otherMember.id;
+  const isOwnText = (lastMessage?.senderId ?? request.studentId) === memberId;
   return (
     <ListRow
-      title={otherMember.nickname}
+      title={getOtherNickname(request)}
       titleStyle={unreadCount > 0 && TEXT_VARIANTS.bodyStrong}
       subtitle={
         isOwnText && text !== '' ? t('request.ownPreview', { text }) : text

@@ -12,6 +12,7 @@ import {
   ShowMoreButton,
   type PagedResource,
 } from '../../members';
+import { getOtherNickname } from '../getOtherNickname';
 import { useQueuedMessages } from '../messageOutbox';
 import type { ConnectMessage, ConnectRequest } from '../schemas';
 import { buildThreadRows, type ThreadRow } from '../threadRows';
@@ -54,7 +55,7 @@ export function ThreadMessages({
         ) : (
           <SentMessageRow
             message={item.message}
-            otherMember={request.otherMember}
+            otherNickname={getOtherNickname(request)}
             startsDay={item.startsDay}
           />
         )
@@ -95,7 +96,7 @@ function ThreadStatusNotice({
   const { t } = useTranslation('connect');
   if (status === 'pending') {
     return (
-      otherMember.id === instructorId && (
+      otherMember?.id === instructorId && (
         <Notice
           icon="time-outline"
           message={t('thread.pending', { nickname: otherMember.nickname })}

@@ -1,4 +1,5 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import type { Stores } from '../../../storage/stores';
 import { useStores } from '../../../storage/StoresContext';
 import {
@@ -6,12 +7,13 @@ import {
   refreshQueries,
   updateCachedItems,
   useCommunityMutation,
+  useMember,
   usePagedResource,
   type Page,
   type PagedData,
   type PagedResource,
 } from '../../members';
-import type { ConnectMessage, QueuedMessage } from '../schemas';
+import type { ConnectMessage, ConnectRequest, QueuedMessage } from '../schemas';
 import { getMessagesKey, REQUESTS_KEY } from './queryKeys';
 
 const PAGE_SIZE = 40;
@@ -67,6 +69,27 @@ export async function loadMessagePage(
   return leavesGap
     ? newPage
     : { ...cachedPage, items: [...newPage.items, ...cachedPage.items] };
+}
+
+/** Deletes this phone's copies of the messages of a member whom the server has deleted. */
+export function useDeletedMessageEviction(
+  request: ConnectRequest,
+  messages: ConnectMessage[] = [],
+): void {
+  const queryClient = useQueryClient();
+  const memberId = useMember().id;
+  const hasDeletedMessage =
+    request.otherMember === null &&
+    messages.some(({ senderId }) => senderId !== memberId);
+  useEffect(() => {
+    if (hasDeletedMessage) {
+      updateCachedItems<ConnectMessage>(
+        queryClient,
+        getMessagesKey(request.id),
+        items => items.filter(({ senderId }) => senderId === memberId),
+      );
+    }
+  }, [hasDeletedMessage, memberId, queryClient, request.id]);
 }
 
 export async function sendMessage(

@@ -24,7 +24,7 @@ export function ProfileView({
   const { menuButton, menuSheet } = useMemberMenu(member, {
     isBlocked: member.isBlocked,
   });
-  const { unblockAction } = useBlockActions(member);
+  const { unblockAction } = useBlockActions();
   return (
     <ScrollScreen
       title={t('profile.title')}
@@ -39,7 +39,7 @@ export function ProfileView({
           action={{
             label: t('block.undo'),
             isBusy: unblockAction.isPending,
-            onPress: unblockAction.run,
+            onPress: () => unblockAction.run(member),
           }}
         />
       )}

@@ -18,12 +18,10 @@ export function useBlockedMembers(): PagedResource<Member> {
 }
 
 /** A block changes the topics, replies, instructors and requests that the member sees. */
-export function useSetBlocked(
-  memberId: string,
-): (isBlocked: boolean) => Promise<void> {
-  return useCommunityMutation([COMMUNITY_KEY], (stores, isBlocked: boolean) =>
-    callAsMember(stores, isBlocked ? 'blockMember' : 'unblockMember', {
-      pathParameters: { memberId },
-    }),
+export function useBlockMutation(
+  operationId: 'blockMember' | 'unblockMember',
+): (memberId: string) => Promise<void> {
+  return useCommunityMutation([COMMUNITY_KEY], (stores, memberId: string) =>
+    callAsMember(stores, operationId, { pathParameters: { memberId } }),
   );
 }

@@ -28,13 +28,18 @@ export function useUpdateProfile(): (
   return useCommunityMutation([COMMUNITY_KEY], updateProfile);
 }
 
-export function useReportMember(
-  memberId: string,
-): (reason: string) => Promise<void> {
-  return useCommunityMutation(MEMBERS_KEY, (stores, reason: string) =>
-    callAsMember(stores, 'reportMember', {
-      pathParameters: { memberId },
-      body: { reason },
-    }),
+interface MemberReport {
+  memberId: string;
+  reason: string;
+}
+
+export function useReportMember(): (report: MemberReport) => Promise<void> {
+  return useCommunityMutation(
+    MEMBERS_KEY,
+    (stores, { memberId, reason }: MemberReport) =>
+      callAsMember(stores, 'reportMember', {
+        pathParameters: { memberId },
+        body: { reason },
+      }),
   );
 }

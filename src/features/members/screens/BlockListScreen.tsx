@@ -38,7 +38,7 @@ function BlockList(): ReactNode {
 
 function BlockedMemberRow({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation('members');
-  const { unblockAction } = useBlockActions(member);
+  const { unblockAction } = useBlockActions();
   return (
     <ListRow
       title={member.nickname}
@@ -50,7 +50,7 @@ function BlockedMemberRow({ member }: { member: Member }): ReactNode {
             variant="secondary"
             label={t('block.undo')}
             isBusy={unblockAction.isPending}
-            onPress={unblockAction.run}
+            onPress={() => unblockAction.run(member)}
           />
         </View>
       }
