@@ -9,6 +9,7 @@ import {
 } from '../../../test/members';
 import {
   advanceTime,
+  fillField,
   pressButton,
   renderApp,
   renderTool,
@@ -186,6 +187,18 @@ test('becomes read-only when the other side ends the thread', async () => {
   expect(
     await screen.findByText(/This conversation has ended/),
   ).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Message')).toBeNull();
+});
+
+test('keeps a half-typed message when the other side ends the thread', async () => {
+  const { api, request } = await openThread();
+  await fillField('Message', 'One more thing');
+
+  request.status = 'withdrawn';
+  await emitEvent(api, 'request_changed', request.id);
+  await screen.findByText(/This conversation has ended/);
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('One more thing');
 });
 
 test('shows a ban as soon as the server announces it', async () => {

@@ -6,10 +6,12 @@ import {
   confirmDialog,
   listRequestBodies,
   sendText,
+  setAppState,
   setOnline,
 } from '../../../test/members';
 import {
   advanceTime,
+  fillField,
   pressButton,
   renderTool,
   restartApp,
@@ -139,6 +141,25 @@ test('keeps the text in the form when the post cannot be stored', async () => {
   expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Selling beans');
 });
+
+test.each([
+  ['locked', ({ topics }) => Object.assign(topics[0], { status: 'locked' })],
+  ['removed', ({ api }) => api.setRefusal('getTopic', 'not_found')],
+])(
+  'offers to copy a half-typed reply when the topic is %s',
+  async (_description, closeTopic) => {
+    const forum = await openForum();
+    await pressButton(/Pricing rice/);
+    await fillField('Write a reply', 'I would add');
+    await setAppState('background');
+    closeTopic(forum);
+    await setAppState('active');
+
+    await pressButton('Copy');
+
+    expect(forum.services.clipboard.text).toBe('I would add');
+  },
+);
 
 describe('a reply’s picture', () => {
   test('is uploaded once, however often the reply is retried', async () => {

@@ -2,7 +2,11 @@ export { callAsMember, createRefusal } from './callAsMember';
 export { Avatar } from './components/Avatar';
 export { ProfileView } from './components/ProfileView';
 export { ResourceList } from './components/ResourceList';
-export { PlaceholderScreen, ResourceNotice } from './components/ResourceStates';
+export {
+  PlaceholderContent,
+  PlaceholderScreen,
+  ResourceNotice,
+} from './components/ResourceStates';
 export { ShowMoreButton } from './components/ShowMoreButton';
 export { formatActivityTime } from './formatActivityTime';
 export { useActiveMember, useMembership } from './membershipStore';

@@ -41,8 +41,6 @@ export function Conversation({
   const { menuButton, menuSheet } = useMemberMenu(request.otherMember, {
     options: request.status === 'accepted' ? [endOption] : [],
   });
-  const isActive =
-    request.status === 'pending' || request.status === 'accepted';
   useReadMarker(request, messages.value);
   useDeletedMessageEviction(request, messages.value);
 
@@ -57,12 +55,10 @@ export function Conversation({
       }
       actions={request.otherMember ? [menuButton] : []}
       footer={
-        isActive && (
-          <ThreadControls
-            request={request}
-            onComposerHeightChange={setComposerHeight}
-          />
-        )
+        <ThreadControls
+          request={request}
+          onComposerHeightChange={setComposerHeight}
+        />
       }
     >
       <ThreadMessages
@@ -76,7 +72,6 @@ export function Conversation({
 }
 
 interface ThreadControlsProps {
-  /** Must be pending or accepted. */
   request: ConnectRequest;
   onComposerHeightChange(height: number): void;
 }
@@ -90,11 +85,14 @@ function ThreadControls({
   const addItem = useAppStore(createMessageOutbox, state => state.addItem);
   const withdrawAction = useWithdrawAction(request);
 
-  if (request.status === 'accepted') {
+  if (request.status !== 'pending') {
     return (
       <Composer
         label={t('thread.message')}
         maxLength={MAX_MESSAGE_LENGTH}
+        closedMessage={
+          request.status === 'accepted' ? undefined : t('thread.closed')
+        }
         onSend={text => addItem({ requestId: request.id, text })}
         onHeightChange={onComposerHeightChange}
       />

@@ -16,7 +16,8 @@ import { MAX_REPLY_LENGTH, type ForumTopic } from '../schemas';
 import { useDraftImage } from '../useDraftImage';
 
 interface ReplyComposerProps {
-  topic: ForumTopic;
+  /** Undefined while it loads, and once it is removed. */
+  topic: ForumTopic | undefined;
   onHeightChange(height: number): void;
 }
 
@@ -29,6 +30,9 @@ export function ReplyComposer({
   const image = useDraftImage();
 
   async function queueReply(body: string): Promise<void> {
+    if (!topic) {
+      throw new Error('A reply requires a loaded `topic`');
+    }
     await addItem({
       kind: 'reply',
       topicId: topic.id,
@@ -44,6 +48,7 @@ export function ReplyComposer({
     <Composer
       label={t('reply.write')}
       maxLength={MAX_REPLY_LENGTH}
+      closedMessage={topic?.status === 'open' ? undefined : t('reply.closed')}
       startControl={
         <IconButton
           icon="image-outline"

@@ -1,27 +1,29 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
-import { Screen } from '../../../components/Screen';
 import { FLOATING_CONTROL_SIZE } from '../../../theme/layout';
 import { ResourceList, type PagedResource } from '../../members';
 import type { ForumReply, ForumTopic } from '../schemas';
 import { useThreadSections } from '../useThreadSections';
 import { OpeningPost } from './OpeningPost';
 import { QueuedPostCard } from './QueuedPostCard';
-import { ReplyComposer } from './ReplyComposer';
 import { ReplyRow } from './ReplyRow';
 
 interface TopicThreadProps {
   topic: ForumTopic;
   replies: PagedResource<ForumReply>;
+  composerHeight: number;
 }
 
-export function TopicThread({ topic, replies }: TopicThreadProps): ReactNode {
+export function TopicThread({
+  topic,
+  replies,
+  composerHeight,
+}: TopicThreadProps): ReactNode {
   const { t } = useTranslation('forum');
   const listRef = useRef<FlashListRef<ForumReply>>(null);
-  const [composerHeight, setComposerHeight] = useState(0);
   const { pagedReplies, trailingReplies, queuedReplies } = useThreadSections(
     topic.id,
     replies,
@@ -38,54 +40,38 @@ export function TopicThread({ topic, replies }: TopicThreadProps): ReactNode {
   }, [queuedReplies.length]);
 
   return (
-    <Screen
-      title={t('topic.name')}
-      footer={
-        isOpen && (
-          <ReplyComposer
-            topic={topic}
-
-            onHeightChange={setComposerHeight}
+    <ResourceList
+      ref={listRef}
+      resource={{ ...replies, value: pagedReplies }}
+      // Another page would push the member's new reply off the screen.
+      loadsOnScroll={trailingReplies.length + queuedReplies.length === 0}
+      header={<OpeningPost topic={topic} />}
+      renderItem={reply => <ReplyRow key={reply.id} reply={reply} />}
+      emptyState={
+        isOpen &&
+        queuedReplies.length === 0 && (
+          <EmptyState
+            icon="chatbubble-outline"
+            title={t('reply.emptyTitle')}
+            description={t('reply.emptyDescription')}
           />
         )
       }
-    >
-      <ResourceList
-        ref={listRef}
-        resource={{ ...replies, value: pagedReplies }}
-        // Another page would push the member's new reply off the screen.
-        loadsOnScroll={trailingReplies.length + queuedReplies.length === 0}
-        header={<OpeningPost topic={topic} />}
-        renderItem={reply => <ReplyRow key={reply.id} reply={reply} />}
-        emptyState={
-          isOpen &&
-          queuedReplies.length === 0 && (
-            <EmptyState
-              icon="chatbubble-outline"
-              title={t('reply.emptyTitle')}
-              description={t('reply.emptyDescription')}
-            />
-          )
-        }
-        footer={
-          <View
-            style={{
-              paddingTop: 8,
-              paddingBottom: Math.max(
-                0,
-                composerHeight - FLOATING_CONTROL_SIZE,
-              ),
-            }}
-          >
-            {trailingReplies.map(reply => (
-              <ReplyRow key={reply.id} reply={reply} />
-            ))}
-            {queuedReplies.map(post => (
-              <QueuedPostCard key={post.id} post={post} />
-            ))}
-          </View>
-        }
-      />
-    </Screen>
+      footer={
+        <View
+          style={{
+            paddingTop: 8,
+            paddingBottom: Math.max(0, composerHeight - FLOATING_CONTROL_SIZE),
+          }}
+        >
+          {trailingReplies.map(reply => (
+            <ReplyRow key={reply.id} reply={reply} />
+          ))}
+          {queuedReplies.map(post => (
+            <QueuedPostCard key={post.id} post={post} />
+          ))}
+        </View>
+      }
+    />
   );
 }

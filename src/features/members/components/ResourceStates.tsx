@@ -55,17 +55,26 @@ export function ResourceNotice({ resource }: ResourceStateProps): ReactNode {
   );
 }
 
+/** Fills a `Screen` whose resource has no value. */
+export function PlaceholderContent({
+  resource,
+}: ResourceStateProps): ReactNode {
+  const { contentPadding } = useScreenLayout();
+  return (
+    <Column isExpanded style={contentPadding}>
+      <ResourcePlaceholder resource={resource} />
+    </Column>
+  );
+}
+
 /** Replaces a screen whose resource has no value. */
 export function PlaceholderScreen({
   title,
   resource,
 }: ResourceStateProps & { title: string }): ReactNode {
-  const { contentPadding } = useScreenLayout();
   return (
     <Screen title={title}>
-      <Column isExpanded style={contentPadding}>
-        <ResourcePlaceholder resource={resource} />
-      </Column>
+      <PlaceholderContent resource={resource} />
     </Screen>
   );
 }
