@@ -17,7 +17,7 @@ export async function createForumServices() {
   api.setSuccess('getTopic', ({ pathParameters }) =>
     topics.find(({ id }) => id === pathParameters.topicId),
   );
-  api.setSuccess('listReplies', buildPage(replies));
+  api.setSuccess('listReplies', { ...buildPage(replies), revision: 0 });
   api.setSuccess('uploadAttachment', () => ({ attachmentKey: randomUUID() }));
   api.setSuccess('createTopic', ({ body }) => {
     topics.unshift(buildTopic({ ...(body as object), author: member }));

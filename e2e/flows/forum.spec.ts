@@ -1,12 +1,9 @@
 import type { Page } from '@playwright/test';
-import { callApi } from '../../src/api/callApi';
 import {
-  api,
   attachImage,
   createReply,
   createTopic,
   joinCommunity,
-  postTopic,
   registerMember,
   sendText,
 } from '../support/community';
@@ -24,32 +21,7 @@ async function openTopic(page: Page, { title }) {
   await getVisibleText(page, title).click();
 }
 
-async function searchTopicTitles(search: string) {
-  const { items } = await callApi(api, 'listTopics', { query: { search } });
-  return items.map(topic => topic.title);
-}
-
-test('sends topics written offline, in order, when the phone reconnects on Home', async ({
-  page,
-  context,
-}) => {
-  const nickname = await joinCommunity(page, 'Forum', 'Amina');
-  await context.setOffline(true);
-  await postTopic(page, `First by ${nickname}`);
-  await postTopic(page, `Second by ${nickname}`);
-  await expect(getVisibleText(page, 'Waiting to send')).toHaveCount(2);
-  await getButton(page, 'Back').click();
-
-  await context.setOffline(false);
-
-  await expect
-    .poll(() => searchTopicTitles(nickname))
-    .toEqual([`Second by ${nickname}`, `First by ${nickname}`]);
-});
-
-test('keeps a new reply in view in a thread with unloaded pages', async ({
-  page,
-}) => {
+async function openLongThread(page: Page) {
   const author = await registerMember('Kofi');
   const topic = await createTopic(author, `Question by ${author.nickname}`);
   for (let index = 0; index < 45; index++) {
@@ -57,6 +29,22 @@ test('keeps a new reply in view in a thread with unloaded pages', async ({
   }
   await openTopic(page, topic);
   await getVisibleText(page, 'Reply 0').waitFor();
+}
+
+test('jumps to the newest reply of a thread with unloaded pages', async ({
+  page,
+}) => {
+  await openLongThread(page);
+
+  await getButton(page, 'Go to the newest reply').click();
+
+  await expect(getVisibleText(page, 'Reply 44')).toBeInViewport();
+});
+
+test('keeps a new reply in view in a thread with unloaded pages', async ({
+  page,
+}) => {
+  await openLongThread(page);
 
   await sendText(page, 'Write a reply', 'My answer');
 

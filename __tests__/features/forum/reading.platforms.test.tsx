@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import {
   buildPage,
@@ -239,3 +239,36 @@ describe('a thread', () => {
     });
   });
 });
+
+test.each([
+  ['the first and last pages', 0, [null, '3']],
+  ['every page after a deletion', 1, [null, '1', '2', '3']],
+])(
+  'reopening a long thread downloads %s',
+  async (_description, nextRevision, expectedCursors) => {
+    let revision = 0;
+    forum.api.setSuccess('listReplies', ({ query }) => {
+      const index = Number(query.cursor);
+      const reply = buildReply({ body: `Page ${index}` });
+      return {
+        ...buildPage([reply], index < 3 ? String(index + 1) : null),
+        revision,
+      };
+    });
+    await openForum();
+    await pressButton(/Pricing rice/);
+    await screen.findByText('Page 3');
+    await restartApp(forum.services);
+    forum.api.requests.length = 0;
+    revision = nextRevision;
+
+    await pressButton('Forum');
+    await pressButton(/Pricing rice/);
+
+    await waitFor(() =>
+      expect(
+        forum.api.getRequests('listReplies').map(({ query }) => query.cursor),
+      ).toEqual(expectedCursors),
+    );
+  },
+);

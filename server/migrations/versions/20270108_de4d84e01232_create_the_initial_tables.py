@@ -45,6 +45,7 @@ def upgrade() -> None:
         sa.Column("subject_keys", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("bio", sa.Text(), nullable=False),
         sa.Column("is_banned", sa.Boolean(), nullable=False),
+        sa.Column("block_revision", sa.Integer(), server_default="0", nullable=False),
         sa.Column(
             "created_at",
             sa.DateTime(timezone=True),
@@ -234,6 +235,7 @@ def upgrade() -> None:
         sa.Column("is_restored", sa.Boolean(), nullable=False),
         sa.Column("title", sa.Text(), nullable=True),
         sa.Column("reply_count", sa.Integer(), nullable=True),
+        sa.Column("reply_revision", sa.Integer(), server_default="0", nullable=False),
         sa.Column("last_activity_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column(
             "locked_by",

@@ -7,10 +7,10 @@ from sqlalchemy.orm import aliased
 
 from mynah.forum.models import Post, Reply, Topic
 from mynah.forum.posts import get_visible_topic
-from mynah.forum.schemas import TopicQuery
+from mynah.forum.schemas import ReplyPage, ReplyQuery, TopicQuery
 from mynah.members.blocks import has_blocked
 from mynah.members.models import Member
-from mynah.pagination import Page, PageQuery, SortColumns, fetch_page, sort_from_cursor
+from mynah.pagination import Page, SortColumns, fetch_page, sort_from_cursor
 
 PostT = TypeVar("PostT", bound=Post)
 
@@ -66,10 +66,16 @@ async def list_topics(
 
 
 async def list_replies(
-    session: AsyncSession, viewer: Member | None, topic_id: UUID, query: PageQuery
-) -> Page[Reply]:
-    await get_visible_topic(session, topic_id)
+    session: AsyncSession, viewer: Member | None, topic_id: UUID, query: ReplyQuery
+) -> ReplyPage:
+    topic = await get_visible_topic(session, topic_id)
     statement = select_visible_posts(Reply, viewer).where(Reply.topic_id == topic_id)
-    return await fetch_page(
-        session, statement, query, (Reply.created_at, Reply.id), is_ascending=True
+    page = await fetch_page(
+        session,
+        statement,
+        query,
+        (Reply.created_at, Reply.id),
+        is_ascending=query.order == "oldest",
     )
+    revision = topic.reply_revision + (viewer.block_revision if viewer else 0)
+    return ReplyPage(items=page.items, next_cursor=page.next_cursor, revision=revision)

@@ -46,6 +46,8 @@ class Topic(Post):
 
     title: Mapped[str] = mapped_column(nullable=True)
     reply_count: Mapped[int] = mapped_column(nullable=True)
+    # Increases whenever a reply is deleted, removed or restored.
+    reply_revision: Mapped[int] = mapped_column(server_default="0")
     last_activity_at: Mapped[datetime] = mapped_column(nullable=True)
     locked_by: Mapped[LockOwner | None]
     search_vector: Mapped[str | None] = mapped_column(

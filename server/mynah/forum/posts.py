@@ -51,6 +51,7 @@ async def recount_replies(session: AsyncSession, topic_ids: Sequence[UUID]) -> N
         .where(Topic.id.in_(topic_ids))
         .values(
             reply_count=reply_count,
+            reply_revision=Topic.reply_revision + 1,
             last_activity_at=func.coalesce(last_reply_time, Topic.created_at),
         )
     )

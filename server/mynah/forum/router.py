@@ -9,6 +9,7 @@ from mynah.forum import deletion, listing, posts, service
 from mynah.forum.schemas import (
     ReplyCreate,
     ReplyPage,
+    ReplyQuery,
     ReplyResponse,
     TopicCreate,
     TopicPage,
@@ -17,7 +18,6 @@ from mynah.forum.schemas import (
     TopicUpdate,
 )
 from mynah.members.dependencies import MemberDependency, OptionalMemberDependency, limit_per_member
-from mynah.pagination import PageQuery
 from mynah.rate_limits import policies
 from mynah.settings import SettingsDependency
 
@@ -65,12 +65,12 @@ async def update_topic(
 @router.get("/topics/{topicId}/replies")
 async def list_replies(
     topic_id: TopicIdParameter,
-    query: Annotated[PageQuery, Query()],
+    query: Annotated[ReplyQuery, Query()],
     viewer: OptionalMemberDependency,
     session: SessionDependency,
 ) -> ReplyPage:
-    """Oldest first. With credentials, omits the replies of blocked members."""
-    return ReplyPage.model_validate(await listing.list_replies(session, viewer, topic_id, query))
+    """With credentials, omits the replies of blocked members."""
+    return await listing.list_replies(session, viewer, topic_id, query)
 
 
 @router.post("/topics/{topicId}/replies", status_code=HTTPStatus.CREATED, dependencies=[rate_limit])

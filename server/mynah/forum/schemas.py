@@ -16,6 +16,10 @@ class TopicQuery(PageQuery):
     )
 
 
+class ReplyQuery(PageQuery):
+    order: Literal["oldest", "newest"] = "oldest"
+
+
 class TopicCreate(RequestSchema):
     id: ClientGeneratedId = None
     title: str = Field(min_length=5, max_length=120)
@@ -64,4 +68,6 @@ class TopicPage(PageResponse[TopicResponse]):
 
 
 class ReplyPage(PageResponse[ReplyResponse]):
-    pass
+    revision: int = Field(
+        description="While it is unchanged, the caller's thread has only gained replies."
+    )

@@ -31,6 +31,8 @@ class Member(Model):
     subject_keys: Mapped[list[str]] = mapped_column(default=list)
     bio: Mapped[str] = mapped_column(default="")
     is_banned: Mapped[bool] = mapped_column(default=False)
+    # Increases whenever the member blocks or unblocks someone.
+    block_revision: Mapped[int] = mapped_column(server_default="0")
     created_at: Mapped[InsertionTime]
 
 

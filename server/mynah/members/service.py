@@ -96,11 +96,13 @@ async def block_member(session: AsyncSession, blocker: Member, member_id: UUID) 
     await session.execute(
         insert(Block).values(blocker_id=blocker.id, blocked_id=member_id).on_conflict_do_nothing()
     )
+    blocker.block_revision += 1
     await connect_service.withdraw_active_requests(session, blocker.id, member_id)
 
 
 async def unblock_member(session: AsyncSession, blocker: Member, member_id: UUID) -> None:
     await session.execute(delete(Block).filter_by(blocker_id=blocker.id, blocked_id=member_id))
+    blocker.block_revision += 1
 
 
 async def list_blocked_members(

@@ -18,6 +18,38 @@ async def test_replies_are_paged_oldest_first(reader, topic_id):
     assert get_item_values(second_page, "body") == ["Three"]
 
 
+async def get_revision(member, topic_id):
+    return (await member.get(f"/topics/{topic_id}/replies")).json()["revision"]
+
+
+async def test_newest_order_starts_at_the_last_reply(reader, topic_id):
+    for body in ["One", "Two", "Three"]:
+        await reader.create_reply(topic_id, body)
+
+    response = await reader.get(f"/topics/{topic_id}/replies", order="newest", limit=2)
+
+    assert get_item_values(response, "body") == ["Three", "Two"]
+
+
+async def test_new_reply_keeps_revision(reader, topic_id):
+    await reader.create_reply(topic_id)
+
+    assert await get_revision(reader, topic_id) == 0
+
+
+async def test_deleted_reply_changes_revision(author, reader, topic_id):
+    await reader.delete(f"/posts/{await reader.create_reply(topic_id)}")
+
+    assert await get_revision(author, topic_id) == 1
+
+
+@pytest.mark.parametrize("method", ["PUT", "DELETE"])
+async def test_change_to_block_list_changes_revision(author, reader, topic_id, method):
+    await author.send_request(method, f"/blocks/{reader.id}")
+
+    assert await get_revision(author, topic_id) == 1
+
+
 @pytest.mark.parametrize("body", [" ", "a" * 2001])
 async def test_body_outside_length_limits_is_refused(reader, topic_id, body):
     response = await reader.post(f"/topics/{topic_id}/replies", {"body": body})

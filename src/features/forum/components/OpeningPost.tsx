@@ -23,7 +23,7 @@ export function OpeningPost({ topic }: { topic: ForumTopic }): ReactNode {
           <AppText color="textMuted">{t('topic.deletedBody')}</AppText>
         )}
         {topic.body !== '' && <AppText selectable>{topic.body}</AppText>}
-        {topic.status === 'locked' && (
+        {topic.status === 'locked' && !topic.isDeleted && (
           <Notice
             icon="lock-closed-outline"
             message={t(

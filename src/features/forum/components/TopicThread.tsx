@@ -1,54 +1,43 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { FLOATING_CONTROL_SIZE } from '../../../theme/layout';
-import { ResourceList, type PagedResource } from '../../members';
-import type { ForumReply, ForumTopic } from '../schemas';
-import { useThreadSections } from '../useThreadSections';
+import { ResourceList } from '../../members';
+import type { ForumTopic } from '../schemas';
+import type { Thread } from '../useThread';
 import { OpeningPost } from './OpeningPost';
 import { QueuedPostCard } from './QueuedPostCard';
 import { ReplyRow } from './ReplyRow';
 
 interface TopicThreadProps {
   topic: ForumTopic;
-  replies: PagedResource<ForumReply>;
+  thread: Thread;
   composerHeight: number;
 }
 
 export function TopicThread({
   topic,
-  replies,
+  thread: {
+    pagedReplies,
+    trailingReplies,
+    queuedReplies,
+    listRef,
+    hasJumpedToEnd,
+  },
   composerHeight,
 }: TopicThreadProps): ReactNode {
   const { t } = useTranslation('forum');
-  const listRef = useRef<FlashListRef<ForumReply>>(null);
-  const { pagedReplies, trailingReplies, queuedReplies } = useThreadSections(
-    topic.id,
-    replies,
-  );
-  const isOpen = topic.status === 'open';
-
-  // Shows the member's reply when it is queued, and again when the server's copy replaces it.
-  const shownQueuedCount = useRef(queuedReplies.length);
-  useEffect(() => {
-    if (shownQueuedCount.current !== queuedReplies.length) {
-      shownQueuedCount.current = queuedReplies.length;
-      void listRef.current?.scrollToEnd({ animated: true });
-    }
-  }, [queuedReplies.length]);
-
   return (
     <ResourceList
       ref={listRef}
-      resource={{ ...replies, value: pagedReplies }}
-      // Another page would push the member's new reply off the screen.
-      loadsOnScroll={trailingReplies.length + queuedReplies.length === 0}
+      resource={pagedReplies}
+      // Another page would push the last reply off the screen.
+      loadsOnScroll={!hasJumpedToEnd}
       header={<OpeningPost topic={topic} />}
       renderItem={reply => <ReplyRow key={reply.id} reply={reply} />}
       emptyState={
-        isOpen &&
+        topic.status === 'open' &&
         queuedReplies.length === 0 && (
           <EmptyState
             icon="chatbubble-outline"

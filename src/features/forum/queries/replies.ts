@@ -1,61 +1,109 @@
-import type { QueryClient } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import {
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
+import { useRef } from 'react';
+import type { ApiSchema } from '../../../api/apiTypes';
 import { useStores } from '../../../storage/StoresContext';
-import { compareStrings } from '../../../utils/compareStrings';
 import {
   callAsMember,
   refreshQueries,
   updateCachedItems,
   usePagedResource,
-  type PagedData,
+  useResource,
   type PagedResource,
+  type Resource,
 } from '../../members';
 import type { ForumReply } from '../schemas';
 import { REPLIES_KEY } from './queryKeys';
 
 const PAGE_SIZE = 30;
+const NEWEST_REPLY_COUNT = 10;
 
-/** Oldest first. */
+type ReplyPage = ApiSchema<'ReplyPage'>;
+
+function getRepliesKey(topicId: string, order: 'oldest' | 'newest'): QueryKey {
+  return [...REPLIES_KEY, topicId, order];
+}
+
+function getCachedPages(
+  queryClient: QueryClient,
+  topicId: string,
+): InfiniteData<ReplyPage> | undefined {
+  return queryClient.getQueryData(getRepliesKey(topicId, 'oldest'));
+}
+
+/** Oldest first. A refresh downloads the first page, then reuses each full page that has its `revision`. */
 export function useReplies(topicId: string): PagedResource<ForumReply> {
   const stores = useStores();
-  const replies = usePagedResource({
-    queryKey: [...REPLIES_KEY, topicId],
-    fetchPage: (cursor, signal) =>
-      callAsMember(stores, 'listReplies', {
+  const queryClient = useQueryClient();
+  const latestRevision = useRef<number>(undefined);
+  return usePagedResource({
+    queryKey: getRepliesKey(topicId, 'oldest'),
+    async fetchPage(cursor, signal) {
+      const cached = getCachedPages(queryClient, topicId);
+      const cachedPage = cached?.pages[cached.pageParams.indexOf(cursor)];
+      if (
+        cursor !== null &&
+        cachedPage?.nextCursor &&
+        cachedPage.revision === latestRevision.current
+      ) {
+        return cachedPage;
+      }
+      const page = await callAsMember(stores, 'listReplies', {
         pathParameters: { topicId },
         query: { cursor, limit: PAGE_SIZE },
         signal,
-      }),
+      });
+      latestRevision.current = page.revision;
+      return page;
+    },
     offlineSchemaName: 'ReplyPage',
   });
-  // `addCachedReply` can put a new reply before pages that have not been loaded yet.
-  const value = useMemo(
-    () =>
-      replies.value &&
-      [...replies.value].sort((first, second) =>
-        compareStrings(first.createdAt, second.createdAt),
-      ),
-    [replies.value],
-  );
-  return { ...replies, value };
+}
+
+/** Returns the end of a thread, newest first. */
+export function useNewestReplies(
+  topicId: string,
+  isEnabled: boolean,
+): Resource<ReplyPage> {
+  const stores = useStores();
+  return useResource({
+    queryKey: getRepliesKey(topicId, 'newest'),
+    fetchValue: signal =>
+      callAsMember(stores, 'listReplies', {
+        pathParameters: { topicId },
+        query: { order: 'newest', limit: NEWEST_REPLY_COUNT },
+        signal,
+      }),
+    offlineSchemaName: 'ReplyPage',
+    isEnabled,
+  });
 }
 
 export function addCachedReply(
   queryClient: QueryClient,
   reply: ForumReply,
 ): void {
-  const queryKey = [...REPLIES_KEY, reply.topicId];
-  updateCachedItems<ForumReply>(
-    queryClient,
-    queryKey,
-    (replies, pageIndex, pageCount) =>
-      pageIndex === pageCount - 1 ? [...replies, reply] : replies,
-  );
-  // Refetching a partly loaded thread would drop the new reply from the screen.
-  const lastPage = queryClient
-    .getQueryData<PagedData<ForumReply>>(queryKey)
-    ?.pages.at(-1);
-  if (!lastPage?.nextCursor) {
-    void refreshQueries(queryClient, queryKey);
+  const { topicId } = reply;
+  if (getCachedPages(queryClient, topicId)?.pages.at(-1)?.nextCursor) {
+    queryClient.setQueryData<ReplyPage>(
+      getRepliesKey(topicId, 'newest'),
+      page =>
+        page && {
+          ...page,
+          items: [reply, ...page.items.filter(({ id }) => id !== reply.id)],
+        },
+    );
+  } else {
+    updateCachedItems<ForumReply>(
+      queryClient,
+      getRepliesKey(topicId, 'oldest'),
+      (replies, pageIndex, pageCount) =>
+        pageIndex === pageCount - 1 ? [...replies, reply] : replies,
+    );
   }
+  void refreshQueries(queryClient, [...REPLIES_KEY, topicId]);
 }

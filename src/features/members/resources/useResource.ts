@@ -26,6 +26,7 @@ interface ResourceOptions<Value> {
   fetchValue(signal: AbortSignal): Promise<Value>;
   /** The API schema of the value. Keeps the value on the phone for offline use. */
   offlineSchemaName?: SchemaName;
+  isEnabled?: boolean;
 }
 
 /** Fetches only while its screen is in front, which spares mobile data, and again when the user returns to it. */
@@ -33,6 +34,7 @@ export function useResource<Value>({
   queryKey,
   fetchValue,
   offlineSchemaName,
+  isEnabled = true,
 }: ResourceOptions<Value>): Resource<Value> {
   const isRestored = useOfflineCopy<Value>(
     queryKey,
@@ -45,7 +47,7 @@ export function useResource<Value>({
   const query = useQuery({
     queryKey,
     queryFn: ({ signal }) => fetchValue(signal),
-    enabled: useIsFocused() && isRestored,
+    enabled: useIsFocused() && isRestored && isEnabled,
   });
   return useQueryResource(query);
 }
