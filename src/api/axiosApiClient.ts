@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { convertPathToUri } from '../services/native/fileUri';
 import type { ApiClient, UploadFile } from './apiClient';
 import { ApiUnreachableError } from './apiErrors';
 
@@ -18,9 +19,8 @@ interface AxiosApiClientOptions {
 }
 
 export function createNativeFilePart(file: UploadFile): NativeFilePart {
-  const encodedPath = file.path.split('/').map(encodeURIComponent).join('/');
   return {
-    uri: `file://${encodedPath}`,
+    uri: convertPathToUri(file.path),
     name: file.fileName,
     type: file.mimeType,
   };
