@@ -36,6 +36,7 @@ export function buildTopic({
     replyCount: 0,
     lastActivityAt: new Date().toISOString(),
     isDeleted: false,
+    isBodyTruncated: false,
     ...overrides,
   };
 }

@@ -147,6 +147,19 @@ describe('offline', () => {
     expect(screen.getByText(NO_CONNECTION_TEXT)).toBeOnTheScreen();
   });
 
+  test('a long topic that was read opens whole, although the list truncates it', async () => {
+    forum.api.setSuccess(
+      'listTopics',
+      buildPage([{ ...forum.topics[0], body: 'How', isBodyTruncated: true }]),
+    );
+    await openThread();
+
+    await reopenForumOffline();
+    await pressButton(/Pricing rice/);
+
+    expect(await screen.findByText('How much should I add?')).toBeOnTheScreen();
+  });
+
   test('a thread that was read stays listed after newer topics displace it', async () => {
     await openThread();
     forum.api.setSuccess(

@@ -7,7 +7,7 @@ from sqlalchemy.orm import aliased
 
 from mynah.forum.models import Post, Reply, Topic
 from mynah.forum.posts import get_visible_topic
-from mynah.forum.schemas import ReplyPage, ReplyQuery, TopicQuery
+from mynah.forum.schemas import ReplyPage, ReplyQuery, TopicPage, TopicQuery
 from mynah.members.blocks import has_blocked
 from mynah.members.models import Member
 from mynah.pagination import Page, SortColumns, fetch_page, sort_from_cursor
@@ -52,7 +52,7 @@ async def search_text_index(
     )
 
 
-async def list_topics(
+async def find_topics(
     session: AsyncSession, viewer: Member | None, query: TopicQuery
 ) -> Page[Topic]:
     if not query.search:
@@ -63,6 +63,14 @@ async def list_topics(
     # Given one query, the planner cannot tell them apart and scans every topic for a rare word.
     page = await search_recent_topics(session, viewer, query)
     return page if page.next_cursor else await search_text_index(session, viewer, query)
+
+
+async def list_topics(session: AsyncSession, viewer: Member | None, query: TopicQuery) -> TopicPage:
+    page = TopicPage.model_validate(await find_topics(session, viewer, query))
+    for topic in page.items:
+        if query.max_body_length is not None and len(topic.body) > query.max_body_length:
+            topic.body, topic.is_body_truncated = topic.body[: query.max_body_length], True
+    return page
 
 
 async def list_replies(

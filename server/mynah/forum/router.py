@@ -34,7 +34,7 @@ async def list_topics(
     session: SessionDependency,
 ) -> TopicPage:
     """Latest activity first. With credentials, omits the topics of blocked members."""
-    return TopicPage.model_validate(await listing.list_topics(session, viewer, query))
+    return await listing.list_topics(session, viewer, query)
 
 
 @router.post("/topics", status_code=HTTPStatus.CREATED, dependencies=[rate_limit])

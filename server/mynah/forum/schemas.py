@@ -14,6 +14,7 @@ class TopicQuery(PageQuery):
     search: str = Field(
         default="", max_length=200, description="Each word must start a word of the title or body."
     )
+    max_body_length: int | None = Field(default=None, ge=0, description="Truncates longer bodies.")
 
 
 class ReplyQuery(PageQuery):
@@ -53,6 +54,7 @@ class TopicResponse(PostResponse):
     is_deleted: bool = Field(
         description="A deleted topic keeps its replies, and has no author, title or body."
     )
+    is_body_truncated: bool = False
 
 
 class ReplyResponse(PostResponse):

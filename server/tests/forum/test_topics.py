@@ -48,6 +48,22 @@ async def test_page_is_compressed(author):
     assert response.headers["Content-Encoding"] == "gzip"
 
 
+@pytest.mark.parametrize(
+    ("query", "expected"),
+    [
+        ({}, ("Revise daily", False)),
+        ({"maxBodyLength": 12}, ("Revise daily", False)),
+        ({"maxBodyLength": 6}, ("Revise", True)),
+    ],
+)
+async def test_list_truncates_bodies_to_max_body_length(author, query, expected):
+    await author.create_topic(body="Revise daily")
+
+    [topic] = (await author.get("/topics", **query)).json()["items"]
+
+    assert (topic["body"], topic["isBodyTruncated"]) == expected
+
+
 async def test_last_page_has_no_cursor(author, topic_id):
     response = await author.get("/topics", limit=1)
 

@@ -18,6 +18,8 @@ import { TOPICS_KEY } from './queryKeys';
 /** Every stored page is fetched again when the forum opens. */
 const OFFLINE_PAGE_COUNT = 1;
 const MULTI_PAGE_STALE_TIME_MS = 5 * 60_000;
+/** Lets a short topic open at once, and spares the download of a long one. */
+const MAX_LISTED_BODY_LENGTH = 280;
 const DETAILS_KEY = [...TOPICS_KEY, 'detail'];
 
 function getListKey(search: string): QueryKey {
@@ -30,7 +32,10 @@ export function useTopics(search: string): PagedResource<ForumTopic> {
   return usePagedResource({
     queryKey: getListKey(search),
     fetchPage: (cursor, signal) =>
-      callAsMember(stores, 'listTopics', { query: { search, cursor }, signal }),
+      callAsMember(stores, 'listTopics', {
+        query: { search, cursor, maxBodyLength: MAX_LISTED_BODY_LENGTH },
+        signal,
+      }),
     offlineSchemaName: search === '' ? 'TopicPage' : undefined,
     offlinePageCount: OFFLINE_PAGE_COUNT,
     multiPageStaleTimeMs: MULTI_PAGE_STALE_TIME_MS,
@@ -78,10 +83,12 @@ export function addCachedTopic(
   );
 }
 
-/** Lets a topic open at once, and offline, from the copy in a list. */
+/** Lets a topic open at once, and offline, from a whole copy in a list. */
 export function seedTopicDetail(
   queryClient: QueryClient,
   topic: ForumTopic,
 ): void {
-  queryClient.setQueryData([...DETAILS_KEY, topic.id], topic);
+  if (!topic.isBodyTruncated) {
+    queryClient.setQueryData([...DETAILS_KEY, topic.id], topic);
+  }
 }
