@@ -5,6 +5,7 @@ import { createLinks } from '../../src/services/native/links';
 import { createDeviceLocale } from '../../src/services/native/locale';
 import { createStorage } from '../../src/services/native/storage';
 import type { Services } from '../../src/services/types';
+import { createAppearance } from './appearance';
 import { createArchives } from './archives';
 import { DatePicker } from './DatePicker';
 import { createDocumentPicker } from './documentPicker';
@@ -30,6 +31,7 @@ export function createPreviewServices(apiUrl: string): Services {
       baseUrl: apiUrl,
       createFilePart: file => readBrowserFile(files, file),
     }),
+    appearance: createAppearance(),
     archives: createArchives(files),
     clipboard: createClipboard(),
     connectivity: createConnectivity(),

@@ -35,6 +35,13 @@ export interface SecretStorage {
   deleteSecret(key: string): Promise<void>;
 }
 
+export type ThemePreference = 'system' | 'light' | 'dark';
+
+export interface Appearance {
+  /** Applies `preference` to what the system draws: its bars, dialogs and text selection menus. */
+  setTheme(preference: ThemePreference): void;
+}
+
 export interface Clipboard {
   copyText(text: string): void;
 }
@@ -89,6 +96,7 @@ export interface DatePickerProps {
 
 export interface Services {
   api: ApiClient;
+  appearance: Appearance;
   archives: Archives;
   clipboard: Clipboard;
   connectivity: Connectivity;

@@ -1,9 +1,9 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useLayoutEffect } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
+import { useServices } from '../services/ServicesContext';
+import type { ThemePreference } from '../services/types';
 import { darkColors, lightColors, type Colors } from './colors';
-
-type ThemePreference = 'system' | 'light' | 'dark';
 
 interface Theme {
   colors: Colors;
@@ -18,15 +18,15 @@ export function ThemeProvider({
   preference,
   children,
 }: PropsWithChildren<{ preference: ThemePreference }>): ReactNode {
+  const { appearance } = useServices();
+  useLayoutEffect(
+    () => appearance.setTheme(preference),
+    [appearance, preference],
+  );
   const systemScheme = useColorScheme();
   const scheme = preference === 'system' ? systemScheme : preference;
   const theme = scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
-  return (
-    <ThemeContext value={theme}>
-      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
-      {children}
-    </ThemeContext>
-  );
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
 export function useTheme(): Theme {

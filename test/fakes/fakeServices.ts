@@ -1,6 +1,7 @@
 import { createArchives } from '../../dev/standIns/archives';
 import type { Services } from '../../src/services/types';
 import { createFakeApiClient } from './fakeApiClient';
+import { createFakeAppearance } from './fakeAppearance';
 import { createFakeClipboard } from './fakeClipboard';
 import { createFakeConnectivity } from './fakeConnectivity';
 import { FakeDatePicker } from './FakeDatePicker';
@@ -26,6 +27,7 @@ export function createFakeServices() {
   const files = createFakeFileSystem();
   return {
     api: createFakeApiClient(),
+    appearance: createFakeAppearance(),
     archives: createArchives(files),
     clipboard: createFakeClipboard(),
     connectivity: createFakeConnectivity(),

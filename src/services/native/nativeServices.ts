@@ -4,6 +4,7 @@ import {
 } from '../../api/axiosApiClient';
 import { getServerAddress } from '../../api/serverAddress';
 import type { Services } from '../types';
+import { createAppearance } from './appearance';
 import { createArchives } from './archives';
 import { createClipboard } from './clipboard';
 import { createConnectivity } from './connectivity';
@@ -32,6 +33,7 @@ export function createNativeServices(): Services {
       baseUrl: getServerAddress(),
       createFilePart: createNativeFilePart,
     }),
+    appearance: createAppearance(),
     archives: createArchives(),
     clipboard: createClipboard(),
     connectivity: createConnectivity(),
