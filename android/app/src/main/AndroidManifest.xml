@@ -21,6 +21,7 @@
       android:icon="@mipmap/ic_launcher"
       android:localeConfig="@xml/locales_config"
       android:allowBackup="false"
+      android:dataExtractionRules="@xml/data_extraction_rules"
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="true"
       android:supportsRtl="true">
