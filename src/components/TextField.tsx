@@ -1,5 +1,5 @@
 import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useLayoutEffect, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 import { Field, getControlStyle, type FieldProps } from './Field';
@@ -15,12 +15,15 @@ export function TextField({
   hint,
   error,
   style,
+  value,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const textProps = useOptimisticText({ value, onChangeText });
   const inputAppearance = useInputAppearance([
     getControlStyle(colors, { hasError: Boolean(error), isFocused }),
     inputProps.multiline && styles.multiline,
@@ -38,6 +41,7 @@ export function TextField({
     >
       <TextInput
         {...inputAppearance}
+        {...textProps}
         aria-label={label}
         onFocus={event => {
           const { target } = event.nativeEvent;
@@ -53,6 +57,25 @@ export function TextField({
       />
     </Field>
   );
+}
+
+type TextProps = Pick<TextInputProps, 'value' | 'onChangeText'>;
+
+/**
+ * Holds the typed text for one commit, because `Overlay` delivers the new
+ * `value` one commit late. `TextInput` would otherwise write the old value back
+ * to the native view, which moves the caret and interrupts the keyboard's composition.
+ */
+function useOptimisticText({ value, onChangeText }: TextProps): TextProps {
+  const [typedText, setTypedText] = useState<string>();
+  useLayoutEffect(() => setTypedText(undefined), [typedText]);
+  return {
+    value: value === undefined ? undefined : (typedText ?? value),
+    onChangeText(text) {
+      setTypedText(text);
+      onChangeText?.(text);
+    },
+  };
 }
 
 const styles = StyleSheet.create({
