@@ -26,6 +26,7 @@ export function MessageList<Message>({
   return (
     <FlatList
       inverted
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, padding]}
       {...listProps}

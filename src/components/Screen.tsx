@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenLayout } from '../hooks/useScreenLayout';
 import type { LoadState } from '../storage/StoresContext';
 import { Footer } from './Footer';
@@ -30,6 +31,7 @@ export function Screen({
   ...headerProps
 }: ScreenProps & ScreenContentProps): ReactNode {
   const { contentPadding } = useScreenLayout();
+  const { bottom } = useSafeAreaInsets();
   return (
     <View style={styles.fill}>
       <Header {...headerProps} />
@@ -46,6 +48,8 @@ export function Screen({
           <KeyboardAvoidingView
             enabled={avoidsKeyboard}
             behavior="padding"
+            // The keyboard covers the bottom inset, which `contentPadding` already includes.
+            keyboardVerticalOffset={-bottom}
             style={styles.fill}
           >
             {children}

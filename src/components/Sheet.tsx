@@ -1,10 +1,12 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '../theme/layout';
 import { SheetFrame, SheetTitle } from './SheetFrame';
 import { Column } from './Stack';
 import { useConfirmDiscard } from './useConfirmDiscard';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 interface SheetProps {
   title: string;
@@ -24,6 +26,7 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const confirmDiscard = useConfirmDiscard();
+  const { scrollRef, contentRef, onLayout } = useFocusedInputScroll();
 
   async function requestClose(): Promise<void> {
     if (!hasUnsavedChanges || (await confirmDiscard())) {
@@ -38,16 +41,22 @@ export function Sheet({
       canSwipeToClose={!hasUnsavedChanges}
     >
       <BottomSheetScrollView
+        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{
-          gap: 4,
-          paddingHorizontal: GUTTER,
-          paddingBottom: bottom + GUTTER,
-        }}
+        onLayout={onLayout}
       >
-        <SheetTitle title={title} onClose={requestClose} />
-        <Column gap={GUTTER}>{children}</Column>
+        <View
+          ref={contentRef}
+          style={[styles.content, { paddingBottom: bottom + GUTTER }]}
+        >
+          <SheetTitle title={title} onClose={requestClose} />
+          <Column gap={GUTTER}>{children}</Column>
+        </View>
       </BottomSheetScrollView>
     </SheetFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: 4, paddingHorizontal: GUTTER },
+});
