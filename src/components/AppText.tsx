@@ -2,7 +2,11 @@ import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
-import { TEXT_VARIANTS, type TextVariant } from '../theme/typography';
+import {
+  MAX_FONT_SCALE,
+  TEXT_VARIANTS,
+  type TextVariant,
+} from '../theme/typography';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -22,6 +26,7 @@ export function AppText({
   const textAlign = isCentered ? 'center' : 'left';
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         TEXT_VARIANTS[variant],
         { color: colors[color], textAlign },

@@ -6,6 +6,7 @@ import {
   RADIUS,
 } from '../theme/layout';
 import { useTheme } from '../theme/ThemeProvider';
+import { CONTROL_MAX_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -60,6 +61,7 @@ export function Button({
         variant={size === 'small' ? 'labelStrong' : 'bodyStrong'}
         color={foreground}
         isCentered
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}

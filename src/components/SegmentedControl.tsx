@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../services/ServicesContext';
 import type { Colors } from '../theme/colors';
 import { MIN_TARGET_SIZE, RADIUS } from '../theme/layout';
+import { CONTROL_MAX_FONT_SCALE } from '../theme/typography';
 import { useStyles } from '../theme/useStyles';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -45,6 +46,7 @@ export function SegmentedControl<Value extends string | number>({
             {isSelected && <View style={styles.thumb} />}
             <AppText
               isCentered
+              maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
               variant="labelStrong"
               color={isSelected ? 'background' : 'text'}
               numberOfLines={2}

@@ -6,6 +6,7 @@ import { useLayoutDirection } from '../i18n/useLayoutDirection';
 import { useServices } from '../services/ServicesContext';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
+import { CONTROL_MAX_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -51,6 +52,7 @@ export function SwipeRow({ actions, children }: SwipeRowProps): ReactNode {
               variant="badge"
               color="onPrimary"
               isCentered
+              maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
               numberOfLines={2}
             >
               {label}

@@ -1,11 +1,14 @@
 import type { StyleProp, TextInputProps, TextStyle } from 'react-native';
 import { useLayoutDirection } from '../i18n/useLayoutDirection';
 import { useTheme } from '../theme/ThemeProvider';
-import { FONTS } from '../theme/typography';
+import { FONTS, MAX_FONT_SCALE } from '../theme/typography';
 
 type InputAppearance = Pick<
   TextInputProps,
-  'style' | 'placeholderTextColor' | 'keyboardAppearance'
+  | 'style'
+  | 'placeholderTextColor'
+  | 'keyboardAppearance'
+  | 'maxFontSizeMultiplier'
 >;
 
 /** Returns the props that give a `TextInput` the theme's font and colours, under `style`. */
@@ -24,5 +27,6 @@ export function useInputAppearance(
     style: [baseStyle, style],
     placeholderTextColor: colors.textMuted,
     keyboardAppearance: isDark ? 'dark' : 'light',
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
   };
 }

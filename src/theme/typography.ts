@@ -15,6 +15,11 @@ export const FONTS = {
   quran: 'AmiriQuran-Regular',
 };
 
+/** Text follows the system size up to 200%. iOS would otherwise scale it by up to 357%. */
+export const MAX_FONT_SCALE = 2;
+/** For the labels of controls that share a row or float in a footer. */
+export const CONTROL_MAX_FONT_SCALE = 1.5;
+
 export const TEXT_VARIANTS = {
   wordmark: { fontFamily: FONTS.readingBold, fontSize: 30, lineHeight: 42 },
   metric: { fontFamily: FONTS.bold, fontSize: 34, lineHeight: 42 },
