@@ -18,6 +18,7 @@ export function AppText({
   variant = 'body',
   color = 'text',
   isCentered = false,
+  'aria-live': liveRegion,
   style,
   ...textProps
 }: AppTextProps): ReactNode {
@@ -26,6 +27,8 @@ export function AppText({
   const textAlign = isCentered ? 'center' : 'left';
   return (
     <Text
+      // Unlike View, Text ignores `aria-live` on a phone.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         TEXT_VARIANTS[variant],

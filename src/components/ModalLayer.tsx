@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useBackButton } from '../hooks/useBackButton';
 import { useTheme } from '../theme/ThemeProvider';
@@ -21,6 +21,8 @@ export function ModalLayer({
 }: ModalLayerProps): ReactNode {
   const { colors } = useTheme();
   useBackButton(onDismiss);
+  // The layer is not a native window, so no screen reader announces it.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(label), [label]);
   return (
     <Animated.View
       role="dialog"

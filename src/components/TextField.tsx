@@ -43,6 +43,7 @@ export function TextField({
         {...inputAppearance}
         {...textProps}
         aria-label={label}
+        accessibilityHint={error || hint}
         onFocus={event => {
           const { target } = event.nativeEvent;
           sheetKeyboardState?.set(state => ({ ...state, target }));
