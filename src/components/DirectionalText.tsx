@@ -1,7 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { LayoutDirection } from '../services/types';
 import { AppText } from './AppText';
+import { DirectionView } from './DirectionView';
 
 interface DirectionalTextProps extends ComponentProps<typeof AppText> {
   direction: LayoutDirection;
@@ -14,12 +15,12 @@ export function DirectionalText({
   ...textProps
 }: DirectionalTextProps): ReactNode {
   return (
-    <View style={[styles.container, { direction }]}>
+    <DirectionView direction={direction} style={styles.container}>
       <AppText
         style={[{ writingDirection: direction }, style]}
         {...textProps}
       />
-    </View>
+    </DirectionView>
   );
 }
 
