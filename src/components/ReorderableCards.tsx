@@ -12,6 +12,7 @@ import { Icon } from './Icon';
 import { Column } from './Stack';
 import { getAccessibilityActionProps } from './SwipeRow';
 import { Touchable } from './Touchable';
+import { useAppendedItemLayout } from './useAppendedItemLayout';
 
 export interface ReorderableCard {
   id: string;
@@ -41,6 +42,9 @@ export function ReorderableCards({
   const { haptics } = useServices();
   const { contentPadding } = useScreenLayout(GUTTER);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const handleGridLayout = useAppendedItemLayout(cards, () =>
+    scrollRef.current?.scrollToEnd(),
+  );
 
   function renderCard(card: ReorderableCard, index: number): ReactNode {
     const moveActions = [
@@ -87,18 +91,20 @@ export function ReorderableCards({
       {cards.length === 0 ? (
         emptyState
       ) : (
-        <Sortable.Grid
-          customHandle
-          data={cards}
-          renderItem={({ item, index }) => renderCard(item, index)}
-          rowGap={10}
-          overDrag="vertical"
-          activeItemScale={1.03}
-          dragActivationDelay={0}
-          scrollableRef={scrollRef}
-          onDragStart={() => haptics.triggerLightImpact()}
-          onDragEnd={({ fromIndex, toIndex }) => onMove(fromIndex, toIndex)}
-        />
+        <View onLayout={handleGridLayout}>
+          <Sortable.Grid
+            customHandle
+            data={cards}
+            renderItem={({ item, index }) => renderCard(item, index)}
+            rowGap={10}
+            overDrag="vertical"
+            activeItemScale={1.03}
+            dragActivationDelay={0}
+            scrollableRef={scrollRef}
+            onDragStart={() => haptics.triggerLightImpact()}
+            onDragEnd={({ fromIndex, toIndex }) => onMove(fromIndex, toIndex)}
+          />
+        </View>
       )}
     </Animated.ScrollView>
   );
