@@ -3,7 +3,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../App';
 import { createFakeServices } from './fakes/fakeServices';
 
-const PHONE_METRICS = {
+export const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 24, bottom: 16, left: 0, right: 0 },
 };
