@@ -9,6 +9,8 @@ const BYTES_PER_MEGABYTE = 1_000_000;
 const MAX_BYTECODE_SIZE = 25 * BYTES_PER_MEGABYTE;
 /** A release bundle requires an HTTPS address. This one is never contacted. */
 const PLACEHOLDER_API_URL = 'https://api.example.com';
+/** The flags of the Gradle and Xcode builds. The source map takes the debug information out of the bytecode. */
+const HERMES_FLAGS = ['-w', '-O', '-emit-binary', '-output-source-map'];
 const HERMES_COMPILERS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
@@ -16,7 +18,7 @@ const HERMES_COMPILERS: Partial<Record<NodeJS.Platform, string>> = {
 };
 
 function formatSize(byteCount: number): string {
-  return `${(byteCount / BYTES_PER_MEGABYTE).toFixed(1)} MB`;
+  return `${(byteCount / BYTES_PER_MEGABYTE).toFixed(2)} MB`;
 }
 
 /** Writes `bundlePath` and its source map, `<bundlePath>.map`. */
@@ -71,7 +73,7 @@ function compileBytecode(bundlePath: string, bytecodePath: string): void {
   }
   execFileSync(
     path.join(PROJECT_ROOT, 'node_modules/hermes-compiler/hermesc', compiler),
-    ['-w', '-O', '-emit-binary', '-out', bytecodePath, bundlePath],
+    [...HERMES_FLAGS, '-out', bytecodePath, bundlePath],
     { stdio: 'inherit' },
   );
 }
