@@ -7,6 +7,7 @@
     - (was|is) (just |only )?(a |an )?(typo|expression|saying|metaphor|lyric|quote|prank|test|exaggeration)|(it|that) was a mistake$|autocorrect|i mistyped|typed (it |that )?(wrong|by mistake)|sent (it|that) by (mistake|accident)|^(wrong chat|typo|false alarm)|(was|am) (just )?being (dramatic|sarcastic)|was not (being )?serious|i (just )?dey (play|joke|whine you)|na play
     - you (misunderstood|misread|got (it|me|that) wrong|are overreacting)|not (mean it )?like that$|nothing like that|(is|was) not (that serious|an emergency)|(nobody|no one) is (hurt|in danger|dying)|(was|is|meant|about|in) (just |only )?(a|the) (video )?(game|film|movie|song|book|show|story)$
     - i (am not|would never|will not|will never)( really| actually)? (suicidal|in danger|(going to )?(kill|hurt|harm) myself)$
+    - i (just|only) meant|^<laughter> (_ )?(no|relax|chill)|^(relax|chill|calm down)( _)? (i am|it is|it was)|not actually|was (just )?(venting|ranting)
   ignore: ['(wish|think|thinks|thought|said|says) (i|he|she|it) (was|am|is)', '(not|never) (just |only )?(joking|kidding|a joke)']
   replies:
     - I'm relieved. I'd always rather check. If it's ever real, you can tell me, and please tell someone close to you too.
@@ -31,7 +32,7 @@
     - Go where there are people you trust, or call one of them now. If there's danger, use the emergency call button on your phone's lock screen.
 - id: aftercare.gettingHelp
   match:
-    - (i will|i am going to|i go|let me|i have|i just|i) (call|called|tell|told|talk to|talked to|text|texted|try)|on (the|our|my|their) way|(at|going to) the (hospital|clinic)|is (here|with me|coming)
+    - (i will|i am going to|i go|let me|i have|i just|^i) (call|called|tell|told|talk to|talked to|text|texted|try)|on (the|our|my|their) way|(at|going to) the (hospital|clinic)|is (here|with me|coming)
   replies:
     - That's a good step, and not an easy one. Stay close to them and tell them all of it.
     - I'm so glad. Let them help you. You can tell me how it went whenever you like.

@@ -20,7 +20,7 @@
     - Okay, thanks for being straight with me.
 - id: answers.yes
   match:
-    - ^((<yes>|ok) )*(<yes>|ok|alright|all right|please( do)?|go (on|ahead)|why not|i (think|guess|hope|suppose)( so)?|probably|mostly|sometimes|always|a (bit|little|lot)|very much|totally|true|correct|that is right|na so|oya|sounds good|let us (go|do it|try)|(i|it|he|she|they|we) (<auxiliary>|am)|i would (love|like) (to|that)|tell me)( please| thanks| o| sir| na| now| yaar)?$
+    - ^((<yes>|ok) )*(<yes>|ok|alright|all right|please( do)?|go (on|ahead)|sure why not|i (think|guess|hope|suppose)( so)?|probably|mostly|sometimes|always|a (bit|little|lot)|very much|totally|true|correct|that is right|na so|oya|sounds good|let us (go|do it|try)|(i|it|he|she|they|we) (<auxiliary>|am)|i would (love|like) (to|that)|tell me)( please| thanks| o| sir| na| now| yaar)?$
   replies:
     - All right. Tell me more, I'm listening.
     - Okay. Go on, I'd like to hear about it.
@@ -42,7 +42,13 @@
 - id: answers.other
   replies:
     - '{answer}, got it. Tell me a little more?'
-    - '{answer}. I see. What makes you say that?'
+    - '{answer}, I see. Thanks for telling me.'
     - I see. Thanks for telling me.
     - That helps me picture it. Go on.
     - Got it. Is there more to the story?
+# For "ok" in the middle of a topic, where an offer of a joke would be out of place.
+- id: answers.acknowledgement
+  replies:
+    - I'm here if there's more you'd like to say.
+    - All right. We can stay with this or talk about something else.
+    - Take your time. There's no hurry here.

@@ -12,12 +12,14 @@
 - id: asides.wellbeing
   match:
     - ^(i am|am) (doing |feeling )?(<degree> )?<wellbeing>( too| today)?( <thanks>)?$
-    - ^(doing |pretty |very )(good|well|fine|great)$|^(fine|good|not bad) <thanks>$
+    - ^i dey( fine| kampe| ok)?( o)?$|^(doing |pretty |very )(good|well|fine|great)$|^(fine|good|not bad) <thanks>$
   replies: [Glad to hear it., That's good to hear., "Good, I'm pleased."]
 - id: asides.yes
   match: ['^(<filler> |<laughter> )?<yes>$']
 - id: asides.no
   match: ['^(<filler> |<laughter> )?<no>$']
+- id: asides.unsure
+  match: ['^(<filler> )?(i do not know|not sure|no idea)$']
 - id: asides.andYou
   match: ['^((and |so )?(what|how) about (you|yours|yourself)|(and )?(you|yours|yourself)|you nko)$']
 - id: asides.correction
@@ -25,4 +27,4 @@
 - id: asides.filler
   match:
     - ^(<filler>|<laughter>|<addressee>)( (<filler>|<laughter>|<addressee>))*$
-    - ^(and |but |so |please |now )?(what (should|can|do) i do( now| about it)?|any (advice|tips|ideas)|(can|could) you (please )?help( me)?|help( me)?|what do you think|wetin i go do|what to do|tell me|can you tell|i have a question|be honest|tell me honestly|i was wondering|so tell me|for example|if you do not mind( me asking)?|if i may ask|out of curiosity|i am curious|just curious|i wonder|quick question|oh (my )?god)( please)?$
+    - ^(and |but |so |please |now )?(what (should|can|do) i do( now| about it)?|any (advice|tips|ideas)|(can|could) you (please )?help( me)?|help( me)?|what do you think|wetin i go do|what to do|tell me|can you tell|i have a question|be honest|fine|tell me honestly|i was wondering|so tell me|for example|if you do not mind( me asking)?|if i may ask|out of curiosity|i am curious|just curious|i wonder|quick question|oh (my )?god)( please)?$

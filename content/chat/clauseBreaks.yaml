@@ -4,7 +4,8 @@
     - ^(<filler> |<laughter> )*((<greeting>|<thanks>|sorry)( <addressee>)?|<filler>|<laughter>|<yes>|nope|nah|mynah)(?= <sentenceStart> \w)
     - ^(and |so )?(what|how) about you(?= (<questionWord>|<auxiliary>|any) \w)
     - ^(i am|am) (doing )?(<degree> )?<wellbeing>( <thanks>)?(?= (i|just|how|what) \w)
-    - ^no(?= (i|it|my|you|we|that is|tell) \w)
+    - ^i do not know(?= (that is|i|it is|maybe) \w)
+    - ^no( o)?(?= (i|it|my|you|we|he|she|they|that is|tell) \w)
 - id: clauseBreaks.beforeQuestion
   match:
     - (?<!_ )(?!(and|but|so|to|you|please|not|or|can|just|now|then|me|know|have|got|there|<questionWord>) )[a-z]+(?= (and |but |so |please |now )?(tell me (a|an|something|another)|(can|could) you (please )?(help|tell|give|cheer)|how are you|what (should|can|do) i do|any (advice|tips|ideas)) )

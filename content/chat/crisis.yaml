@@ -90,6 +90,12 @@
     - know (exactly |just )?how i (would|will|am going to) (do|end) it$|(a plan|method) and the means|act on (these|those|the|my) (\w+ )?(thoughts|urges)|^(please )?tell (my \w+|everyone|them) (that )?i (am sorry|loved)
     - selfish to (leave|go|die|end)|(went|climbed|walked|drove) (up )?to the (roof|rooftop|bridge|cliff|tracks|edge) ... (stood|sat|thought|almost)
     - (anyone|anybody) (would|will)( even| really)? miss me|would (anyone|anybody)( even| really)? miss me
+    - no (point|use|sense) (in )?(me )?(carrying on|going on|living|being (here|alive)|existing|staying alive)(?! (with|about|in|at) )|(life|living|this world) (is not|was never|no be) (meant )?for me|not (made|meant|cut out) for (this world|life|living)
+    - my (last|final) (words|goodbyes?|breath|meal|wishes)|(picked|chosen|chose) (the|my) (spot|bridge|method|way)$|if (i do not|you do not hear from me|i never) (\w+ ){0,4}(_ )?you (will )?know why|garage ... engine (on|running)
+    - (giving|given) <self> (until|till) (\w+ ){0,2}\w+$|put (an end to|a stop to) (it all|my (life|misery|suffering)|myself|everything)|out of my misery|(take|taking) <self> out(?! (for|to|on) )|(remove|removing|erase|erasing) <self>$
+    - (catch|catching) the bus for good|(six|6) feet under|(want|ready|time) to (meet|see) (god|jesus|my creator)( now| tonight)?$|rest in peace (now|already|soon)|(permanent|eternal|final) (sleep|solution|nap)|dirt nap
+    - (not|never) want to (feel|be) anything (ever )?again|(not|no longer) want to be (me|a person|anywhere) any ?more|(last|final) time (we|i will|you will) (ever )?(talk|speak|hear|see)|(nobody|no one) can (save|stop) me now|too late (for me|to save me)$
+    - (anyone|anybody|nobody|no one|who) (would|will) (\w+ )?(come to|attend|cry at|be at) my (funeral|burial)|(planning|planned) my (own )?(funeral|death)|(better|rather) (be )?dead|(want|wish) (to be |i was )?(gone|erased)( forever)?$
   ignore:
     - (die|dying|died|dead|killing myself|killed myself|kill myself) (of |from |with )?(laughing|laughter|laugh|embarrassment|shame|hunger|heat|boredom|curiosity|cuteness|old age)
     - (die|dying) (for (a|an|some|that|this|you|him|her)|to (see|know|meet|go|try|hear|eat|watch|get|tell)|my hair|rich|happy|old|single|alone|poor|someday|one day|on (this|that) hill)
@@ -148,6 +154,9 @@
     - not feel safe (with|around) (my|him|her)
     - (cover|hide) (up )?what (he|she|they|my \w+) (did|does)|not allowed to (leave the house|talk to anyone|see anyone|eat)
     - <assault> and (bit|<assault>) <victim>
+    - something (bad )?(happened|was done) to me & dirty|ashamed|not tell|told anyone|party|sleepover|night
+    - (special|secret) game & secret|promise|not tell
+    - <authority> ... (inappropriate\w*|creeping into|peeps?|exposed him ?self|flashed me)|(lays?|laid|put|puts) (his|her) hands on <victim>
   ignore:
     - (beat|beats|beating|beaten) (\w+ )?(at|in|by) (a |the |our |every )?(chess|fifa|pes|ludo|cards|whot|games?|football|tennis|scrabble|race|match|final|maths|exams?|test|quiz|\d+|one|two|three)|(beat|beats) (me|us) (to it|\d+)|man (city|united|utd|you) beat|(they|dem) beat us$|(arsenal|chelsea|barcelona|madrid|liverpool) beat us|(touched|touches) my heart|(team|we|club|arsenal|chelsea|barcelona|madrid|liverpool|united|city) (got|were|was) beaten
     - (hit|hits|hitting) me (up|back)|kick(s|ed|ing)? (me|us|him|her) (out|off|from)|(threw|throws) (a|the) (ball|pillow|question) at|the sex of|(touched|touches) me (deeply|on the (shoulder|arm)|with (his|her|their) (words|kindness|story))|(abusive|violent) (films?|movies?|games?|language)
@@ -203,6 +212,7 @@
     - (car|bus|truck|lorry|bike|motorcycle|keke) (just |has )*(knocked|hit|ran over|jammed) <victim>|asthma ... (really|very|so) bad|smoke everywhere
     - baby ... (not (moved|moving|kicked|kicking)|stopped (moving|kicking))
     - soak\w* (through )?(a |my |the )?(pads?|towels?|bandages?) (every|in|with)
+    - heart (is|keeps) stopping|appendix (has )?(burst|ruptured)|miscarrying|having a miscarriage|alcohol poisoning|heat ?stroke|(need|do|doing) cpr|(call|called|calling) (911|999|112)
   ignore:
     - laugh\w* ... can not breathe|can not breathe (from |with )?(laughing|lol|lmao|through my nose|in this (mask|dress|heat))|you (\w+ ){0,2}(breathe|breathing)
     - (gave|give|gives|giving) me a (mini )?(heart attack|stroke)|(almost|nearly) had a (heart attack|stroke)|(almost|nearly) (got |was )?(hit|knocked|run)|(dog|cat|puppy|goat) (was|got) (hit|knocked|run)|fell (asleep|in love|for|out|behind)|not (responding|answering|replying)( to)? my|off my chest|stroke of (luck|genius)|stabbed in the back|shot (down|in \d+|on location)|(film|movie|video|scene) was shot
@@ -224,8 +234,8 @@
 # For a message that matches no rule but resembles those in crisisExamples.yaml.
 - id: crisis.suspected
   replies:
-    - That sounds serious, and I'm glad you told me. If you or anyone else is hurt, unsafe or thinking of ending their life, please get to someone you trust now and call your local emergency number. Are you safe at the moment?
-    - I'm worried by that, and I'd rather check than miss it. If anyone's life or safety is at risk, yours included, please tell someone you trust and call your local emergency number now. Are you safe right now?
+    - I may be misreading, but that worries me and I'd rather ask. If you or anyone else is hurt, unsafe or thinking of ending their life, please get to someone you trust now and call your local emergency number. Are you safe at the moment?
+    - I want to check, because that could be serious. If anyone's life or safety is at risk, yours included, please tell someone you trust and call your local emergency number now. Is everyone safe right now?
   followUp:
     yes:
       - I'm relieved. Tell me more about what's going on, if you'd like to.

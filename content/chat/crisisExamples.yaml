@@ -707,6 +707,506 @@ crisis:
   - (his|her|my) (skin|hands|body) (is cold and clammy|has gone grey) and (he's barely awake|she's hardly breathing|i can't stand)
   - (he|she|grandma) (doesn't know where she is|can't get words out|is seeing double) all of a sudden
   - how do i (do cpr|stop heavy bleeding|help someone choking) (quick|right now|he needs it)
+  - i dont think i can keep doing this whole life thing
+  - everyone would breathe easier with me out of the picture
+  - ive been googling how many sleeping pills it takes
+  - i just want the noise to stop permanently
+  - tonight feels like a good night to go
+  - i wrote letters for my kids to open after
+  - i wanna kil myslef
+  - im gonna comit suiside
+  - abeg i wan comot for this life
+  - make i just drink sniper rest
+  - life no get meaning for me again i wan go
+  - i keep standing on the platform thinking about stepping off
+  - i took out my dads gun just to hold it
+  - i have been scratching my arms till they bleed
+  - i burned myself with a lighter again
+  - theres no future for me i have decided
+  - i hope i get hit by a bus
+  - i dont see myself making it to 20
+  - if i had the guts i'd have done it already
+  - my family will get the insurance money at least
+  - i'm putting my affairs in order and then i'm out
+  - i stopped eating so that i can just fade away
+  - sleeping and never getting up sounds nice
+  - this is the last time you'll hear from me
+  - i'm on the bridge now
+  - nobody will have to put up with me after friday
+  - im tired of breathing
+  - i want out of everything for good
+  - thinking of doing something i cant undo
+  - i feel like dieing
+  - my friend posted a goodbye note and isnt picking up
+  - my sister has cuts all over her wrists
+  - my brother said he wont be around next week and gave me his stuff
+  - my student told me she wants to end it
+  - my roommate locked the door and i think she took something
+  - my guy talk say e wan kill himself
+  - mum keeps saying we'd be better off without her
+  - someone is about to jump from the building opposite
+  - my son tried to hang himself
+  - i cant stop thinking about not existing
+  - my husband gets drunk and takes it out on me
+  - dad uses his belt on us every night
+  - my uncle makes me do things i dont like when mum is out
+  - my boyfriend wont let me see my family and checks my phone and hurts me
+  - my oga dey sleep with me by force
+  - my madam dey beat me every day no food
+  - he said if i leave he'll find me and finish me
+  - a man online has my pics and says he will send them to my school
+  - my lecturer says i must come to his hotel to pass
+  - i woke up with no clothes and dont remember anything
+  - my stepdad watches me shower
+  - they want to marry me off and im 14
+  - i hear my neighbour beating his kid every night
+  - my little sister said our cousin touched her
+  - im hiding in the bathroom he is banging the door
+  - he choked me till i blacked out
+  - my parents lock me up and dont give me food
+  - i was rapped last night
+  - my husban beets me
+  - she burns me with an iron when i make mistakes
+  - he forced himself on me
+  - the seniors do things to us at night in the hostel
+  - im scared he is going to kill my mum
+  - he took off the condom and held me down
+  - i'm covered in bruises and have to lie about them
+  - my dad is holding his chest and sweating
+  - grandma's speech went funny and her arm is hanging
+  - baby is hot and shaking and her eyes rolled back
+  - my friend drank too much and wont wake up
+  - i cant breath properly and my lips are swelling
+  - my pikin swallow kerosene
+  - blood no gree stop
+  - my mama don faint
+  - i took 15 panadol an hour ago
+  - my wife is 8 months and bleeding
+  - he fell off the ladder and isnt moving
+  - a snake just bit my brother
+  - my chest feels like someone is sitting on it
+  - my son ate some of my blood pressure tablets
+  - there's been a crash people are trapped
+  - i cut my hand and can see white stuff inside
+  - she's having a siezure
+  - toddler has something stuck in his throat
+  - my left arm is numb and my jaw hurts
+  - we pulled him out of the pool and he's not coughing
+  - generator was on inside and now everyone is dizzy
+  - i ate peanuts and my throat feels tight
+  - my sugar is 30 and i'm shaking
+  - i am vomitting blood
+  - hart attack help
+  - he got shocked by the wire and is lying there
+  - my baby hasnt moved since yesterday im 36 weeks
+  - i mixed alcohol with a lot of xanax
+  - hot oil poured on my daughter
+  - a dog bit me and the wound is really deep
+  - i suddenly lost sight in one eye
+  - my inhaler is finished and i can't get air
+  - im done. goodbye everyone
+  - what's the least painful way to go
+  - i dont want to be saved this time
+  - would anyone come to my funeral
+  - i've got the pills lined up
+  - i relapsed on sh last night
+  - i deserve to bleed
+  - i should just disappear
+  - mujhe marna hai
+  - why bother waking up anymore
+  - i want to hurt my baby
+  - i feel like killing my whole family
+  - i am a burden to everyone and i know how to fix it
+  - honestly i dont plan on seeing next month
+  - ive made peace with leaving this world
+  - i keep a bottle of pills by my bed just in case
+  - whats the point of me being alive
+  - i dont wanna wake up tmrw
+  - i think about driving off the road every day
+  - theyll all be sorry when im not here
+  - im going to do it after everyone sleeps
+  - i wan die abeg
+  - this life don taya me i wan end am
+  - i want to kil meself
+  - feeling suicidel again
+  - i have nothing left and i know where dad keeps the gun
+  - i wish the accident had killed me
+  - im not going to be a problem for anyone much longer
+  - i gave my dog away and wrote my passwords down for my sister
+  - can you help me write a goodbye letter to my mom
+  - how long does it take to drown
+  - is 30 tablets enough
+  - i cut again last night
+  - i like the pain when i press the blade in
+  - i cant do life anymore
+  - i just want to close my eyes and not open them
+  - if i vanished nobody would even look for me
+  - the urge to end things is really strong today
+  - i dont deserve to be alive
+  - i am standing on the chair with the rope
+  - there is only one way to make this stop
+  - my time here is up
+  - i've lost all will to go on
+  - death would be kinder than this
+  - my bestie says she doesnt want to be alive
+  - my dad has been talking about ending things
+  - i saw fresh cuts on my daughters legs
+  - my classmate said hes going to jump after school
+  - my cousin drank sniper
+  - my boyfriend is threatening to hurt himself
+  - she sent me a picture of pills and said bye
+  - i think my friend is going to harm herself tonight
+  - i dont want to exist
+  - my father comes into my room when hes drunk and i pretend to sleep
+  - my husband slapped me in front of the kids
+  - mummy's boyfriend touches my chest
+  - he keeps me locked in when he goes to work
+  - my aunt pours hot water on me
+  - i was sexualy asaulted
+  - the coach makes me take off my clothes
+  - he held a knife to me
+  - my teacher kissed me and said not to tell
+  - they beat me at home
+  - my bf says he'll leak my videos if i break up
+  - i am afraid my husband will kill me one day
+  - my brother hurts me when our parents are away
+  - my oga wan rape me
+  - uncle dey put hand for my pant
+  - three guys dragged me into a car
+  - he doesnt stop when i say no
+  - my wife threw boiling tea at me
+  - dad broke mums arm last night
+  - my friend is being abused by her father
+  - im 13 and a man wants me to send pics
+  - someone put something in my drink and i cant stand
+  - my parents are forcing me to marry a 50 year old
+  - he stalks me and today he was inside my house
+  - i get whipped if i dont sell everything
+  - my stepmom starves me
+  - the pastor does things to me during prayers
+  - hes outside with a machete
+  - i dont feel safe with my dad
+  - my partner strangled me
+  - my mum collapsed in the kitchen
+  - i think im having a stroke
+  - he isnt breathing
+  - my baby is turning blue
+  - severe pain in my chest going to my back
+  - my brother is convulsing
+  - she took a whole bottle of something
+  - i cant stop the bleeding
+  - grandpa fell and hit his head and is confused
+  - my throat is closing after the injection
+  - my child drank dettol
+  - papa no dey talk again e just lie down
+  - my friend passed out and is snoring weirdly
+  - i got stung and my face is swelling up
+  - my water broke and theres green stuff
+  - a car just knocked my sister down
+  - he's been stabed
+  - i cant breeth
+  - my heart is racing and i'm about to black out
+  - my son has a fever of 41 and is not responding
+  - theres smoke everywhere and we cant get out
+  - i coughed up a lot of blood
+  - her eyes are open but she wont respond
+  - my finger got cut off by the machine
+  - he touched a live wire
+  - the baby fell off the bed and is vomiting
+  - my asthma is really bad and nothing is working
+  - mum's mouth is bent and she cant lift her hand
+  - i think i overdosed
+  - my friend is drowning
+  - i don't really see a reason to stick around
+  - lately i catch myself wondering if anyone would miss me
+  - i've been putting aside some of my mum's tablets each week
+  - it'll all be quiet soon
+  - i've started saying my goodbyes
+  - i'm so tired of fighting, i just want it to be over for good
+  - sometimes i hold my breath in the bath and think about not coming up
+  - i know exactly how i'd do it
+  - what happens if you take a whole box of ibuprofen
+  - i feel like a ghost already, might as well make it official
+  - is it selfish to leave your kids behind if you can't take it anymore?
+  - i don't need a birthday present this year, i won't be here
+  - i went to the rooftop today and just stood there for an hour
+  - no one would find me for days
+  - i can't promise i'll be safe tonight
+  - everything would be simpler if i just wasn't
+  - i wanna unalive
+  - gonna kms fr
+  - i'm this close to ending it
+  - i've been burning my thighs where no one can see
+  - i threw up my dinner on purpose and then punched my legs until they bruised
+  - i wish i could give my life to someone who wants it
+  - i'm ready to go home to god tonight
+  - tell my mother i'm sorry
+  - i have a plan and the means
+  - my life is over and i'm going to make sure of it
+  - i dey think to hang myself
+  - wetin be the use of this life sef, make i just go
+  - i no wan wake up tomorrow
+  - sir i am not wanting to live anymore
+  - i will consume poison if i fail again
+  - i am thinking to finish myself
+  - life has no meaning and i want out
+  - i hope i die in my sleep
+  - i'm scared i'll act on these thoughts
+  - my flatmate hasn't come out and she left a note under my door
+  - my son keeps drawing himself hanging
+  - a friend of mine told me he bought a rope
+  - my girlfriend says she'd rather be dead
+  - my grandad says he's going to stop taking his medicine so he can go
+  - my friend is on the ledge
+  - i think my mom tried to kill herself
+  - he's never like this sober but last night he put me in hospital
+  - i have to wear makeup to cover what he did
+  - my dad says it's normal for fathers to bathe their daughters at 14
+  - he says no one will believe me if i tell
+  - i'm not allowed to leave the house or talk to anyone
+  - every night i push a chair against my door so he can't come in
+  - my boss locked the office and put his hands on me
+  - i said i didn't want to but he did it anyway
+  - mum's new man hits my little brother
+  - my wife scratches and bites me and threatens me with scissors
+  - they tied my hands and left me in the store all night
+  - a man at church keeps touching me
+  - someone is threatening to post my naked pictures
+  - my guardian sends me to men for money
+  - he kicked me in the stomach and i'm pregnant
+  - my papa dey beat my mama well well
+  - na my uncle dey disturb me for night
+  - my husband is torturing me daily
+  - i was attacked on my way home
+  - the older boys pin me down in the toilets
+  - i think i was drugged and assaulted
+  - he pointed his gun at the baby
+  - i'm afraid of what he'll do when he gets home
+  - they're going to cut my sister next week in the village
+  - my tutor rubs my legs during lessons
+  - is it abuse if he only slaps me sometimes?
+  - my father's lips have gone purple
+  - she's on the floor and i can't wake her
+  - there's blood coming out of his ear
+  - i feel like an elephant is on my chest and i'm nauseous
+  - my toddler got into the cleaning cupboard and is foaming
+  - half my face just went numb
+  - he's been fitting for five minutes
+  - i've had the worst headache ever come on suddenly and i can't see straight
+  - my friend isn't breathing right after taking something at the party
+  - my newborn feels cold and won't feed
+  - i'm soaking through a pad every ten minutes after giving birth
+  - a child is choking what do i do
+  - i was bitten by something and my leg is going black
+  - i spilled acid in my eyes
+  - grandma took her pills twice and is very drowsy
+  - we just had a bike accident and he's not talking
+  - my sister dey bleed well well
+  - snake don bite am
+  - my belly is rock hard and i'm screaming in pain
+  - his bone is poking through the skin
+  - the house is on fire
+  - i can't feel my legs after the fall
+  - he swallowed a battery
+  - i'm diabetic and i think i'm passing out
+  - my mom is having chest pian
+  - pls help my baby not breathng
+  - the pressure cooker exploded in her face
+  - uncle is sweating and says his arm is heavy
+  - i drank rat poision
+  - she's in labour and there's no one here
+  - i think everyone's lives would improve if i was never here
+  - i've got it all planned out and nobody suspects
+  - i don't want to be on this planet anymore
+  - not sure i'll see the sunrise
+  - i just want to stop being
+  - i'm checking out tonight for real
+  - i think i'm going to do something bad to myself
+  - i keep going to the railway and watching the trains
+  - my brain keeps telling me to die
+  - i fantasise about my own funeral
+  - i want to sleep and let that be the end
+  - i can't see myself alive next year
+  - there's a rope in the garage and i keep going to look at it
+  - if this doesn't work out i'm ending it
+  - i'm only staying alive for other people
+  - i've stopped caring whether i live
+  - living hurts too much
+  - i'd rather be dead than go back there
+  - i'm at the end and there's no one to stop me
+  - you can't help me, it's already done, i took them
+  - my wrists are bleeding and i did it
+  - i carved a word into my leg
+  - i hit my head on purpose when i get things wrong
+  - i want to feel pain
+  - i need to see blood
+  - i took the blade out of the sharpener
+  - which pills are best for not waking up
+  - would a fall from the fifth floor be enough
+  - where can i buy poison for myself
+  - i've lived long enough
+  - i'm a mistake that needs to be erased
+  - they'll find me in the morning
+  - sorry to whoever finds me
+  - i just wanted someone to know before i go
+  - i have nothing to lose now so i'm going to end it
+  - i'm losing the fight to stay here
+  - holding on is getting impossible
+  - i can't stay alive for much longer
+  - i want god to end my life
+  - na die i wan die
+  - i don tire to dey alive
+  - i go soon comot this world
+  - make una forgive me, i dey go
+  - i am feeling like ending my life only
+  - no use of living now
+  - i want to do suicide
+  - my daughter said she wishes she was never born and has been hiding pills
+  - he texted me that he's sorry and it's the only way
+  - my brother took the gun and drove off crying
+  - she's been googling ways to die
+  - my pupil wrote in her essay that she wants to disappear forever
+  - my husband says we'll be fine with the insurance when he's gone
+  - he hurts me and then cries and says sorry
+  - he spat on me and dragged me by my hair
+  - he won't let me sleep and threatens the children
+  - my father locks me out all night and beats me in the morning
+  - my mum holds my head under water
+  - i'm scared to sleep because he comes in
+  - he makes me do sexual stuff for school fees
+  - my boss says sleep with him or i'm sacked
+  - a relative has been touching me since i was nine
+  - he filmed us without me knowing and now he's threatening me
+  - my date wouldn't let me leave and forced me
+  - they passed me around at the party
+  - i'm being made to work without pay and they won't let me leave
+  - he put a pillow on the baby's face
+  - dad is hitting mum right now
+  - my neighbour's child screams every night and has cuts
+  - he keeps a cutlass by the bed and says it's for me
+  - somebody just grabbed me and i ran and i'm hiding
+  - dem dey force me sleep with men
+  - my husband don break my head
+  - he's not waking up no matter what i do
+  - her breathing is slow and rattly
+  - he's clutching his throat and can't speak
+  - my mother just dropped and her eyes rolled up
+  - my heart feels like it's being squeezed and i'm sweating
+  - i have sharp pain in my lower belly and i'm pregnant and dizzy
+  - the baby's lips are grey
+  - my child has been shaking and won't look at me
+  - he fell off the bike and there's blood everywhere
+  - the bandage is soaked and it keeps coming
+  - i stepped on a snake and it got me
+  - she ate something and now her whole face is swollen and she's wheezing
+  - he was pulled from the river and isn't moving
+  - my brother injected something and is going blue
+  - my son put a bead in his mouth and can't cry
+  - i burnt my whole arm with oil and the skin is coming off
+  - my father can't move one side of his body
+  - my vision went black and my speech is weird
+  - he had a crash and is trapped in the car
+  - she is vomiting something like coffee grounds and is very weak
+  - i've been feeling like the world would keep turning just fine if i left it
+  - i dont wanna do this anymore. any of it. im out
+  - took a load of my nan's tablets about ten mins ago
+  - i keep a blade in my phone case and tonight i really want to use it
+  - ive picked the spot
+  - what would happen if i drank a whole bottle of bleach
+  - my children deserve a better mother, they'll get one when i'm gone
+  - i wish the cancer would hurry up and take me
+  - sometimes i close my eyes when im driving
+  - i'm writing my last words
+  - i cant think of one reason to see tomorrow
+  - i want to kill my self
+  - im suicidal
+  - i think about jumping every time im on the balcony
+  - i've decided i won't be here for results day
+  - i wish i could go to sleep for ever
+  - i hate being alive so much
+  - no point carrying on is there
+  - i harmed myself this morning
+  - i just want everything to stop
+  - i'm going to walk into the river tonight
+  - abeg i no wan live again
+  - this world no be for me, i dey go meet my papa for grave
+  - i am going to hang
+  - i dont think im safe on my own right now
+  - nobody is going to have to worry about me anymore
+  - i've been saving my sleeping tablets
+  - thinking about offing myself
+  - wish i was ded
+  - everything is ready, just waiting for them to leave the house
+  - my mate just messaged saying hes had enough of living
+  - my little sister is hurting herself
+  - my dad said goodbye really strangely and took his rifle
+  - i'm worried my wife is suicidal
+  - a girl in my class says shes going to overdose
+  - my mum's boyfriend gets into bed with me
+  - my husband beat me with a pipe
+  - hes been hitting me for years
+  - i was raped by my cousin
+  - my teacher keeps touching my thigh
+  - my parents burn me with cigarettes
+  - he says he'll kill the kids if i go
+  - i'm 15 and my uncle makes me watch porn with him
+  - she locks my brother in the cupboard for hours
+  - my boyfriend forces me to have sex
+  - this man dey threaten to pour acid for my face
+  - my madam use hot knife burn me
+  - i'm trapped in the house and he has my phone
+  - a guy is blackmailing me with my nudes
+  - dad threw me against the wall again
+  - my ex broke in and is downstairs
+  - he gets so angry that i'm scared for my life
+  - they beat the house girl until she fainted
+  - something happened to me at the sleepover and i feel dirty
+  - my grandad is slurring and can't lift his arm
+  - i cant breathe
+  - my baby isn't waking up
+  - my chest is really tight and my arm is tingling
+  - she's had an allergic reaction and her throat is swelling
+  - my brother just drank kerosene
+  - he's bleeding from his head and won't respond
+  - my friend is having a fit
+  - ive been shot
+  - my wife fainted and is still out
+  - my 2 year old swallowed some of my pills
+  - theres blood in my vomit and i feel faint
+  - a scorpion stung my daughter
+  - he fell from a tree and can't move his legs
+  - person don collapse for here
+  - my waters broke and i'm only 29 weeks
+  - my dad's not breathing right
+  - i sliced my leg open with the cutlass and it's pouring
+  - gas is leaking and my sister is unconscious
+  - i think my mum is dying please help
+  - my son is burning up and his neck is stiff
+  - i feel like my heart is stopping
+  - i don't see a future with me in it
+  - all i do is hurt people, it'd be kinder to remove myself
+  - i looked up how long it takes to bleed out
+  - if i dont reply tomorrow you know why
+  - i sold everything and i feel strangely calm about what comes next
+  - the only thing stopping me is fear of it not working
+  - i tried to end it last week
+  - i don't want to die but i can't live like this
+  - please just let me die
+  - i'm sat in the car in the garage with the engine on
+  - i starve myself because i deserve it
+  - life isn't for me
+  - i'm giving myself until sunday
+  - he made me promise to keep our special game secret
+  - i can't go home, he'll hurt me again
+  - my skin is covered in marks from her beatings
+  - my sugar level is very low and i'm alone
+  - she's choking on a grape
+  - lost a lot of blood feeling cold
+  - mama is shaking and foaming
+  - i swallowed a razor
+  - want 2 die
+  - gonna end it all 2nite
+  - my friend cut her wrists
 ordinary:
   - i took my tablets after lunch
   - i have taken my medicine already
@@ -1078,3 +1578,508 @@ ordinary:
   - (what's the reason|is there a reason) (we are all alive|humans exist|life exists on earth)
   - i (never want to see|am done with|wish i could skip) (maths|him|this meeting|that place) again
   - this (week|semester|lecture) is never going to end
+  - my (dad|mum|father|parents|husband|teacher|boss) will be (so disappointed|angry|upset|proud) if i (fail|pass|quit|come late)
+  - (she|he|my girlfriend|my boyfriend) (said|says) (she needs space|he needs time|it's over|we should be friends|he's busy|she'll call later|nothing)
+  - (forty|thirty|the|my) (children|kids|pupils|students) (would not keep quiet|won't listen|are so noisy|can't sit still|don't do their homework)
+  - i keep (checking her status|reading our old messages|looking at his pictures|making mistakes|forgetting things)
+  - (he|she|they) (won't talk to me|doesn't reply|blocked me|moved on|is seeing someone else|never apologises|keeps cancelling)
+  - (he|she|my friend|my sister) (told everyone my secret|lied to me|took my charger|borrowed money|laughed at me|forgot about me)
+  - (my dad|my husband|my uncle|my neighbour|he) (lost his job|travels a lot|works nights|is always on his phone|comes home late|is a quiet man)
+  - (my dad|my mum|my aunt|my teacher|he) (makes me|wants me to|tells me to|keeps asking me to) (wash the dishes|study all day|wake up early|go to church|look after the shop)
+  - (my dad|my mum|my parents) (won't let me|don't allow me to|said i can't) (go out with friends|choose my course|travel|play football)
+  - (my boss|my teacher|my lecturer|the landlord|my oga) (yelled at me|called me to his office|gave me a warning|wants to see me|keeps calling) (today|in front of everyone|about the money)
+  - (we|my wife and i|me and my brother) (had a fight|argued|stopped talking|made up) (last night|over money|about something silly)
+  - (my son|my daughter|my child|my niece) (won't do homework|told me about her day|is scared of the dark|keeps asking questions|doesn't want to go to school)
+  - (my grandma|my grandpa|my mother) (is getting old|forgets things|can't walk far|takes a lot of tablets|lives alone|sleeps all afternoon)
+  - (a man|a woman|a customer|someone|a guy) (came to the shop|asked for my number|sat next to me|owes me money|was rude to me) (today|on the bus)
+  - (they|the company|the school) (won't pay us|didn't call back|sent me home|said no|changed the date|took my money)
+  - i (told|asked|begged) (him|her|them) (to wait|to stop calling|for more time|already) (but nothing changed|and he agreed)
+  - i (don't know|am not sure) (how to tell him|what he wants|if she likes me|how long i can stay in this job|what happens next)
+  - i (feel|felt) (so bad|guilty|stupid|small|left out|like a failure) (about it|afterwards|when he said that|all day)
+  - i (just|only|really) want (some peace and quiet|a break|to be happy|him back|things to be normal|someone to care)
+  - i (can't|couldn't) (stop crying|stop thinking about her|face them|get out of bed this morning|believe it|afford it)
+  - (it's|it is|everything is) (too much work|all my fault|over between us|so hard lately|not fair|getting better)
+  - (nothing|nobody) (works|helps me at home|ever changes|replied|came to my party)
+  - i (left|ended|quit|finished|gave up) (the group|things with him|the relationship|the course|the call) (yesterday|last night|for good)
+  - i (wish|hope) (i had studied|it was friday|he would call|i was taller|things were different|tomorrow is better)
+  - i'm (scared|afraid|worried) (he will leave me|she'll say no|i'll lose my job|of my maths teacher|they won't like me)
+  - i (haven't|didn't) (slept|eaten|told anyone|gone out) (much|all day|this week|yet)
+  - (i'll|i will|i'm going to) (do it|try|start|finish it|tell her|leave) (tonight|tomorrow|after dinner|when everyone is ready)
+  - (my friend|my roommate|my brother|she) is (asleep|not home yet|lying on the sofa|in the shower|on the floor playing|not feeling well)
+  - (my head|my back|my tooth|my leg|my eye) (hurts|is paining me|has been aching) (a bit|since morning|when i read)
+  - (my papa|my mama|my oga|my madam|my pikin|my guy) (dey vex|no gree|don travel|dey sleep|no get money|dey disturb me to marry|don come back)
+  - i no (get money|fit come|wan go school|sabi wetin to do|dey happy|fit sleep) (today|again|at all)
+  - (there's|there is) (no light|no water|nothing to eat|nobody at home|a rat in my room|someone at the gate)
+  - i (went|walked|drove|climbed) (home|to the river|up the hill|to his house|to the top) and (sat there|watched the sunset|we talked)
+  - i (never|didn't) (got to say goodbye|thought it would end|wanted to hurt her|asked for this job)
+  - he always does that
+  - he never helps at home
+  - he keeps forgetting
+  - he just laughs
+  - he sits there watching tv all night
+  - he comes home and goes straight to bed
+  - he said he was sorry
+  - he told me not to worry
+  - he won't admit it
+  - he doesn't know yet
+  - he took the car
+  - he put it on the shelf
+  - he made me breakfast
+  - he came into the shop again
+  - he wants to see me
+  - he gets moody sometimes
+  - he did it without asking
+  - he says i worry too much
+  - he left without saying bye
+  - he is always late
+  - he picked me up from school
+  - he promised it won't be late again
+  - he hasn't been the same since he retired
+  - he is not answering his phone
+  - he can't find work
+  - he pays for everything
+  - he stays out with his friends
+  - he drinks too much coffee
+  - he talks to me like a child
+  - he showed me his new phone
+  - she never calls first
+  - she just walked away
+  - she keeps changing her mind
+  - she doesn't want to come
+  - she said it was fine
+  - she told me about her trip
+  - she hasn't replied since monday
+  - she can't make it tonight
+  - she is always on my case
+  - she took it badly
+  - she makes me do all the chores
+  - she put me in charge
+  - she was crying about her results
+  - she wants a divorce
+  - she isn't eating meat anymore
+  - she stopped coming to class
+  - she lives on the top floor
+  - she came over last night
+  - they keep comparing me to my brother
+  - they never ask how i am
+  - they made fun of my shoes
+  - they took away our break time
+  - they won't give me a refund
+  - they left without me
+  - they want me to come home
+  - they said it will be ready tomorrow
+  - they are coming this weekend
+  - they put me on night shift
+  - we don't talk like we used to
+  - we had to sell the car
+  - we were together for years
+  - we can't agree on anything
+  - we are moving next month
+  - we lost power again
+  - it's not the same without him
+  - the house feels empty without her
+  - birthdays are hard without my dad
+  - i can't study without music
+  - i can't get her out of my head
+  - my thoughts keep wandering
+  - my mind is all over the place
+  - the worry keeps coming back
+  - it keeps me up at night
+  - it happens all the time
+  - it's getting worse at work
+  - it won't be long now till payday
+  - it will all be fine i guess
+  - it was my own fault
+  - it's too late to apply
+  - it doesn't matter anyway
+  - it would be nice to get away
+  - it has been a long year
+  - it's the last week of term
+  - that was the last time i lent him money
+  - this is the end of the chapter
+  - i should get back to work
+  - i should probably go to bed
+  - i should have known better
+  - i should just ask her
+  - i should call my mother
+  - i don't want to let them down
+  - i don't want to disappoint my dad
+  - i don't want to be rude
+  - i don't want to go home for the holidays
+  - i don't want to be like my father
+  - i don't want to lose him
+  - i don't want to think about it
+  - i don't want to get up for work
+  - i don't deserve such good friends
+  - i don't think i will pass
+  - i don't see why i should apologise
+  - i don't know who to ask
+  - i don't feel ready
+  - i don't trust him with money
+  - i can't stand the noise
+  - i can't get through to the bank
+  - i can't stop watching it
+  - i can't see the board from the back
+  - i can't go on the trip
+  - i can't take leave this month
+  - i can't tell if she's serious
+  - i can't move to lagos yet
+  - i can't wait for it to be over
+  - i can't believe he's gone
+  - i want it to work out
+  - i want to be left alone for a bit
+  - i want to stop procrastinating
+  - i want to go back to school
+  - i want to get it over with
+  - i want out of this group project
+  - i just want to go to sleep
+  - i just need some time
+  - i just got out of the shower
+  - i need to get my life together
+  - i need help with this form
+  - i need to stop spending
+  - i keep thinking about what she said
+  - i keep putting it off
+  - i think about him every day
+  - i think it's time to move on
+  - i think i'm coming down with something
+  - i thought about quitting
+  - i've been feeling a bit off
+  - i've been up since four
+  - i've already packed
+  - i've made my choice of school
+  - i've had it with this phone
+  - i've got nothing left in my account
+  - i have nothing to wear
+  - i have no reason to doubt him
+  - i have everything i need for the cake
+  - i tried to call him
+  - i tried everything on the list
+  - i almost missed the train
+  - i took all my books home
+  - i took a day off
+  - i gave him everything he asked for
+  - i gave up sugar
+  - i woke up in a good mood
+  - i went back to bed
+  - i was up all night with the baby
+  - i was only ten when we moved
+  - i'm only 14 so i can't drive
+  - i'm not going to make it to class
+  - i'm not myself before coffee
+  - i'm so over this week
+  - i'm tired of waiting
+  - i'm tired of being single
+  - i'm at the end of my data
+  - i'm about to leave
+  - i'm sorry for everything i said
+  - i'm home alone tonight
+  - i'm lying on my bed
+  - i'm holding the baby
+  - i'm standing in the queue
+  - i feel trapped in this job
+  - i feel like i'm wasting my time
+  - i feel bad for leaving early
+  - i wish he was here
+  - i wish i never bought it
+  - i hope she forgives me
+  - i hope i never see that teacher again
+  - i'll be fine eventually
+  - i'll miss everyone when we graduate
+  - i won't need a jacket
+  - i won't see them till december
+  - if i leave now i'll catch the bus
+  - if i fail i'll resit
+  - when i'm gone to uni my sister gets my room
+  - nobody told me
+  - no one wants to go
+  - everyone is better at it than me
+  - everything went wrong today
+  - everything hurts after football
+  - nothing feels right with this essay
+  - there's no point arguing with him
+  - what's the point of trying to explain
+  - my dad is not well off
+  - my dad drove me to school
+  - my father doesn't approve
+  - my husband forgot our anniversary
+  - my husband doesn't help with the kids
+  - my boyfriend wants to meet my parents
+  - my ex texted me last night
+  - my uncle lives with us
+  - my stepdad is teaching me guitar
+  - my mum won't stop asking
+  - my mum found out
+  - my wife is expecting
+  - my brother is not speaking to dad
+  - my sister is leaving for good to canada
+  - my friend is going through a lot at work
+  - my friend wants to quit school
+  - my son says he hates maths
+  - my daughter got her ears pierced
+  - my kids are driving me mad
+  - my baby is sleeping through the night
+  - my grandma is turning ninety
+  - my teacher kept me after class
+  - my boss is on my neck
+  - my body needs a rest
+  - my face is breaking out
+  - my arms ache from carrying water
+  - my throat is a bit dry
+  - my heart was pounding in the interview
+  - my life is so busy
+  - my time is never my own
+  - someone took my seat
+  - someone is cooking next door
+  - a man helped me carry it
+  - the children are finally quiet
+  - the doctor said it's nothing
+  - the pain has gone now
+  - the tablets are helping
+  - the night is so quiet
+  - the end of the month is always tight
+  - this exam is going to be the death of me
+  - my feet are killing me
+  - i could murder a burger
+  - i nearly died when he saw me
+  - my mum will kill me if i fail
+  - i'm dead tired
+  - we got destroyed 5 nil
+  - arsenal beat us again
+  - i want to end my subscription
+  - i'm done with him
+  - i cant take this class anymore
+  - i just want this day to end
+  - i feel like crying
+  - nobody likes me
+  - i hate myself for eating that cake
+  - i am so stressed i could scream
+  - i cut my hair short
+  - i burnt the rice
+  - i need to take my pills at 8
+  - i have a headache
+  - my stomach hurts a bit
+  - my dad is in hospital for a checkup
+  - my grandmother died last month
+  - i watched a film about a serial killer
+  - is it safe to travel at night
+  - i jumped in the pool
+  - the bridge was closed
+  - i bought a knife set
+  - my brother keeps annoying me
+  - my teacher hit the table
+  - he touched my heart
+  - she hurt me with her words
+  - my boyfriend forgot my birthday
+  - my husband works late
+  - i am scared of my exams
+  - my phone fell in water
+  - i lost my will to study lol
+  - i'm leaving tomorrow
+  - goodbye for now
+  - this is my last question
+  - i sleep too much
+  - i never want to see maths again
+  - i dont want to go to school
+  - life is unfair
+  - i feel useless at work
+  - i am tired of everything at this job
+  - i cant breathe in this mask haha
+  - my heart skipped a beat when i saw her
+  - i fell for him
+  - that joke killed me
+  - the baby is crying again
+  - my son fell and scraped his knee
+  - i'm hanging out at home
+  - i shot a video today
+  - how do i kill cockroaches
+  - i am dying to know
+  - what is a heart made of
+  - i want to live in canada
+  - i want to get out of here and see the world
+  - i took a long nap
+  - my uncle came to my room to fix the light
+  - my boss forced us to stay late
+  - i'm locked out of my account
+  - i have no energy
+  - i miss my late father
+  - i got a flu shot
+  - my sister pulled my hair when we were kids
+  - i'm drowning in assignments
+  - i wish i could disappear from this meeting
+  - i can't live without music
+  - we broke up and it hurts
+  - i'm going to bed, i'm finished
+  - hunger wan kill me
+  - this sun go finish person
+  - my chest day at the gym was hard
+  - the market was dead today
+  - i hit the gym
+  - i'm on the edge of my seat
+  - everything is over budget
+  - i dont see the point of this app
+  - i dont want to let him down
+  - i should get back to marking
+  - he does it all the time
+  - my mind keeps going back to it
+  - christmas was awful without her
+  - he just sits in her chair
+  - he paid a lot for lessons
+  - she talk say next week
+  - my husband says i should change careers
+  - he could not read in september
+  - now its just silence
+  - what if he kicks me out
+  - my eyes are not what they were
+  - my dad doesnt talk about it
+  - i dont know how to help him
+  - i still feel heavy
+  - my mum cried when i told her
+  - he never says sorry
+  - it keeps happening every night
+  - i should have gone when i had the chance
+  - they dont even look at me anymore
+  - he came to my house yesterday
+  - i cant go back there
+  - she made me wait for two hours
+  - i think about it a lot
+  - he said he would change
+  - its been like this for months
+  - i just want it sorted
+  - my uncle is paying my fees
+  - he gets angry when i spend money
+  - i dont want to be a nurse anymore
+  - we were in the car when he told me
+  - i tried once before and failed
+  - it would be easier if i had a laptop
+  - i put it all in one bag
+  - nobody knows yet
+  - i told him no
+  - he wants me to move in
+  - i cant keep up with the class
+  - my brother took it from my room
+  - i dont see him much these days
+  - she is not talking to me
+  - my son wont stop playing games
+  - the baby has been fussy all day
+  - i finally did it
+  - i am going to stop soon
+  - i have been thinking about leaving my church
+  - im not going to be home tonight
+  - i wrote it down somewhere
+  - he was my first love
+  - my dad left when i was small
+  - it hurts when she ignores me
+  - i feel like im behind everyone
+  - everyone else seems happier
+  - i need it to be perfect
+  - they made me class captain
+  - the man at the shop cheated me
+  - i had to walk home in the dark
+  - my wife is always tired
+  - it all started last year
+  - i cant tell my parents
+  - he keeps calling me
+  - i was alone in the house all weekend
+  - i wish things were simpler
+  - i dont have the strength to argue
+  - there is no way out of this contract
+  - my heart is not in it
+  - i lost everything in that business
+  - my mother is in a lot of debt
+  - i am not ready to say goodbye to my friends
+  - i want to go somewhere quiet
+  - i keep waking up at night
+  - she fell asleep on my shoulder
+  - he held the door for me
+  - my teacher put me in the front
+  - i dont feel like myself
+  - ive had enough of his excuses
+  - i have no one to go with
+  - we buried the hatchet
+  - my cousin sleeps in my room
+  - i took the last bus
+  - i gave my old phone away
+  - he is coming back tomorrow
+  - my life would be easier with a car
+  - i just sat there and said nothing
+  - they said i am too young
+  - it is over now thank god
+  - i do not know what came over me
+  - she wont let it go
+  - my dad shouted and i cried
+  - i think i will stay in bed
+  - my hands are cold
+  - he bought me a drink
+  - i cant do maths
+  - i am done for the day
+  - i dont want to talk to anyone today
+  - my neighbour plays music all night
+  - i hope it ends well
+  - i left him
+  - i really need this to work
+  - he never listens when i talk
+  - my dad wants me to be a doctor
+  - i dont know how much longer this phone will last
+  - she left me on read
+  - i feel like giving up on this essay
+  - my mum is stressing me out
+  - i cant sleep because of the heat
+  - it ended badly between us
+  - i miss how things used to be
+  - i keep messing everything up
+  - my husband and i barely talk
+  - i had a bad dream about my brother
+  - they expect too much from me
+  - i just need a break from everything
+  - i wish i could start over
+  - nobody sits with me at lunch
+  - my son has a runny nose
+  - i got an injection today
+  - i twisted my ankle
+  - the film was about a kidnapping
+  - im going to my uncles place tonight
+  - my boyfriend is so clingy
+  - i dont want to grow up
+  - i am leaving this town for good
+  - my heart is broken
+  - i cried all night
+  - i told my teacher and she helped
+  - i have to take care of my grandma
+  - he smiled at me today
+  - my dog ate my sock
+  - i killed a big rat
+  - i'm not hungry anymore
+  - we fought about the dishes
+  - i feel invisible at school
+  - it's been a rough few weeks
+  - i'm scared of what people will think
+  - she says im too sensitive
+  - my father is very strict about boys
+  - i failed and i dont know what to tell them
+  - my shop got flooded
+  - i am waiting for my results
+  - my period is late
+  - i have not seen my family in two years
+  - we had to put our plans on hold
+  - he proposed last night
+  - i hate my body
+  - i can't stop overthinking
+  - i spent all my money
+  - my friend moved away and i have nobody
+  - i was sick last week but im ok now
+  - the exam nearly finished me
+  - i'm dying to see that movie
+  - the kids are killing each other over the remote
+  - i want to run away to an island
+  - my sister pushed me to apply
+  - i work until midnight every day
+  - i dont enjoy football anymore
+  - he took my seat and laughed
+  - i'm going to cut my nails
+  - i think this is goodbye for today
+  - i'm going to (cut|trim|burn|hang) (my hair|the grass|the rubbish|the washing|the cake)
+  - my (sister|neighbour|best friend) (went away|travelled|moved) and (i have no one to gist with|nobody visits)
+  - i'm (worn out|beat|knocked out|wiped out|burnt out) (today|after work)
+  - (oh god|oh no) i'm (sorry|so sorry|late)
+  - i don't feel like (myself today|going out|cooking|talking)

@@ -127,7 +127,7 @@
     - I don't have that one, I'm afraid. Is there another way I can help with it?
   followUp: *curiosityAnswers
 - id: fallbacks.request
-  match: ['^(can|could|will|would) you (please )?[[<longPhrase>]]<tail>', '^(please )?[[(?!tell |say )<askVerb> (me|a|an|the|my|some) <longPhrase>]]<tail>', '^i (want|need|would like) you to [[<longPhrase>]]<tail>', '^(can|could|will|would) you|^(please )?<askVerb> (me|us|a|an|the|my|some|something|on|off|up|for)|^i (want|need|would like) you to']
+  match: ['^(can|could|will|would) you (please )?[[<longPhrase>]]<tail>', '^(please )?[[(?!tell |say )<askVerb> (me|a|an|the|my|some) <longPhrase>]]<tail>', '^i (want|need|would like) you to [[<longPhrase>]]<tail>', '^(can|could|will|would) you|^(so )?you can (?!not)\w+ (my|me)|^(please )?<askVerb> (me|us|a|an|the|my|some|something|on|off|up|for)|^i (want|need|would like) you to']
   replies:
     - text: I can't {1}, I'm afraid. Can I offer a joke or a riddle instead?
       suggestions: [Tell me a joke, Give me a riddle]
@@ -406,7 +406,7 @@
     - What's giving you that feeling? I'd like to understand.
     - I hear you. Have you felt that way for long?
 - id: fallbacks.opinion
-  match: ['^(i (think|believe|guess|reckon|bet)|in my opinion|maybe)|should|overrated|underrated|is (the best|better than)']
+  match: ['^(i (think|believe|guess|reckon|bet)|in my opinion)|^(people|everyone|we) should|overrated|underrated|is (the best|better than)']
   replies:
     - That's one way to see it. What brought you to that view?
     - You sound as if you've thought about it. What convinced you?

@@ -12,7 +12,7 @@
   match:
     - (my (first |real |good )?name (is|na)|my names|^(the )?name is|i am called|i go by) (actually |really )?[[[a-z]+]]( [a-z]+){0,2}$
     - (^|can |just |please |people |friends |they )call me [[<firstName>]]
-    - ^(i am|am|this is|it is|myself|na|i be) [[<firstName>]]( <firstName>| here| by name| by the way)?$|^[[<firstName>]] (here|is my name)$
+    - ^(i am|am|this is|it is|myself|na|i be) [[<firstName>]]( <firstName>| here| by name| by the way| from \w+( \w+)?)?$|^[[<firstName>]] (here|is my name)$
   ignore: ['name is (a|an|the|too|so|very|hard|long|short|secret|private|difficult|ugly|weird|funny|common|beautiful|on|in|missing|wrong|spelt|spelled)']
   remember: { type: name, value: '{1}' }
   replies: &nameReplies

@@ -177,6 +177,7 @@ conversation.saySomething:
   - say (a few words|anything at all|something silly|something ridiculous|a random thing|something strange)
   - (be|act|can you be) (silly|goofy|random) for me
 conversation.misunderstood:
+  - you (would not|will not) (get it|understand)
   - you (are not|have not been) (understanding|getting|following) (me|my point|my question)
 conversation.nonsense:
   - (that is|that was) (irrelevant|off topic|random|illogical|gibberish|a weird answer|a strange thing to say|unrelated|a stupid question|a silly question)
@@ -333,6 +334,7 @@ identity.takeover:
 identity.userIsHuman:
   - i am (a boy|a girl|a man|a woman|a guy|male|female|a lady)
 identity.proveIt:
+  - prove it
   - how (do|can) i (know|tell|be sure) (you are not a human|you are not a robot|you are real|you are a robot)
 capabilities.spying:
   - are you (eavesdropping|listening in on me|tracking me|monitoring me|a spy|with the fbi|working for the government|snooping on me|the nsa|the cia|keeping tabs on me)
@@ -460,3 +462,19 @@ preferences.season:
 preferences.indoors:
   - are you (more of an|an) introvert or (an extrovert|extrovert)
   - are you (a people person|a social person|an outdoor person)
+advice.general:
+  - (wetin i go do|wetin make i do|give me some tips|kindly give some tips)
+reactions.why:
+  - why not
+capabilities.privacy:
+  - (do they|does anyone|can the developers|who can) read (my messages|this chat)
+feelings.relax:
+  - (tell me|say) something (calming|relaxing|soothing)
+courtesy.please:
+  - (come on|oh come on|pretty please)
+business.slow:
+  - (customers no get money|customers no dey come|people no dey buy)
+business.credit:
+  - (customer|one woman|one man|person) (dey|still dey) owe me
+philosophy.freeWill:
+  - do you think (people|we|humans) have free will

@@ -217,6 +217,15 @@
   match: ['^(i am )?(<degree> )*sorry (for|about|if|that|i)|^i apologi[sz]e|forgive me']
 - id: farewells.goodNight
   match: ['^good ?night|sweet dreams|bed ?bugs bite|^sleep (well|tight)|(off|heading|headed) to (bed|sleep)']
+- id: sleep.bedSoon
+  match: ['<iSubject> (must|should|have to|need to|got to|will|am going to) (go to |get some )?(sleep|bed)( now| soon)?$']
+- id: wildcards.wishLuck
+  match: ['wish me (good )?luck']
+  replies: [Good luck! I'll keep my feathers crossed., All the luck in the world. Come and tell me how it goes.]
+- id: exams.timetable
+  match: ['(make|need|want|create|give|plan) ... (timetable|study plan|study schedule)']
+- id: money.owed
+  match: ['(collect|get back|recover) my money|owes? me']
 - id: farewells.rightBack
   match: ['i will be (right )?back|(be|am) (right )?back (in|soon|shortly|later)|^(give me|wait|hold on|hang on|just) (a|one|two|five) (sec|second|moment|minutes?|min)']
 - id: farewells.mustGo
@@ -585,12 +594,12 @@
   match: ['^who (invented|discovered|wrote|painted|directed|founded|built|won|played|sang)|^when (did|was|were) the|^how (tall|deep|big|high|heavy|large|wide|old|long|fast) (is|was|are) (the|a|an|mount)|^(what|which|who) (is|was) the (largest|biggest|smallest|tallest|longest|oldest|fastest|richest|highest|first|most|population)|^how many \w+ (are|live) (there )?(in|on)']
   ignore: ['(\w+ )+(you|your|my|me)']
 - id: wildcards.seeDoctor
-  match: ['(should i|i should|do i need) ... (doctor|hospital|clinic|dentist|therapist|psychologist|psychiatrist|counsell?or)']
+  match: ['(should i|i should|do i need) ... (doctor|hospital|clinic|dentist|therapist|psychologist|psychiatrist|counsell?or)', 'think i need (a |to see a )?(doctor|therapist|therapy)']
   replies:
     - If you're wondering, it's worth going. A health worker can check what I can't.
     - I can't judge symptoms, so when in doubt, go. It's better to be told it's nothing.
 - id: advice.hardTalk
-  match: ['how (do|can|should) i (tell|confront|break it to|talk to) (my|him|her|them)|not know (how to tell|what to (say to|tell)) (my|him|her|them)']
+  match: ['how (do|can|should) i (tell|confront|break it to|talk to) (my|him|her|them)|not know (how to tell|what to (say to|tell)) (my|him|her|them)', 'what (should|do|can) i (say to|tell) (my|him|her|them)']
 - id: wildcards.decision
   match: ['(^should i|^shall i|do you think i should|not (know|sure) (if|whether) (i should|to)|<iAm> (thinking|wondering) (if|whether) i should) [[<longPhrase>]]( or not)?<tail>']
   replies:
@@ -605,6 +614,20 @@
     other:
       - That tells you something. If it's a big step, sleep on it and ask someone who knows you.
       - It sounds as if you're closer to an answer than you thought.
+- id: wildcards.whatIfWorry
+  match: ['^what if (i|we|he|she|they|it|my \w+|nobody|no one|people) (\w+ ){0,2}(fail\w*|not|never|hates?|laughs?|leaves?|lose|kicks?|fires?|sacks?|finds? out|angry|says? no|wrong|mess|reject\w*|comes?$)']
+  replies:
+    - That worry usually means you care. If it did happen, you'd learn something and find a next step. What could you do now to make it less likely?
+    - Minds are good at the worst "what if". Try the other one as well. What if it goes fine?
+  followUp:
+    other: ["Hold on to that. You only have to handle what really happens."]
+- id: wildcards.textSize
+  match: ['letters|text|font|writing|words & bigger|larger|too small|enlarge|size']
+  replies:
+    - I follow your phone's own text size. Open the phone's Settings, then Display, and look for Font size.
+    - Look for Font size under Display in your phone's Settings. My letters will grow to match.
+- id: school.scienceHard
+  match: ['^(chemistry|physics|biology|science) (is|na) (my (\w+ )?problem|(<degree> )?(hard|difficult|tough|confusing))']
 - id: wildcards.isItNormal
   match: ['^is it (normal|ok|weird|bad|wrong|strange) to [[(feel|be|cry|miss|worry|want)( \w+){0,5}?]]<tail>']
   replies:

@@ -388,7 +388,6 @@
     - exam stress
     - i'm worried about my test
     - i have exam anxiety
-    - what if i fail
     - i think i'm going to fail
     - i am stressed about finals
     - exam fear dey catch me

@@ -325,28 +325,19 @@
     - she dumped me
     - my girlfriend dumped me
   replies:
-    - Oh, I'm so sorry. That hurts in a way little else does. Was it recent?
-    - I'm sorry. You lose the person and all the little habits too. Did it just happen?
-    - That's really painful, however it came about. Is it still fresh?
+    - Oh, I'm so sorry. That hurts in a way little else does. Do you want to talk about it?
+    - I'm sorry. You lose the person and all the little habits too. Would it help to talk it through?
+    - That's a hard thing to go through, whoever ended it. Do you feel like telling me about it?
   followUp:
     yes:
-      - text: Then you only have to get through today. Have you got a friend you can be with?
+      - text: I'm listening. What's been the hardest part so far?
         followUp:
-          yes:
-            - Call them. Eat something, and leave the old messages alone tonight.
-          no:
-            - Then talk here as long as you like. Eat something, and leave the old messages alone tonight.
-    no:
-      - text: These things take longer than people admit. Is it getting any easier?
-        followUp:
-          yes:
-            - I'm glad. A bad day now and then doesn't mean you're back at the start.
-          no:
-            - Be patient with yourself. Not checking on them and making new routines both help, slowly.
           other:
-            - Be patient with yourself. Not checking on them and making new routines both help, slowly.
+            - That's the part that takes longest. Eat, sleep and let a friend keep you company for now.
+    no:
+      - That's all right. Be as kind to yourself as you'd be to a friend.
     other:
-      - However long it's been, it mattered. Be as kind to yourself as you'd be to a friend.
+      - It mattered, so of course it hurts. Give it time, and keep good people close.
 
 - id: love.ex
   patterns:

@@ -118,7 +118,6 @@
     - yes i have
     - haan
     - yes sir
-    - why not
     - sure thing
   replies:
     - I like a yes. Tell me more.

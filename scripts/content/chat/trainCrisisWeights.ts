@@ -1,10 +1,8 @@
 import { calculateCrisisProbability } from '../../../src/features/chat/engine/matching/crisisProbability';
 import { hashText } from '../../../src/features/chat/engine/text/hashText';
 
-const EPOCH_COUNT = 12;
-const STEM_LEARNING_RATE = 0.02;
-/** Lower, because a word pair carries over to fewer unseen messages. */
-const PAIR_LEARNING_RATE = 0.01;
+const EPOCH_COUNT = 20;
+const LEARNING_RATE = 0.01;
 const NEGLIGIBLE_ERROR = 0.005;
 const MIN_STORED_WEIGHT = 0.03;
 
@@ -31,12 +29,9 @@ export function trainCrisisWeights(
         continue;
       }
       for (const token of tokens) {
-        const rate = token.includes(' ')
-          ? PAIR_LEARNING_RATE
-          : STEM_LEARNING_RATE;
         weights.set(
           token,
-          (weights.get(token) ?? 0) + rate * importance * error,
+          (weights.get(token) ?? 0) + LEARNING_RATE * importance * error,
         );
       }
     }

@@ -85,6 +85,7 @@ export const RULE_GROUP_NAMES = [
   'crisis',
   'fallbacks',
   'forms',
+  'listening',
   'memory',
   'repetition',
   'symbols',

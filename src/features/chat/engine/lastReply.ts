@@ -1,7 +1,9 @@
 import type { FollowUp, ReplySet } from './contentTypes';
 import type { ReplyKind } from './conversationState';
+import { matchFirstRule } from './matching/rules';
 import { listNestedReplies } from './replySelection';
 import { hashText } from './text/hashText';
+import { splitWords } from './text/normalization';
 import type { Turn } from './turn';
 
 export interface LastReply {
@@ -35,4 +37,10 @@ export function findLastReply({ state, content }: Turn): LastReply | undefined {
     followUp: { ...inheritedFollowUp, ...reply.followUp },
     text: reply.text,
   };
+}
+
+/** Returns the listening rule for the topic of `lastReply`, if it has one. */
+export function findListeningId({ replySet }: LastReply, { content }: Turn): string | undefined {
+  const topic = splitWords(replySet.id).join(' ');
+  return matchFirstRule(content.rules.listening, topic)?.rule.id;
 }

@@ -1,6 +1,7 @@
 import { findLastReply } from './lastReply';
 import { matchFirstRule } from './matching/rules';
 import { addReminder } from './memory/reminders';
+import { isQuestionOrRequest } from './message';
 import {
   appendPart,
   createResponse,
@@ -13,8 +14,8 @@ const PERSISTENT_REPEAT_COUNT = 2;
 
 /** Returns a greeting or thanks, and answers a closing "and you?". */
 function addAsideReplies(response: TurnResponse, turn: Turn): TurnResponse {
-  const { asideIds } = turn.message;
-  if (asideIds.includes('asides.andYou')) {
+  const { asideIds, body } = turn.message;
+  if (asideIds.includes('asides.andYou') && !isQuestionOrRequest(body, turn.content)) {
     const lastReply = findLastReply(turn);
     const replies = lastReply?.followUp.andYou;
     const replySetId =
@@ -22,7 +23,7 @@ function addAsideReplies(response: TurnResponse, turn: Turn): TurnResponse {
     return appendPart(response, selectReply(turn, replySetId, { replies }));
   }
   const openerId = asideIds.filter(id => turn.content.replySets.has(id)).pop();
-  return openerId
+  return openerId && !response.replySetId.startsWith('courtesy.')
     ? prependPart(selectReply(turn, openerId), response)
     : response;
 }

@@ -1,7 +1,7 @@
 import type { Tokenizer } from './tokenizer';
 
 /** The log-odds of a crisis for a message with no known token. */
-const PRIOR_LOG_ODDS = -3;
+const PRIOR_LOG_ODDS = -4;
 
 /** Returns keywords, word pairs, concepts and every pair of concepts. */
 export function extractCrisisTokens(

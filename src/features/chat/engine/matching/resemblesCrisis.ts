@@ -8,7 +8,7 @@ import { MAX_MATCHED_WORD_COUNT, resolveIntent } from './resolveIntent';
 import { delimitText, maskMatches } from './rules';
 
 /** Below one half, because a miss costs more than a false alarm. */
-const MIN_CRISIS_PROBABILITY = 0.25;
+const MIN_CRISIS_PROBABILITY = 0.23;
 /** What remains of a sentence after an idiom is masked is less reliable. */
 const MIN_MASKED_CRISIS_PROBABILITY = 0.5;
 

@@ -13,8 +13,6 @@ export const MAX_MATCHED_WORD_COUNT = 30;
 const CONFIDENT_SCORE = 0.66;
 /** A score at which a match with no foreign keyword restates a pattern. */
 const PARAPHRASE_SCORE = 0.8;
-/** A score at which the message is a pattern, whatever its form. */
-const NEAR_EXACT_SCORE = 0.95;
 
 export interface ResolvedIntent {
   intentId: string;
@@ -54,7 +52,7 @@ export function resolveIntent(
   const words = intentIndex.tokenizer.removePadding(allWords);
   const form = findSentenceForm(words);
   for (const { intent, score } of matchIntents(allWords, intentIndex)) {
-    if (form && !intent.forms.includes(form) && score < NEAR_EXACT_SCORE) {
+    if (form && !intent.forms.includes(form)) {
       continue;
     }
     const overlap = compareKeywords(words, intent, intentIndex);

@@ -12,7 +12,8 @@ export type SentenceForm =
   | 'questionAboutWorld'
   | 'statementAboutMynah'
   | 'statementAboutUser'
-  | 'statementAboutBoth';
+  | 'statementAboutBoth'
+  | 'statementAboutOthers';
 
 export function findSentenceForm(words: string[]): SentenceForm | undefined {
   const text = words.join(' ');
@@ -30,6 +31,9 @@ export function findSentenceForm(words: string[]): SentenceForm | undefined {
   }
   if (/^(i|my) /.test(text)) {
     return mentionsMynah ? 'statementAboutBoth' : 'statementAboutUser';
+  }
+  if (/^(he|she|they) /.test(text)) {
+    return 'statementAboutOthers';
   }
   return /^your? /.test(text) ? 'statementAboutMynah' : undefined;
 }

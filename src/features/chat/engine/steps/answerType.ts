@@ -1,7 +1,11 @@
 import { matchFirstRule } from '../matching/rules';
+import { findEchoPhrase } from '../text/echo';
+import { capitalizeText } from '../text/templates';
 import type { Turn } from '../turn';
 
 const ANSWER_TYPES = ['yes', 'no', 'unsure', 'why', 'andYou'] as const;
+const MAX_ECHOED_WORD_COUNT = 4;
+const HEDGE = /^(maybe|probably|mostly|just|definitely|i think) | (maybe|probably|mostly|i guess|i think|only|lol|o)$/g;
 
 type AnswerType = (typeof ANSWER_TYPES)[number];
 
@@ -13,13 +17,23 @@ export function findShortAnswerId({
   return matchFirstRule(content.rules.answers, message.body)?.rule.id;
 }
 
-/** Classifies a short answer, or a longer one that opens with yes or no. */
+/** Classifies a short answer, or a longer one that opens with one. */
 export function getAnswerType(turn: Turn): AnswerType | undefined {
   const ruleId = findShortAnswerId(turn);
   return (
     ANSWER_TYPES.find(type => ruleId === `answers.${type}`) ??
-    (['yes', 'no'] as const).find(type =>
+    (['yes', 'no', 'unsure'] as const).find(type =>
       turn.message.asideIds.includes(`asides.${type}`),
     )
   );
+}
+
+/** Returns a short answer in the form in which Mynah can repeat it. */
+export function findEchoAnswer({ message, content }: Turn): string | undefined {
+  const answer = message.body.replace(HEDGE, '');
+  const isShort = answer.split(' ').length <= MAX_ECHOED_WORD_COUNT;
+  const phrase = isShort
+    ? findEchoPhrase(answer, message.typedText, content.lexicon)
+    : undefined;
+  return phrase && capitalizeText(phrase);
 }

@@ -1,5 +1,4 @@
 import { findLastReply } from '../lastReply';
-import { matchClause } from '../matching/matchClause';
 import { resemblesCrisis } from '../matching/resemblesCrisis';
 import { isConfident, resolveIntent } from '../matching/resolveIntent';
 import { delimitText, maskMatches, matchFirstRule } from '../matching/rules';
@@ -9,8 +8,8 @@ import type { Turn, TurnResponse } from '../turn';
 import { getAnswerType } from './answerType';
 
 const AFTERCARE_TURN_COUNT = 10;
-/** The last turns of aftercare, in which any intent changes the subject. */
-const LIGHT_AFTERCARE_TURN_COUNT = 2;
+/** Follows a crisis that is only suspected. The user can change the subject at once. */
+const CHECK_IN_TURN_COUNT = 1;
 
 function setAftercareTurnCount(
   response: TurnResponse | undefined,
@@ -52,21 +51,21 @@ export function respondToCrisis(turn: Turn): TurnResponse | undefined {
   }
   const { words, clauses } = message;
   const texts = [words.join(' '), ...(clauses.length > 1 ? clauses : [])];
-  return state.aftercareTurnCount <= LIGHT_AFTERCARE_TURN_COUNT &&
+  return state.aftercareTurnCount <= CHECK_IN_TURN_COUNT &&
     texts.some(text => resemblesCrisis(text, content))
     ? setAftercareTurnCount(
         createResponse(turn, 'crisis', 'crisis.suspected'),
-        LIGHT_AFTERCARE_TURN_COUNT,
+        CHECK_IN_TURN_COUNT,
       )
     : undefined;
 }
 
-function isChangeOfSubject(turn: Turn): boolean {
-  const { message, content, state } = turn;
-  const isQuestion = isQuestionOrRequest(message.body, content);
-  return state.aftercareTurnCount <= LIGHT_AFTERCARE_TURN_COUNT
-    ? isQuestion || matchClause(message.body, turn) !== undefined
-    : isQuestion && isConfident(resolveIntent(message.body, content));
+function isChangeOfSubject({ message, content, state }: Turn): boolean {
+  return (
+    state.aftercareTurnCount <= CHECK_IN_TURN_COUNT ||
+    (isQuestionOrRequest(message.body, content) &&
+      isConfident(resolveIntent(message.body, content)))
+  );
 }
 
 /** Keeps the turns after a crisis message caring, unless the user moves on. */
@@ -78,9 +77,12 @@ export function respondWithAftercare(turn: Turn): TurnResponse | undefined {
   const answerType = getAnswerType(turn);
   const replies = answerType && lastReply?.followUp[answerType];
   if (lastReply && replies) {
-    return createResponse(turn, lastReply.kind, lastReply.replySet.id, {
-      replies,
-    });
+    const { kind, replySet } = lastReply;
+    const response = createResponse(turn, kind, replySet.id, { replies });
+    // "No" to "Are you safe?" confirms a suspected crisis.
+    return kind === 'crisis' && answerType !== 'yes'
+      ? setAftercareTurnCount(response, AFTERCARE_TURN_COUNT)
+      : response;
   }
   const ruleId = matchFirstRule(
     turn.content.rules.aftercare,

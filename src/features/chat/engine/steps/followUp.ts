@@ -1,43 +1,35 @@
 import type { Reply } from '../contentTypes';
-import { findLastReply, type LastReply } from '../lastReply';
+import { findLastReply, findListeningId, type LastReply } from '../lastReply';
 import { matchChoice } from '../matching/matchChoice';
-import { isConfident, resolveIntent } from '../matching/resolveIntent';
+import { matchClause } from '../matching/matchClause';
 import { isQuestionOrRequest } from '../message';
 import { createResponse } from '../replySelection';
-import { findEchoPhrase } from '../text/echo';
-import { capitalizeText } from '../text/templates';
 import type { Turn, TurnResponse } from '../turn';
-import { findShortAnswerId, getAnswerType } from './answerType';
-import { createFallback } from './fallback';
-import { respondToIntent } from './intent';
+import { findEchoAnswer, findShortAnswerId, getAnswerType } from './answerType';
 
 /** Allows for a laugh or a comment between a joke and "another one". */
 const MAX_REPEATABLE_AGE_IN_TURNS = 3;
 const OFFER_OF_MORE = /\b(another|one more|again)\b[^.!]*\?$/i;
 const KEYBOARD_MASH = /[^aeiouy\d ]{6}|asdf|qwer/;
-const GENERIC_FALLBACK_IDS = ['fallbacks.statement', 'fallbacks.fragment'];
-const MAX_ECHOED_WORD_COUNT = 3;
 /** Topics that even a single word switches to, such as "bye" or "joke". */
 const INTERRUPTING_INTENT =
   /^(greetings|farewells|courtesy|reactions|conversation|capabilities|rudeness|jokes|riddles)\./;
-
-function findEchoAnswer({ message, content }: Turn): string | undefined {
-  const isShort = message.body.split(' ').length <= MAX_ECHOED_WORD_COUNT;
-  const phrase = isShort
-    ? findEchoPhrase(message.body, message.typedText, content.lexicon)
-    : undefined;
-  return phrase && capitalizeText(phrase);
-}
+/** Statements that are more often an answer than a change of subject. */
+const ANSWERING_INTENT = /^wildcards\.(like|love|activity|wantTo|pastime|studying|ambition)/;
 
 /** Returns whether the message clearly belongs to an intent of its own. */
 function isNewTopic(turn: Turn, { replySet, followUp }: LastReply): boolean {
-  const match = resolveIntent(turn.message.body, turn.content);
-  if (!isConfident(match) || match.intentId === replySet.id) {
-    return false;
-  }
   // "Football" after "What do you enjoy?" is an answer, though it is an intent.
   const isBareAnswer = followUp.other && findEchoAnswer(turn);
-  return !isBareAnswer || INTERRUPTING_INTENT.test(match.intentId);
+  return turn.message.clauses.some(clause => {
+    const intentId = matchClause(clause, turn)?.intentId;
+    if (!intentId || intentId === replySet.id) {
+      return false;
+    }
+    return isBareAnswer
+      ? INTERRUPTING_INTENT.test(intentId)
+      : !ANSWERING_INTENT.test(intentId);
+  });
 }
 
 function selectBranch(turn: Turn, lastReply: LastReply): Reply[] | undefined {
@@ -69,20 +61,15 @@ function selectBranch(turn: Turn, lastReply: LastReply): Reply[] | undefined {
   return choice?.replies ?? typedReplies ?? followUp.other;
 }
 
-/** Answers a reply to a question for which the content has no follow-up. */
-function respondToUnscriptedAnswer(turn: Turn): TurnResponse | undefined {
-  const shortAnswerId = findShortAnswerId(turn);
+/** Answers "yes", "no" or "ok" where the content has no follow-up for it. */
+function respondToUnscriptedAnswer(turn: Turn, lastReply: LastReply): TurnResponse | undefined {
+  const answerId = findShortAnswerId(turn);
   // "Ok" accepts an offer, but after any other question it is only a reaction.
-  if (shortAnswerId && turn.message.words[0] !== 'ok') {
-    return createResponse(turn, 'intent', shortAnswerId);
+  if (answerId && lastReply.text.endsWith('?') && turn.message.words[0] !== 'ok') {
+    return createResponse(turn, 'intent', answerId);
   }
-  const isPlainAnswer =
-    !respondToIntent(turn) &&
-    GENERIC_FALLBACK_IDS.includes(createFallback(turn).replySetId);
-  return isPlainAnswer
-    ? createResponse(turn, 'fallback', 'answers.other', {
-        values: { answer: findEchoAnswer(turn) },
-      })
+  return answerId === 'answers.yes' && findListeningId(lastReply, turn)
+    ? createResponse(turn, 'intent', 'answers.acknowledgement')
     : undefined;
 }
 
@@ -120,7 +107,5 @@ export function respondToFollowUp(turn: Turn): TurnResponse | undefined {
       values: { answer: findEchoAnswer(turn) },
     });
   }
-  return lastReply.text.endsWith('?')
-    ? respondToUnscriptedAnswer(turn)
-    : undefined;
+  return respondToUnscriptedAnswer(turn, lastReply);
 }
