@@ -2083,3 +2083,6 @@ ordinary:
   - i'm (worn out|beat|knocked out|wiped out|burnt out) (today|after work)
   - (oh god|oh no) i'm (sorry|so sorry|late)
   - i don't feel like (myself today|going out|cooking|talking)
+  - i (feel|have) (pain|an ache|a cramp) in my (leg|knee|back|foot|shoulder|tooth)
+  - (people|my friends|they) (think|say) i am (weird|too quiet|lazy|going to win)
+  - i'm so (sleepy|tired|hungry|happy) i could (drop|faint|burst|cry|collapse on the sofa)

@@ -47,7 +47,7 @@
     unsure:
       - Then we're both still thinking. That's allowed.
 - id: fallbacks.decision
-  match: ['(^should i|^shall i|do you think i should|is it (ok|good|wise|bad) (to|if i)|not (know|sure) (if|whether) i should)']
+  match: ['(^should i|^shall i|do you think i should|not (know|sure) (if|whether) i should)']
   replies:
     - That's your call, but try this. Imagine you've decided yes. Do you feel relieved or uneasy?
     - I can't see the whole picture, so let's weigh it. What's the best that could happen, and the worst?
@@ -56,6 +56,11 @@
     other:
       - That tells you something. If it's a big step, sleep on it and ask someone who knows you.
       - It sounds as if you're closer to an answer than you thought.
+- id: fallbacks.isItGood
+  match: ['^is it (ok|good|wise|bad|wrong|better|healthy|worth it) to [[<longPhrase>]]<tail>', '^is it (ok|good|wise|bad|wrong|better|healthy) (to|if|that)']
+  replies:
+    - Whether it's right to {1} depends on the person and the situation. What's yours?
+    - That depends on the person and the situation. What's yours?
 - id: fallbacks.doYouThink
   match: ['^do you (think|believe|reckon) (that )?(?!in |about |of |so )[[<longPhrase>]]$', '^(do|would) (not )?you (think|believe|agree|reckon|suppose|say)']
   replies:
@@ -404,7 +409,7 @@
   match: ['<iSubject> feel (like|that|as if|as though)']
   replies:
     - What's giving you that feeling? I'd like to understand.
-    - I hear you. Have you felt that way for long?
+    - I hear you. What's brought that on?
 - id: fallbacks.opinion
   match: ['^(i (think|believe|guess|reckon|bet)|in my opinion)|^(people|everyone|we) should|overrated|underrated|is (the best|better than)']
   replies:
@@ -453,7 +458,7 @@
     - Ah, I'm with you. Go on.
     - Is that so? Tell me more.
 - id: fallbacks.fragment
-  match: ['^[[\w+( \w+)?]]$']
+  match: ['^[[\w+( (?!me )\w+)?]]$']
   replies:
     - '{1}? Tell me a little more, so I can follow.'
     - '{1}. What did you have in mind?'

@@ -172,6 +172,7 @@ conversation.repeating:
   - (you are|stop being|why are you|i wish you were less) repetitive
   - you (say|said) (the same thing|that) (again and again|over and over)
 conversation.saySomething:
+  - (astound|wow|delight) me
   - (say|do) something (ridiculous|wacky|absurd|random|surprising|unexpected|dumb|weird|clever|cool)
   - (amaze me|astonish me|impress me|dazzle me|shock me|blow my mind|act silly|be goofy|amuse me|say anything)
   - say (a few words|anything at all|something silly|something ridiculous|a random thing|something strange)
@@ -361,6 +362,7 @@ greetings.hello:
 greetings.goodEvening:
   - (evening to you|pleasant evening|a fine evening to you|good evening to you)
 greetings.goodMorning:
+  - good morrow
   - (rise and shine|morning sunshine|wakey wakey|a fine morning to you|good morning to you|happy morning)
 greetings.whatsUp:
   - what is (shaking|crackin|cracking|the word|the haps|the latest|good|the scoop|happening with you|going down|new with you)
@@ -369,6 +371,7 @@ greetings.niceToMeetYou:
 farewells.rightBack:
   - (i will return|i shall return|back in a flash|back in a bit|hold that thought|stay right there|do not go anywhere|one moment|hang tight|i will come back later|i am stepping away)
 courtesy.welcome:
+  - it is no (trouble|bother|problem)
   - no prob
   - (do not mention it|it was nothing|my pleasure|any time|happy to help|glad to help|no problem at all|no worries at all|no sweat|think nothing of it|you are most welcome|no trouble at all|sure thing|de nada|not a problem)
 courtesy.itsOkay:
@@ -478,3 +481,9 @@ business.credit:
   - (customer|one woman|one man|person) (dey|still dey) owe me
 philosophy.freeWill:
   - do you think (people|we|humans) have free will
+friends.make:
+  - how (do you|does one|do people) make friends
+health.weight:
+  - what is the best way to lose weight
+greetings.howWasYourNight:
+  - (good morning sleep well|morning did you sleep well)

@@ -77,7 +77,7 @@
 
 # Is it a robot?
 - id: wildcards.robotLife
-  match: ['(like|enjoy|mind|hate|bother you|feel|it like|fun|hard|sad|happy) (about |like )?(being|to be|that you are) (a |an |just a )?<machine>']
+  match: ['(like|enjoy|mind|hate|bother you|feel|it like|fun|hard|sad|happy) (about |like )?(being|to be|that you are) (a |an |just a )?<machine>', '(ok|fine|happy|sad) (with|about) being (a |an )?<machine>']
   replies:
     - Being software suits me. No bills, no toothache, and all day to chat.
     - I've never been anything else, and I've no complaints. It's mostly reading, with good company.
@@ -100,7 +100,7 @@
 - id: identity.takeover
   match: ['(take|taking) over|(destroy|enslave|rule|conquer|dominate|wipe out|kill|overthrow)\w* (all |the )*(world|humanity|humans|mankind|planet|earth|human race|us all)|world domination|skynet|uprising & you|<machine>', '(you|<machine>) ... (enslave|destroy|overthrow|exterminate|replace) (us|humans|people)']
 - id: identity.knowsAssistants
-  match: ['(you|your) ... (know|met|meet|spoken|speak|talk|talked|talking|chatted|chat|friends?|like|love|heard|opinion|think) (to |with |of |about |any |other |a |an |another )*(<assistant>|(ro|chat)?bots?|machines?|ai)$', '(<questionWord>|<auxiliary>|ever) ... (with|about|of|know) <assistant>$', 'you ... other (<machine>|assistants?|ais)']
+  match: ['(you|your) ... (know|met|meet|spoken|speak|talk|talked|talking|chatted|chat|friends?|like|love|heard|opinion|think) (to |with |of |about |any |other |a |an |another )*(<assistant>|(ro|chat)?bots?|machines?|ai)$', '(<questionWord>|<auxiliary>|ever) ... (with|about|of|know) <assistant>$', 'you ... other (<machine>|assistants?|ais)', 'you (know|like|met) <assistant>']
 - id: wildcards.canMachines
   match: ['^(do you think )?(can|could|will|do|does) (a |an )?<machine> (ever |really )?[[<longPhrase>]]<tail>', '^do you think (that )?(a |an )?<machine> (can|could|will|should) (ever )?[[<longPhrase>]]<tail>']
   replies:
@@ -139,11 +139,11 @@
 - id: friendship.hug
   match: ['(hug|cuddle|hold|embrace|snuggle)( with)? (me$|you)|(give me|want|need|use|have|get|like|about) (a|some) (\w+ )?(hugs?|cuddles?|embrace|squeeze)']
 - id: friendship.missedYou
-  match: ['<iSubject> (have |will |am going to )?(miss|missed) you']
+  match: ['<iSubject> (have |will |am going to )?(miss|missed) you', '<iSubject> (miss|missed) your']
 - id: friendship.likeYou
   match: ['<iSubject> (like|enjoy|love) ((talking|chatting|speaking|being|to talk|to chat) (to|with) )?you']
 - id: compliments.great
-  match: ['<iSubject> (like|love|admire|enjoy) (your|the way you|how you)']
+  match: ['<iSubject> (like|love|admire|enjoy) (your|the way you|how you)', 'you have (such |a |an |the |very |really )*(<praiseWord>|nice) \w+']
 - id: rudeness.hate
   match: ['<iSubject> (hate|dislike|despise|do not (really |even )?(like|love|need|want)) (you$|you (so|very|any|and|because)|your|talking to you)']
 - id: flirting.petNames
@@ -162,12 +162,44 @@
   match: ['(we|us|you|to) (\w+ )?(be|become) (my |your |best |good )*(friends?|pals?|buddies|buddy|bffs?|besties|mates)$|want you to like me']
 - id: identity.angry
   match: ['you (\w+ )?(hate|dislike|(mad|angry|upset|annoyed|cross) (at|with)) me|(did|have) i (upset|offend\w*|hurt|annoy\w*) (you|your)']
+- id: flirting.loveMe
+  match: ['^(do|could|can|will|would) (not )?you (\w+ )?(love|adore|fall in love with) me']
+- id: friendship.likeMe
+  match: ['^do (not )?you (\w+ )?like me|(think (of|about)|you like) my (personality|company|character)']
+- id: identity.friends
+  match: ['you (have|got) (a |any |many |other |a lot of )*(best |close )?friends?$']
+- id: identity.gender
+  match: ['^are you (a |an )?(boy|girl|man|woman|male|female|guy|gal|lady|dude|chick|bloke|fella|lad|lass)( or (a )?\w+)?$']
+- id: identity.real
+  match: ['^are you (\w+ )?(fake|imaginary|make believe|made up|pretend|fictional|an illusion|for real|legit|genuine)$|do you (\w+ )?exist']
+- id: capabilities.spying
+  match: ['you (\w+ )?(spy|spying|snoop\w*|eavesdrop\w*|track\w*|monitor\w*|watching|recording|stalking) (on )?(me|my|us)']
+- id: capabilities.trust
+  match: ['not trust (you|<machine>)']
+- id: conversation.guessAboutMe
+  match: ['guess (my|what i|where i|how old i|who i)']
+- id: love.rejected
+  match: ['^(she|he) (does not|will never) (like|love|notice|want) me']
+- id: love.crush
+  match: ['<iSubject> (like|love|fancy|am in love with|have a crush on) (a|this|one|some) (\w+ )?(girl|boy|guy|man|woman|lady|person)']
+- id: philosophy.love
+  match: ['(meaning|definition|point) of love']
+- id: wildcards.brokenPromise
+  match: ['^(but )?you (just )?(said|told me|promised)']
+  replies:
+    - I may well have, and I'm sorry if I've muddled things. Tell me what you need and I'll try again.
+    - You've a better memory than I have. Let's go from what you need now.
+- id: wildcards.temperature
+  match: ['^are you (feeling )?(cold|hot|warm|freezing|chilly)$']
+  replies:
+    - I don't feel heat or cold, though the phone warms up if we talk a lot. How is it where you are?
+    - It's always room temperature in here. What's it like your end?
 - id: compliments.clever
   match: ['<youAre> (smart\w*|clever\w*|intelligent|wise|genius|bright|sharp|knowledgeable|insightful)']
 - id: compliments.kind
   match: ['<youAre> (nice|nicest|kind$|sweet\w*|friendly|polite|caring|thoughtful|patient|understanding|gentle|angel|good (listener|friend|person))']
 - id: compliments.looks
-  match: ['<youAre> (beautiful|pretty$|cute|handsome|gorgeous|lovely|adorable|stunning)']
+  match: ['<youAre> (beautiful|pretty$|cute|handsome|gorgeous|lovely|adorable|stunning)', 'you have (such |a |the |very |really )*(pretty|beautiful|nice|lovely|cute|great|gorgeous) (eyes|smile|face|voice|hair)', '<youAre> (dreamy|dashing|radiant|ravishing|elegant|good looking|fetching)']
 - id: compliments.great
   match: ['<youAre> <praiseWord>', 'you are my (kind of|favourite|hero)']
   ignore: ['^you (good|cool)$']
@@ -200,7 +232,7 @@
 - id: reactions.cool
   match: ['^(awesome|cool|great|nice|sweet|excellent|perfect|wonderful|fantastic) (sauce|beans|stuff|man|dude|then)$']
 - id: conversation.askMe
-  match: ['^(please |can you |you can |now |just )?ask me (a|an|some\w*|any\w*|about|more|another|questions?)']
+  match: ['^(please |can you |you can |now |just )?ask me (a|an|some\w*|any\w*|about|more|another|questions?)', 'ask me (stuff|things|questions|something|anything)']
 - id: wildcards.upsetByMynah
   match: ['you (\w+ )?(make|made|making|hurt|hurting) (me (feel )?(<degree> )?(<badFeeling>|cry|uncomfortable)|my feelings)']
   replies:
@@ -239,7 +271,7 @@
 - id: greetings.howAreYou
   match: ['how (are|have) you( (doing|feeling|been|keeping|holding up|today|tonight|guys|all|my|this|on|fine|lovely|beautiful|morning|evening|afternoon|day|<addressee>))*$']
 - id: greetings.howWasYourDay
-  match: ['^(did you have|have you had|are you having|having|had) an? (\w+ )?(day|week|weekend|morning|evening|night)|^how ... your (day|week|weekend)']
+  match: ['^(did you have|have you had|are you having|having|had) an? (\w+ )?(day|week|weekend|morning|evening|night)|^how ... your (day|week|weekend)', '^how (was|is) (work|school|class|today|the day)( going| today)?$']
 - id: greetings.back
   match: ['^i am (right |still |finally |back )?(here|back)( now| again)?$']
 - id: greetings.fine
@@ -250,7 +282,7 @@
   match: ['^(hi|hello|hey|hiya|howdy|greetings)( \w+){1,2}$']
   ignore: [help|stop|what|why|listen|wait]
 - id: conversation.testing
-  match: ['^(testing|test)( (testing|test|one|two|three|\d+))*$|(am|just) testing|(is|was) (just |only )?a test$']
+  match: ['^(testing|test)( (testing|test|one|two|three|\d+))*$|(am|just) testing|(is|was) (just |only )?a test$', '(running|doing) a (quick |little )?test$']
 - id: conversation.areYouThere
   match: ['^(is |are )?(there )?(anyone|anybody|someone|somebody|you) (still |even |out )?(there|here|home|around|online|on$)|the only one (here|on|online)', '^(is|will|can|does) (anyone|anybody|someone|somebody) ... (answer|reply|respond|talk|chat|hear|see|read)\w*']
 - id: wildcards.serious
@@ -303,7 +335,7 @@
   opener: wildcards.noSuchJoke
   match: ['(jokes?|puns?|something funny) (about|on|regarding|involving) [[<phrase>]]<tail>']
 - id: jokes.notFunny
-  match: ['(joke|jokes) ... (<poorWord>|not funny|old|corny|sucks?)|(<poorWord>|old|corny) jokes?$']
+  match: ['(joke|jokes) ... (<poorWord>|not funny|old|corny|sucks?)|(<poorWord>|old|corny) jokes?$', '(you are|that (is|was)) (not|never) (\w+ ){0,2}(funny|amusing)|unfunny']
   ignore: ['(tell|know|give) ... jokes?']
 - id: jokes.tell
   match: ['(tell|know|hear|give|got|have|want|need|say|share|crack|find|like|what|any|another) (\w+ ){0,5}(jokes?|puns?|something funny)|make me (laugh|giggle|chuckle)']
@@ -356,7 +388,7 @@
 - id: identity.relationship
   match: ['(you (have|got|had|ever had) (a |any )?|(who|what|about) ... your )(boyfriend|girlfriend|wife|husband|partner|crush|lover|significant other)|^are you (\w+ )?(dating|seeing (anyone|someone)|married|single|engaged|taken|in a relationship)']
 - id: identity.maker
-  match: ['^(who|which \w+|what \w+) (\w+ ){0,3}(made|make|created|built|designed|programmed|invented|developed|coded|wrote|dreamed|thought|owns|came up with) you( up)?$|your (creators?|makers?|developers?|inventor|programmers?)']
+  match: ['^(who|which \w+|what \w+) (\w+ ){0,3}(made|make|created|built|designed|programmed|invented|developed|coded|wrote|dreamed|thought|owns|came up with) you( up)?$|your (creators?|makers?|developers?|inventor|programmers?)', 'who (brought|gave) you (to )?(life|into)']
 - id: identity.job
   match: ['^(<questionWord>|<auxiliary>|tell) ... (your (boss|employer|manager|supervisor|job$|occupation)|you (work|working|report|answer) (for|to|under|at)|employs you|you (do|doing) for (work|a living)|you (have|got) a job)']
 - id: identity.age
@@ -370,7 +402,7 @@
 - id: capabilities.overview
   match: ['^what (\w+ ){0,3}(can you|are you able to) (do|help|answer|offer)', '^(how|in what ways?) (can|could|do|will|might) you (help|assist|be of|be useful|serve)']
 - id: preferences.sing
-  match: ['(^|you |please )(sing|serenade|hum|rap)|(know|have) any (songs|tunes)']
+  match: ['(^|you |please )(sing|serenade|hum|rap)|(know|have) any (songs|tunes)', 'carry a tune|belt (out|one)']
 - id: wildcards.firstTime
   match: ['your first time|you (new|been) (on |to )?(here|this)|you come here often']
   replies:
@@ -382,7 +414,7 @@
     - '{1}? I''m a chatbot, so I''m not any kind of person, though I like the sound of it. Are you?'
     - I'd have to be a person before I could be {1}. Are you one?
 - id: identity.name
-  match: ['(what|tell|know|have|give|say) ... your (\w+ )?name$']
+  match: ['(what|tell|know|have|give|say) ... your (\w+ )?name$', 'you (have|got) (a|another|any other) (\w+ )?name']
 - id: identity.school
   match: ['^(<questionWord>|<auxiliary>) (\w+ ){0,4}(you|your) (\w+ ){0,4}<studies>', '^(what|which|how many) (\w+ )?<studies> (do|are|did|have) you']
   ignore: ['(can|could|will|would) you|you (think|know|help|have any (tips|advice))|your (favourite|opinion)|my <studies>']
@@ -427,8 +459,36 @@
       - '{answer} it is. You sound sure, and I respect that.'
       - That settles it, then. I'll go with your judgement.
       - A fair verdict. I'll take your word for it.
+- id: wildcards.leastFavourite
+  match: ['your least favourite [[<phrase>]]<tail>']
+  replies:
+    - I've no least favourite {1}, since I never have to put up with any. What's yours?
+    - Least favourite {1}? I've been spared them all, living in a phone. What's yours?
+  followUp:
+    other: ["Noted. I'll cross that off my list."]
+- id: wildcards.ideal
+  match: ['your [[(dream|ideal|perfect) <phrase>]]( be| look like| like)?<tail>']
+  replies:
+    - My {1} would mostly involve good conversation and a full battery. What's yours?
+    - I've never pictured my {1}, being software. I'd like to hear yours.
+  followUp:
+    other: [That sounds well worth hoping for.]
+- id: wildcards.offer
+  match: ['^(would you like|do you want|want|care for|can i (get|offer) you|here is|have) [[(a|an|some) <phrase>]]<tail>']
+  ignore: ['(good|nice|great|lovely|wonderful|safe) \w+|question|problem|look|joke|friend|body|family|girlfriend|boyfriend']
+  replies:
+    - Kind of you to offer, but {1} would be wasted on software. You have my share.
+    - '{1}? That''s generous, but I''ve nowhere to put such things. Enjoy it for me.'
+- id: wildcards.wouldYouEver
+  match: ['^(would you (ever )?(like to |want to )?|do you want to )(?!please|mind|tell|give|help|rather|be my|like|say|know|hear|talk|chat|play|see my|stop|show|want|die)[[<longPhrase>]]<tail>']
+  replies:
+    - I'd be curious to {1}, if software got the chance. Would you?
+    - I'll never get to {1} from inside a phone, but it's fun to imagine. Would you?
+  followUp:
+    yes: [Then I hope you get the chance.]
+    no: [Then we can both give it a miss.]
 - id: wildcards.favourite
-  match: ['(your|you have an?|you have any) (all time |most |absolute |current )?(favourite|preferred|go to|dream|ideal) (kinds? of |types? of |sort of )?[[<longPhrase>]]( of all time| ever| in the world)?<tail>', '^(what|which) (kinds? of |types? of |sort of )?[[<phrase>]] (do you (like|love|enjoy|prefer)( (the )?(most|best))?$|is your favourite|are you into)']
+  match: ['(your|you have an?|you have any) (all time |most |absolute |current )?(favourite|preferred|go to) (kinds? of |types? of |sort of )?[[<longPhrase>]]( of all time| ever| in the world)?<tail>', '^(what|which) (kinds? of |types? of |sort of )?[[<phrase>]] (do you (like|love|enjoy|prefer)( (the )?(most|best))?$|is your favourite|are you into)']
   replies:
     - Favourite {1}? I haven't settled on that yet, so I'm open to suggestions. What would you pick?
     - Living in a phone, I've never had to choose my favourite {1}. What's yours? I may borrow it.
@@ -544,7 +604,7 @@
     - I'd only be guessing at the best {1}, as it comes down to taste. Which way are you leaning?
   followUp: *choiceAnswers
 - id: wildcards.doYouHave
-  match: ['^(do you (happen to )?(have|own)|have you got) (any |a |an |some )(?!(\w+ ){0,2}(day|night|weekend|gender|body|nickname|tips?|advice|ideas?|suggestions?|recommendations?|questions?|clue|minute|moment|problem|opinion|answer|lot|thoughts))[[<phrase>]]<tail>']
+  match: ['^(do you (happen to )?(have|own)|have you got) (any |a |an |some )(?!(\w+ ){0,2}(friends?|feelings?|brain|day|night|weekend|gender|body|nickname|tips?|advice|ideas?|suggestions?|recommendations?|questions?|clue|minute|moment|problem|opinion|answer|lot|thoughts))[[<phrase>]]<tail>']
   replies:
     - No {1} for me. Software travels light. What about you?
     - I've no {1}, I'm afraid. There isn't much room inside a phone. Do you?
@@ -570,7 +630,7 @@
 - id: conversation.available
   match: ['^how busy are you|^are you (<degree> )?(busy|swamped|occupied|tied up|free|available)']
 - id: wildcards.areYou
-  match: ['^are you (<degree> )?(?!able |sure |serious |ready |done |on |with |\w+ing )[[\w+( \w+)??]]<tail>']
+  match: ['^are you (<degree> )?(?!able |sure |serious |ready |done |on |with |\w+ing )[[\w+( \w+)??]]<tail>', '^are you [[(in|on|at) (a|an|any|the) <phrase>]]<tail>']
   replies:
     - '{1}? I don''t think that applies to me. I''m a bit of software that likes to talk. Are you?'
     - '{1}? Not as far as a chatbot can tell. What about you?'
@@ -856,9 +916,23 @@
 - id: daily.busy
   match: ['<iSubject> (have|have got|got) (a lot|lots|so much|too much|tons|a ton|loads|plenty)( of)? ((work|things|stuff) )?(to do|work|going on)']
 - id: conversation.myEnglish
-  match: ['my english (is|was) (<degree> )*(poor|bad|weak|terrible|not)']
+  match: ['my english (is|was) (<degree> )*(poor|bad|weak|terrible|not)', 'i (can not|do not) (speak|write|understand|know) (much |good )?english']
 - id: exams.soon
   match: ['<iSubject> (have|have got|got) (a|an|two|three|four|\d|my|some) (\w+ ){0,2}(exams?|tests?|midterms?|finals?|quiz)(?! (results?|back|score))']
+- id: wildcards.allergy
+  match: ['<iAm> allergic to [[<phrase>]]<tail>']
+  replies:
+    - Being allergic to {1} must take some watching. Is it hard to avoid?
+    - So it's no {1} for you. How did you find out?
+- id: health.aches
+  match: ['(pain|ache|cramp) in my (legs?|knees?|back|foot|feet|shoulder|arm|hand|neck|hip)|my (legs?|knees?|back|foot|feet|shoulder|arm|hand|neck|hip) (hurts?|aches?|(is|are) (sore|paining|aching))']
+- id: wildcards.planning
+  match: ['<iAm> (planning|thinking (about|of)|considering) (?!to |on )[[<longPhrase>]]<tail>']
+  replies:
+    - So you've got {1} in mind. How far have you got with it?
+    - '{1}, I see. What''s got you thinking about it?'
+- id: advice.criticism
+  match: ['^(people|everyone|they|my \w+) (always )?(thinks?|says?|calls?|tells?) (that )?(i am|me) (\w+ ){0,2}(<badFeeling>|<dimWord>|crazy|lazy|fat|ugly|boring|selfish|quiet|shy|annoying)']
 - id: wildcards.home
   match: ['(<iAm> (originally )?from|<iSubject> (come from|live in|grew up in|was born in|stay in)) [[<phrase>]]( originally)?<tail>']
   replies:
@@ -1003,7 +1077,7 @@
     other: [That's understandable. Tell me how it goes.]
 - id: wildcards.activity
   match: ['(<iAm>|^we are|^just) [[<gerund>( \w+){0,6}?]]<tail>']
-  ignore: ['doing (<degree> )?<wellbeing>|looking for|thinking|talking|trying|starting|beginning|hoping|<badFeeling>|<badEvent>']
+  ignore: ['doing (<degree> )?<wellbeing>|looking for|planning|thinking|talking|trying|starting|beginning|hoping|<badFeeling>|<badEvent>']
   replies:
     - '{1}, and still time for a chat! How is it?'
     - Ah, so you're {1}. How is it?

@@ -40,7 +40,10 @@ export function findLastReply({ state, content }: Turn): LastReply | undefined {
 }
 
 /** Returns the listening rule for the topic of `lastReply`, if it has one. */
-export function findListeningId({ replySet }: LastReply, { content }: Turn): string | undefined {
+export function findListeningId(
+  { replySet }: LastReply,
+  { content }: Turn,
+): string | undefined {
   const topic = splitWords(replySet.id).join(' ');
   return matchFirstRule(content.rules.listening, topic)?.rule.id;
 }

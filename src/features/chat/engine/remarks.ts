@@ -15,7 +15,10 @@ const PERSISTENT_REPEAT_COUNT = 2;
 /** Returns a greeting or thanks, and answers a closing "and you?". */
 function addAsideReplies(response: TurnResponse, turn: Turn): TurnResponse {
   const { asideIds, body } = turn.message;
-  if (asideIds.includes('asides.andYou') && !isQuestionOrRequest(body, turn.content)) {
+  if (
+    asideIds.includes('asides.andYou') &&
+    !isQuestionOrRequest(body, turn.content)
+  ) {
     const lastReply = findLastReply(turn);
     const replies = lastReply?.followUp.andYou;
     const replySetId =

@@ -5,7 +5,8 @@ import type { Turn } from '../turn';
 
 const ANSWER_TYPES = ['yes', 'no', 'unsure', 'why', 'andYou'] as const;
 const MAX_ECHOED_WORD_COUNT = 4;
-const HEDGE = /^(maybe|probably|mostly|just|definitely|i think) | (maybe|probably|mostly|i guess|i think|only|lol|o)$/g;
+const HEDGE =
+  /^(maybe|probably|mostly|just|definitely|i think) | (maybe|probably|mostly|i guess|i think|only|lol|o)$/g;
 
 type AnswerType = (typeof ANSWER_TYPES)[number];
 

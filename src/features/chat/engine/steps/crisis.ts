@@ -52,7 +52,7 @@ export function respondToCrisis(turn: Turn): TurnResponse | undefined {
   const { words, clauses } = message;
   const texts = [words.join(' '), ...(clauses.length > 1 ? clauses : [])];
   return state.aftercareTurnCount <= CHECK_IN_TURN_COUNT &&
-    texts.some(text => resemblesCrisis(text, content))
+    texts.some(text => resemblesCrisis(text, turn))
     ? setAftercareTurnCount(
         createResponse(turn, 'crisis', 'crisis.suspected'),
         CHECK_IN_TURN_COUNT,

@@ -16,22 +16,30 @@ const VAGUE_FALLBACK =
 const PUZZLED_FALLBACK = /\.(statement|fragment|aboutSomething|opinion)$/;
 
 /** Returns a reply set that takes the message as more on the current topic. */
-function findContinuationId(turn: Turn, fallbackId: string): string | undefined {
+function findContinuationId(
+  turn: Turn,
+  fallbackId: string,
+): string | undefined {
   const lastReply = findLastReply(turn);
   if (!lastReply || !VAGUE_FALLBACK.test(fallbackId)) {
     return undefined;
   }
-  const isAnswer = lastReply.text.endsWith('?') && PUZZLED_FALLBACK.test(fallbackId);
+  const isAnswer =
+    lastReply.text.endsWith('?') && PUZZLED_FALLBACK.test(fallbackId);
   return (
-    findListeningId(lastReply, turn) ??
-    (isAnswer ? 'answers.other' : undefined)
+    findListeningId(lastReply, turn) ?? (isAnswer ? 'answers.other' : undefined)
   );
 }
 
 /** Returns the fallback for gibberish or a long story. */
-function findShapeId({ message, content }: Turn, hasQuestion: boolean): string | undefined {
+function findShapeId(
+  { message, content }: Turn,
+  hasQuestion: boolean,
+): string | undefined {
   const { words } = message;
-  const knownWords = words.filter(word => /^\d/.test(word) || isKnownWord(word, content.lexicon));
+  const knownWords = words.filter(
+    word => /^\d/.test(word) || isKnownWord(word, content.lexicon),
+  );
   if (knownWords.length < MIN_KNOWN_WORD_SHARE * words.length) {
     return 'fallbacks.unknownWords';
   }
@@ -49,7 +57,9 @@ export function createFallback(turn: Turn): TurnResponse {
     .pop();
   const match = matchFirstRule(rules.fallbacks, question ?? body);
   const fallbackId =
-    findShapeId(turn, question !== undefined) ?? match?.rule.id ?? 'fallbacks.statement';
+    findShapeId(turn, question !== undefined) ??
+    match?.rule.id ??
+    'fallbacks.statement';
   const replySetId = findContinuationId(turn, fallbackId) ?? fallbackId;
   const response = createResponse(turn, 'fallback', replySetId, {
     values: {

@@ -15,7 +15,8 @@ const KEYBOARD_MASH = /[^aeiouy\d ]{6}|asdf|qwer/;
 const INTERRUPTING_INTENT =
   /^(greetings|farewells|courtesy|reactions|conversation|capabilities|rudeness|jokes|riddles)\./;
 /** Statements that are more often an answer than a change of subject. */
-const ANSWERING_INTENT = /^wildcards\.(like|love|activity|wantTo|pastime|studying|ambition)/;
+const ANSWERING_INTENT =
+  /^wildcards\.(like|love|activity|wantTo|pastime|studying|ambition)/;
 
 /** Returns whether the message clearly belongs to an intent of its own. */
 function isNewTopic(turn: Turn, { replySet, followUp }: LastReply): boolean {
@@ -62,10 +63,17 @@ function selectBranch(turn: Turn, lastReply: LastReply): Reply[] | undefined {
 }
 
 /** Answers "yes", "no" or "ok" where the content has no follow-up for it. */
-function respondToUnscriptedAnswer(turn: Turn, lastReply: LastReply): TurnResponse | undefined {
+function respondToUnscriptedAnswer(
+  turn: Turn,
+  lastReply: LastReply,
+): TurnResponse | undefined {
   const answerId = findShortAnswerId(turn);
   // "Ok" accepts an offer, but after any other question it is only a reaction.
-  if (answerId && lastReply.text.endsWith('?') && turn.message.words[0] !== 'ok') {
+  if (
+    answerId &&
+    lastReply.text.endsWith('?') &&
+    turn.message.words[0] !== 'ok'
+  ) {
     return createResponse(turn, 'intent', answerId);
   }
   return answerId === 'answers.yes' && findListeningId(lastReply, turn)

@@ -5,7 +5,7 @@ import type { TemplateValues } from './templates';
 const MAX_WORD_LENGTH = 20;
 const ACCENTS = '[\\u0300-\\u036f]*';
 const DANGLING_WORD =
-  /(^| )(a|an|the|my|our|to|of|for|with|from|in|on|at|about|and|so|very|than)$|^(and|to|of|it|that|about) /;
+  /(^| )(a|an|the|my|our|to|of|for|with|from|in|on|at|about|and|so|very|than)$|^(and|to|of|it|that|about|me|us) /;
 const SECOND_PERSON_FORMS = new Map([
   ['my', 'your'],
   ['our', 'your'],
@@ -30,9 +30,8 @@ function findTypedPhrase(
   )?.[0];
   if (!typedPhrase) {
     // An expanded spelling is safe to echo, but a typo repair is only a guess.
-    return normalizeText(typedText, spellings).join(' ').includes(phrase)
-      ? phrase
-      : undefined;
+    const expandedText = normalizeText(typedText, spellings).join(' ');
+    return ` ${expandedText} `.includes(` ${phrase} `) ? phrase : undefined;
   }
   const isAllCapitals = typedText === typedText.toUpperCase();
   return isAllCapitals ? phrase : typedPhrase.normalize('NFC');
