@@ -30,6 +30,7 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 900_000 },
+    { name: 'timings', testDir: 'e2e/timings', timeout: 900_000 },
   ],
   webServer: [
     {

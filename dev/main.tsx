@@ -11,6 +11,7 @@ if (!rootElement?.dataset.apiUrl) {
   );
 }
 
+performance.mark('appStart');
 const services = createPreviewServices(rootElement.dataset.apiUrl);
 window.previewControls = createPreviewControls(services);
 suppressClickAfterDrag();

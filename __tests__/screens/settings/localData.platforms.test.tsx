@@ -77,7 +77,7 @@ test('shows what a backup holds before replacing the data', async () => {
 
   await pickLastBackup(services);
 
-  expect(screen.getByText(/• To-Do: 1 • Inventory: 1/)).toBeOnTheScreen();
+  expect(screen.getByText(/• Tasks: 1 • Stock items: 1/)).toBeOnTheScreen();
 });
 
 test('shows the date of the last backup', async () => {

@@ -47,10 +47,17 @@ export function useRestoreAction(): AsyncAction<[]> {
 
 /** Returns one line for each tool, with the size of its main collection. */
 function describeContents({ recordCounts }: BackupSummary): string {
-  const lines = FEATURES.flatMap(({ tile, collections: [mainCollection] }) => {
-    const recordCount = mainCollection && recordCounts.get(mainCollection);
-    return tile && recordCount
-      ? [i18n.t('backup:confirm.line', { tool: tile.getLabel(), recordCount })]
+  const kinds: Record<string, string> = i18n.t('backup:kinds', {
+    returnObjects: true,
+  });
+  const mainCollections = FEATURES.flatMap(({ collections }) =>
+    collections.slice(0, 1),
+  );
+  const lines = mainCollections.flatMap(collection => {
+    const kind = kinds[collection.databaseName];
+    const recordCount = recordCounts.get(collection);
+    return kind && recordCount
+      ? [i18n.t('backup:confirm.line', { kind, recordCount })]
       : [];
   });
   return lines.length > 0
