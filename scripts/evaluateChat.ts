@@ -1,10 +1,12 @@
 /**
- * Answers each `{text}` row of the JSON Lines file --input in a new conversation.
+ * Answers each `{text}` row of the JSON Lines file --input in a new conversation,
+ * over empty storage.
  * With --patterns, a file of `{text, intent}` rows, runs the matcher alone.
  */
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
+import { createMemoryServices } from '../benchmarks/support/memoryServices';
 import {
   createChatEngine,
   createConversationState,
@@ -14,6 +16,8 @@ import { loadChatContent } from '../src/features/chat/engine/chatContent';
 import { matchIntents } from '../src/features/chat/engine/matching/matchIntents';
 import { normalizeText } from '../src/features/chat/engine/text/normalization';
 import { repairTypos } from '../src/features/chat/engine/text/typoRepair';
+import { createChatTools } from '../src/screens/chat/chatTools';
+import { createStores } from '../src/storage/stores';
 import { compileContent } from './content/chat/compileContent';
 import { readSources } from './content/chat/readSources';
 
@@ -39,10 +43,11 @@ function readJsonLines<Row>(filePath: string, schema: z.ZodType<Row>): Row[] {
   });
 }
 
-function createEngineResponder(): Responder {
+async function createEngineResponder(): Promise<Responder> {
   const engine = createChatEngine({
     getNow: () => new Date(),
     getRandom: Math.random,
+    tools: createChatTools(await createStores(createMemoryServices())),
   });
   return async text =>
     (await engine.createReply(text, createConversationState())).reply;
@@ -76,7 +81,7 @@ async function main(): Promise<void> {
   const rows = readJsonLines(values.input, inputRowSchema);
   const createReply = values.patterns
     ? createMatcherResponder(values.patterns)
-    : createEngineResponder();
+    : await createEngineResponder();
   for (const { text } of rows) {
     const { text: reply, intentId, kind: replyKind } = await createReply(text);
     console.log(JSON.stringify({ text, reply, intentId, replyKind }));

@@ -22,6 +22,12 @@ export function RootNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" component={HomeScreen} />
+      <Stack.Screen
+        name="Chat"
+        getComponent={() =>
+          require('../screens/chat/ChatWithToolsScreen').ChatWithToolsScreen
+        }
+      />
       <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
       <Stack.Screen name="About" getComponent={() => AboutScreen} />
       <Stack.Screen name="Backup" getComponent={() => BackupScreen} />

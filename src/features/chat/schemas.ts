@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineCollection } from '../../storage/collection';
-import { conversationStateSchema } from './engine';
+import { cardSchema, changeSchema, conversationStateSchema } from './engine';
 
 export const MAX_MESSAGE_LENGTH = 2000;
 
@@ -14,13 +14,32 @@ const chatMessageSchema = z.object({
   createdAt: z.iso.datetime(),
   source: z.enum(['local', 'ai']),
   suggestions: z.array(z.string()).optional(),
+  cards: z.array(cardSchema).optional(),
+  /** Present when `role` is `bot`. */
+  answeredMessageId: z.uuid().optional(),
 });
 export type ChatMessage = z.infer<typeof chatMessageSchema>;
+
+const messageContentSchema = chatMessageSchema.omit({
+  id: true,
+  sequence: true,
+  createdAt: true,
+});
+export type MessageContent = z.infer<typeof messageContentSchema>;
+
+const replyDraftSchema = z.object({
+  content: messageContentSchema,
+  changesToUndo: z.array(changeSchema),
+  conversationState: conversationStateSchema,
+});
+export type ReplyDraft = z.infer<typeof replyDraftSchema>;
 
 const chatThreadSchema = z.object({
   id: z.uuid(),
   messageCount: z.int().nonnegative(),
   conversationState: conversationStateSchema,
+  /** A reply that is not yet appended, whose changes may already be applied. */
+  pendingReply: replyDraftSchema.optional(),
 });
 export type ChatThread = z.infer<typeof chatThreadSchema>;
 

@@ -6,13 +6,15 @@ import {
 } from '../../storage/loadingSlice';
 import type { Stores } from '../../storage/stores';
 import { createId } from '../../utils/createId';
-import { createConversationState, type ConversationState } from './engine';
-import type { ChatMessage, ChatThread } from './schemas';
+import { createConversationState } from './engine';
+import type { ChatMessage, ChatThread, MessageContent } from './schemas';
 import * as repository from './threadRepository';
 
 const PAGE_SIZE = 50;
 
-type MessageContent = Omit<ChatMessage, 'id' | 'sequence' | 'createdAt'>;
+type ThreadUpdate = Partial<
+  Pick<ChatThread, 'conversationState' | 'pendingReply'>
+>;
 
 interface ThreadContent {
   thread: ChatThread;
@@ -24,8 +26,10 @@ interface ThreadState extends LoadingSlice, ThreadContent {
   /** Does nothing when `content.threadId` is no longer the current thread. */
   appendMessage(
     content: MessageContent,
-    conversationState?: ConversationState,
-  ): Promise<void>;
+    update?: ThreadUpdate,
+  ): Promise<ChatMessage | undefined>;
+  /** Does nothing when `threadId` is no longer the current thread. */
+  updateThread(threadId: string, update: ThreadUpdate): Promise<void>;
   loadOlderMessages(): Promise<void>;
   /** Deletes the current thread and returns all of it, for Undo. */
   startNewThread(): Promise<ThreadContent>;
@@ -70,20 +74,29 @@ export function createThreadStore({ records }: Stores): StoreApi<ThreadState> {
       }),
       thread: createThread(),
       messages: [],
-      appendMessage: (content, conversationState) =>
+      appendMessage: (content, update) =>
         mutex.runExclusive(async () => {
           const { thread, messages } = getState();
           if (content.threadId !== thread.id) {
-            return;
+            return undefined;
           }
           const message = createMessage(content, thread.messageCount);
           const nextThread = {
             ...thread,
+            ...update,
             messageCount: thread.messageCount + 1,
-            conversationState: conversationState ?? thread.conversationState,
           };
           await repository.saveMessage(records, nextThread, message);
           setState({ thread: nextThread, messages: [message, ...messages] });
+          return message;
+        }),
+      updateThread: (threadId, update) =>
+        mutex.runExclusive(async () => {
+          const thread = { ...getState().thread, ...update };
+          if (thread.id === threadId) {
+            await repository.saveThread(records, thread, []);
+            setState({ thread });
+          }
         }),
       loadOlderMessages: () => mutex.runExclusive(loadPage),
       startNewThread: () =>

@@ -1,12 +1,13 @@
 import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FlatList } from 'react-native';
+import { View, type FlatList } from 'react-native';
 import { MessageBubble } from '../../../components/MessageBubble';
 import { MessageList } from '../../../components/MessageList';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useAppStore } from '../../../storage/StoresContext';
 import type { ChatMessage } from '../schemas';
 import { createThreadStore } from '../threadStore';
+import { RecordCard } from './RecordCard';
 import { ReplyStatus } from './ReplyStatus';
 
 export function ChatMessageList({
@@ -41,11 +42,18 @@ const ChatMessageRow = memo(function ChatMessageRow({
 }: {
   message: ChatMessage;
 }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['chat', 'common']);
+  const botName =
+    message.source === 'ai' ? t('enhanced.senderName') : t('common:appName');
   return (
-    <MessageBubble
-      text={message.text}
-      senderName={message.role === 'bot' ? t('appName') : undefined}
-    />
+    <View>
+      <MessageBubble
+        text={message.text}
+        senderName={message.role === 'bot' ? botName : undefined}
+      />
+      {message.cards?.map((card, index) => (
+        <RecordCard key={index} card={card} />
+      ))}
+    </View>
   );
 });

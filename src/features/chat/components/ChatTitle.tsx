@@ -4,9 +4,33 @@ import { AppText } from '../../../components/AppText';
 import { HEADER_MAX_FONT_SCALE } from '../../../components/Header';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Stack';
+import { useIsOnline } from '../../../services/ConnectivityProvider';
+import { useSetting } from '../../../settings/useSetting';
+import { useAppStore } from '../../../storage/StoresContext';
+import { createReplyStore } from '../replyStore';
+
+const ORIGIN_ICONS = {
+  phoneOnly: 'lock-closed-outline',
+  phone: 'phone-portrait-outline',
+  server: 'cloud-outline',
+} as const;
+
+function useReplyOrigin(): keyof typeof ORIGIN_ICONS {
+  const isEnhanced = useSetting('areEnhancedRepliesEnabled');
+  const isOnline = useIsOnline();
+  const hasFailed = useAppStore(
+    createReplyStore,
+    state => state.hasEnhancedReplyFailed,
+  );
+  if (!isEnhanced) {
+    return 'phoneOnly';
+  }
+  return isOnline && !hasFailed ? 'server' : 'phone';
+}
 
 export function ChatTitle(): ReactNode {
   const { t } = useTranslation(['chat', 'common']);
+  const origin = useReplyOrigin();
   return (
     <Column isExpanded>
       <AppText
@@ -17,7 +41,7 @@ export function ChatTitle(): ReactNode {
         {t('common:appName')}
       </AppText>
       <Row gap={4}>
-        <Icon name="lock-closed-outline" size={12} color="textMuted" />
+        <Icon name={ORIGIN_ICONS[origin]} size={12} color="textMuted" />
         <Column isExpanded>
           <AppText
             variant="metadata"
@@ -25,7 +49,7 @@ export function ChatTitle(): ReactNode {
             numberOfLines={1}
             maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
           >
-            {t('staysOnPhone')}
+            {t(`origin.${origin}`)}
           </AppText>
         </Column>
       </Row>

@@ -8,11 +8,13 @@ import { useAppStore } from '../../../storage/StoresContext';
 import type { Colors } from '../../../theme/colors';
 import { RADIUS } from '../../../theme/layout';
 import { useStyles } from '../../../theme/useStyles';
+import { useChatHost } from '../ChatHostContext';
 import { createReplyStore } from '../replyStore';
 
 /** The typing indicator, or the failure of the last reply. */
 export function ReplyStatus(): ReactNode {
   const { t } = useTranslation(['chat', 'common']);
+  const { tools } = useChatHost();
   const styles = useStyles(createStyles);
   const { pendingReplyCount, hasReplyFailed, answerLastMessage } = useAppStore(
     createReplyStore,
@@ -38,7 +40,10 @@ export function ReplyStatus(): ReactNode {
       <Notice
         tone="danger"
         message={t('replyFailed')}
-        action={{ label: t('common:retry'), onPress: answerLastMessage }}
+        action={{
+          label: t('common:retry'),
+          onPress: () => answerLastMessage(tools),
+        }}
       />
     )
   );

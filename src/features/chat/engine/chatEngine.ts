@@ -1,4 +1,5 @@
 import { loadChatContent } from './chatContent';
+import type { ChatTools } from './commands/chatTools';
 import type { ConversationState } from './conversationState';
 import { parseMessage } from './message';
 import { runTurn, type TurnResult } from './pipeline';
@@ -11,11 +12,14 @@ export interface ChatEngineOptions {
   getNow: () => Date;
   /** Returns a number from 0 up to, but not including, 1. */
   getRandom: () => number;
+  /** Without tools, the engine converses but runs no command. */
+  tools?: ChatTools;
 }
 
 export function createChatEngine({
   getNow,
   getRandom,
+  tools,
 }: ChatEngineOptions): ChatEngine {
   const content = loadChatContent(
     require('../../../generated/chat/content.json'),
@@ -23,7 +27,14 @@ export function createChatEngine({
   return {
     async createReply(text, state) {
       const message = parseMessage(text, content);
-      return runTurn({ message, state, content, now: getNow(), getRandom });
+      return runTurn({
+        message,
+        state,
+        content,
+        tools,
+        now: getNow(),
+        getRandom,
+      });
     },
   };
 }

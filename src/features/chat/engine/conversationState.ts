@@ -1,9 +1,19 @@
 import { z } from 'zod';
+import {
+  commandStateSchema,
+  createCommandState,
+} from './commands/commandState';
 
 export const MAX_USED_REPLY_COUNT = 400;
 export const MAX_FACT_COUNT = 30;
 
-const replyKindSchema = z.enum(['intent', 'crisis', 'fallback']);
+const replyKindSchema = z.enum([
+  'intent',
+  'crisis',
+  'fallback',
+  'command',
+  'knowledge',
+]);
 
 const factSchema = z.object({
   type: z.string(),
@@ -38,6 +48,7 @@ export const conversationStateSchema = z.object({
   aftercareTurnCount: z.number(),
   /** Oldest first. */
   facts: z.array(factSchema).max(MAX_FACT_COUNT),
+  commands: commandStateSchema,
 });
 
 export type ReplyKind = z.infer<typeof replyKindSchema>;
@@ -55,5 +66,23 @@ export function createConversationState(): ConversationState {
     repeatCount: 0,
     aftercareTurnCount: 0,
     facts: [],
+    commands: createCommandState(),
   };
+}
+
+/** For a turn whose reply the user did not see, so that "yes" is not taken as an answer to it. */
+export function forgetLastReply(state: ConversationState): ConversationState {
+  return {
+    ...state,
+    lastReply: null,
+    commands: { ...state.commands, lastCommand: null },
+  };
+}
+
+export function markChangeUndone(
+  state: ConversationState,
+  changeId: string,
+): ConversationState {
+  const undoneChangeIds = [...state.commands.undoneChangeIds, changeId];
+  return { ...state, commands: { ...state.commands, undoneChangeIds } };
 }

@@ -1,3 +1,5 @@
+import type { RecordChange, ReplyCard } from './commands/cards';
+import { respondToCommand } from './commands/respondToCommand';
 import {
   MAX_USED_REPLY_COUNT,
   type ConversationState,
@@ -19,6 +21,7 @@ import type { Step, Turn, TurnResponse } from './turn';
 /** The first step that responds wins. If none does, a fallback is given. */
 const STEPS: Step[] = [
   respondToCrisis,
+  respondToCommand,
   respondWithAftercare,
   respondToSymbols,
   respondToMemory,
@@ -34,6 +37,11 @@ export interface ChatReply {
   /** Null unless `kind` is `intent`. */
   intentId: string | null;
   suggestions: string[];
+  /** The caller applies each card's change, and undoes `changesToUndo`, before it shows the reply. */
+  cards: ReplyCard[];
+  changesToUndo: RecordChange[];
+  /** Whether the message must stay on the phone even when enhanced replies are on. */
+  isLocalOnly: boolean;
 }
 
 export interface TurnResult {
@@ -89,7 +97,8 @@ function recordResponse(
   };
 }
 
-function formatReply({ kind, replySetId, parts }: TurnResponse): ChatReply {
+function formatReply(response: TurnResponse, { state }: Turn): ChatReply {
+  const { kind, replySetId, parts, cards = [], changesToUndo = [] } = response;
   const lastPart = parts[parts.length - 1];
   return {
     text: parts
@@ -99,14 +108,21 @@ function formatReply({ kind, replySetId, parts }: TurnResponse): ChatReply {
     kind,
     intentId: kind === 'intent' ? replySetId : null,
     suggestions: lastPart?.reply.suggestions ?? [],
+    cards,
+    changesToUndo,
+    isLocalOnly:
+      response.isLocalOnly || kind === 'crisis' || state.aftercareTurnCount > 0,
   };
 }
 
 export async function runTurn(incomingTurn: Turn): Promise<TurnResult> {
   const turn = { ...incomingTurn, state: recordMessage(incomingTurn) };
-  const response = addRemarks(await findResponse(turn), turn);
+  const mainResponse = await findResponse(turn);
+  // A remark on repetition would replace the reply to a second, equal sale.
+  const isCommand = ['command', 'knowledge'].includes(mainResponse.kind);
+  const response = isCommand ? mainResponse : addRemarks(mainResponse, turn);
   return {
-    reply: formatReply(response),
+    reply: formatReply(response, turn),
     state: recordResponse(response, turn),
   };
 }

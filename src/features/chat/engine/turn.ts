@@ -1,4 +1,6 @@
 import type { ChatContent } from './chatContent';
+import type { RecordChange, ReplyCard } from './commands/cards';
+import type { ChatTools } from './commands/chatTools';
 import type { Reply } from './contentTypes';
 import type { ConversationState, ReplyKind } from './conversationState';
 import type { Message } from './message';
@@ -8,6 +10,7 @@ export interface Turn {
   message: Message;
   state: ConversationState;
   content: ChatContent;
+  tools?: ChatTools;
   now: Date;
   getRandom: () => number;
 }
@@ -25,6 +28,9 @@ export interface TurnResponse {
   replySetId: string;
   /** Joined into one reply. Only the last part keeps its question. */
   parts: ResponsePart[];
+  cards?: ReplyCard[];
+  changesToUndo?: RecordChange[];
+  isLocalOnly?: boolean;
   stateChanges?: Partial<ConversationState>;
 }
 

@@ -4,7 +4,10 @@ import { Composer } from '../../../components/Composer';
 import { Screen } from '../../../components/Screen';
 import { useToast } from '../../../components/ToastProvider';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useIsOnline } from '../../../services/ConnectivityProvider';
+import { useSetting } from '../../../settings/useSetting';
 import { useAppStore, useLoadState } from '../../../storage/StoresContext';
+import { useChatHost } from '../ChatHostContext';
 import { ChatGreeting } from '../components/ChatGreeting';
 import { ChatMessageList } from '../components/ChatMessageList';
 import { ChatTitle } from '../components/ChatTitle';
@@ -12,33 +15,52 @@ import { ReplySuggestions } from '../components/ReplySuggestions';
 import { createReplyStore } from '../replyStore';
 import { MAX_MESSAGE_LENGTH } from '../schemas';
 import { createThreadStore } from '../threadStore';
+import { useReplyAnnouncements } from '../useReplyAnnouncements';
+
+/** Lets the screen draw before the engine's content is loaded. */
+const ENGINE_PREPARATION_DELAY_MS = 50;
 
 export function ChatScreen(): ReactNode {
   const { t } = useTranslation('chat');
   const { showToast, hideToast } = useToast();
+  const { tools } = useChatHost();
+  const isOnline = useIsOnline();
+  const isUploadAllowed = useSetting('areEnhancedRepliesEnabled') && isOnline;
   const loadState = useLoadState(createThreadStore);
   const { messages, startNewThread, restoreThread } = useAppStore(
     createThreadStore,
     state => state,
   );
-  const { sendMessage, answerLastMessage } = useAppStore(
+  const { prepareEngine, sendMessage, answerLastMessage } = useAppStore(
     createReplyStore,
     state => state,
   );
   const [composerHeight, setComposerHeight] = useState(0);
-  useEffect(answerLastMessage, [answerLastMessage, loadState.status]);
+  useReplyAnnouncements();
+  useEffect(
+    () => answerLastMessage(tools),
+    [answerLastMessage, tools, loadState.status],
+  );
+  useEffect(() => {
+    const timer = setTimeout(
+      () => prepareEngine(tools),
+      ENGINE_PREPARATION_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [prepareEngine, tools]);
 
   const newChatAction = useAsyncAction(async () => {
     const deletedThread = await startNewThread();
     showToast(t('chatDeleted'), {
-      onUndo: () => restoreThread(deletedThread).then(answerLastMessage),
+      onUndo: () =>
+        restoreThread(deletedThread).then(() => answerLastMessage(tools)),
     });
   });
 
   function handleSend(text: string): Promise<void> {
     // Undo of New chat would replace the thread that this message starts.
     hideToast();
-    return sendMessage(text);
+    return sendMessage(text, tools, isUploadAllowed);
   }
   const suggestionAction = useAsyncAction(handleSend);
 
