@@ -20,3 +20,19 @@ test('chat', async ({ page }) => {
   await getButton(page, 'Undo').waitFor();
   await captureScreenshot(page, 'chat-deleted');
 });
+
+test('a reply that cannot be stored', async ({ page }) => {
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (value, key) {
+      if (String(value).includes('"role":"bot"')) {
+        throw new DOMException('Storage is full', 'QuotaExceededError');
+      }
+      return put.call(this, value, key);
+    };
+  });
+  await getButton(page, 'Chat with Mynah').click();
+  await getButton(page, 'Tell me a joke').click();
+  await getButton(page, 'Retry').waitFor();
+  await captureScreenshot(page, 'chat-reply-failed');
+});

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { messageCollection } from '../../../src/features/chat/schemas';
-import { sendChatMessage } from '../../../test/chat';
+import { CHAT_SHORTCUT, sendChatMessage } from '../../../test/chat';
 import { createFakeServices } from '../../../test/fakes/fakeServices';
 import { readRecords } from '../../../test/records';
 import {
@@ -10,8 +10,6 @@ import {
   renderTool,
   restartApp,
 } from '../../../test/renderApp';
-
-const CHAT_SHORTCUT = 'Chat with Mynah';
 
 test('replies to a greeting within one second while offline on a fresh install', async () => {
   const services = createFakeServices();

@@ -1,0 +1,105 @@
+import { getCommandContent } from '../../../../src/features/chat/engine/commands/commandContent';
+import { COMMANDS } from '../../../../src/features/chat/engine/commands/commandList';
+import {
+  getCommandReply,
+  startCommandChat,
+} from '../../../../test/chatCommands';
+
+test.each([
+  [['12x14'], '168'],
+  [['what is 15% of 2000'], '300'],
+  [['20% off 5,000'], '4,000'],
+  [['2000 + 7.5%'], '2,150'],
+  [['45 out of 60 as a percentage'], '75%'],
+  [['one hundred and fifty times three'], '450'],
+  [['0.1+0.2'], ' 0.3.'],
+  [['whats 10/3'], 'about 3.333333'],
+  [['5 + 5', 'times 3'], '30'],
+  [['what is 10/0'], 'no answer'],
+  [['5 km in miles'], 'about 3.107 miles'],
+  [['convert 100 f to celsius'], '37.78 °C'],
+  [['5 feet 6 inches in cm'], '167.64 centimetres'],
+  [['how many months in 3 years'], 'is 36 months'],
+  [['how many ounces in a cup'], '8 US fluid ounces'],
+  [['5kg to metres'], 'different things'],
+  [['wat is d time'], '3:00'],
+  [["what's the date"], 'Tuesday 5 January 2027'],
+  [["what's tomorrow's date"], 'Wednesday 6 January 2027'],
+  [['how many days until christmas'], '354 days'],
+  [['capital of ghana', 'and kenya?'], 'Nairobi'],
+  [['capital of niger'], 'Niamey'],
+  [['capital of korea', 'south'], 'Seoul'],
+  [['what is the capital of africa'], "can't find"],
+  [['what money does japan use'], 'Japanese Yen'],
+  [['what does ephemeral mean'], 'lasting a very short time'],
+  [['what is a bear'], 'mammals'],
+  [['define definately'], 'If you mean “definitely”'],
+  [['define zxqv'], "isn't in my pocket dictionary"],
+  [['John 3:16'], 'For God so loved the world'],
+  [['what does 1 cor 13:4 say'], 'Love is patient'],
+  [['quran 2:255'], 'There is no deity save Him'],
+  [['john 99:1'], 'no such chapter and verse'],
+  [['a verse about patience'], "the Bible or the Qur'an?"],
+  [['a verse about patience', 'quran'], 'Al-Baqara 2:153'],
+  [['a verse about patience', 'quran', 'another one'], '3:200'],
+  [['a verse about patience', "I'm a muslim", 'verse on hope'], '39:53'],
+  [['tell me a story about a spider'], 'Anansi'],
+  [['i need motivation for my exams'], 'The Morning After the Results'],
+])('%j is answered with "%s"', async (texts, expectedText) => {
+  expect((await getCommandReply(...texts)).text).toContain(expectedText);
+});
+
+test('links a key term to its lesson', async () => {
+  const { cards } = await getCommandReply('what is a primary key');
+
+  expect(cards).toMatchObject([
+    { type: 'lesson', title: 'Tables, rows and columns' },
+  ]);
+});
+
+test('scores a round of five questions', async () => {
+  const chat = await startCommandChat();
+  const [first, second, third] =
+    chat.tools.courses.listQuizQuestions('marketing');
+
+  const reply = await chat.sendMessages(
+    'quiz me on marketing',
+    'abcd'[first.correctIndex],
+    second.options[second.correctIndex],
+    `I think it's ${'BCDA'[third.correctIndex]}`,
+    'idk',
+    'skip',
+  );
+
+  expect(reply.text).toContain('2 out of 5');
+});
+
+test('lets the user leave a quiz for another subject', async () => {
+  const reply = await getCommandReply('quiz me on marketing', 'tell me a joke');
+
+  expect(reply.intentId).toBe('jokes.tell');
+});
+
+test('converts every listed unit', async () => {
+  const chat = await startCommandChat();
+
+  for (const names of Object.values(getCommandContent().unitNames)) {
+    const name = names.find(spelling => spelling === spelling.toLowerCase());
+    const reply = await chat.sendMessages(`2 ${name} to ${name}`);
+
+    expect(reply.text).toMatch(/^2 .* (is|comes to) 2 /);
+  }
+});
+
+test('has patterns for exactly the handlers of the commands', () => {
+  const handlerIds = Object.entries(COMMANDS).flatMap(
+    ([commandName, { handlers }]) =>
+      Object.keys(handlers).map(handlerName => `${commandName}.${handlerName}`),
+  );
+
+  const patternIds = getCommandContent().patterns.map(
+    ({ commandName, handlerName }) => `${commandName}.${handlerName}`,
+  );
+
+  expect(new Set(patternIds)).toEqual(new Set(handlerIds));
+});
