@@ -4,6 +4,8 @@ patterns:
     <give> (a|an|another|one|some) (short |good |nice )?{subject} (story|stories|tale|folktale)
     (a |another |one )?(short )?(story|folktale)( time| about {subject})?
     (a )?{subject=storyKind} story
+  continue: |
+    continue( the story| it)?|go on|keep going|what (happened|happens)( next| then)?|(what )?next(?<=what next)|how (does|did) it end|(finish|(tell|read)( me)? the rest( of)?)( it| the story)?
   speech: |
     (motivate|inspire|encourage|ginger|hype|pump) me( up| small| a bit| today)?( (<to>|for|about|on|in|with) {subject})?
     (<give> |need )(<some> |a little |a bit of |small )?(motivation|inspiration|encouragement|pep talk|words? of (encouragement|motivation))( today)?( (<to>|for|about|on) {subject})?
@@ -19,6 +21,9 @@ replies:
   otherStory:
     - "I don't have one like that, but you might enjoy “{title}”.\n\n{opening}\n\nTap below for the rest."
     - "Nothing on my shelf quite fits, so here's “{title}” instead.\n\n{opening}\n\nThe rest is a tap away."
+  readOn:
+    - It's too good to squeeze into a chat. Tap below and the whole of it is yours.
+    - I'd only spoil it. The rest of “{title}” is right here.
   speech:
     - You don't have to feel ready to take the next small step. Give “{title}” a few minutes, then go and take it.
     - Asking for a push means part of you is already moving. Here's a short speech for the rest of you, “{title}”.

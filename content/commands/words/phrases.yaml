@@ -25,7 +25,7 @@ skipQuestion:
   - (i )?(do not|no) (know|sabi|remember)|(i have )?no (idea|clue)|(i am )?not sure|i (give up|forgot)
 more:
   - ((tell|give|show|read|send) me |i want |can i (have|get) )?(another|one more|a different|(the )?next)( one| verse| ayah| story| speech| round| quiz)?
-  - (some )?more|again|once more|(go|play|try) again|continue|keep going
+  - (some )?more|again|once more|(go|play|try) again
 pronoun:
   - (it|that|this|them|those|am)( one| task| item)?
 
@@ -119,6 +119,7 @@ notTerm:
   - up|on|in|out|off|down|left|right|wrong|new|news|next|now|then|so|more|what|why|who|one|two|name|age|today|tonight|tomorrow|yesterday
   - good|bad|better|best|worse|worst|funny|fun|cool|hot|real|true|normal|special|interesting|important|popular|different|possible|available
   - happening|going|cooking|popping|shaking|cracking|trending|playing|showing|missing|coming|doing|due|done|meaning|matter|problem|plan|point
+  - again|further|clearly|properly|simply|well|how|first|last|easy|hard|double|hidden|deep|deeper
   - something|anything|nothing|everything|dinner|lunch|breakfast|weather|score|answer|mynah
 
 storyKind:

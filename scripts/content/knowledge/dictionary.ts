@@ -1,3 +1,7 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { parse as parseYaml } from 'yaml';
+import { z } from 'zod';
 import {
   getSectionKey,
   listBaseForms,
@@ -6,6 +10,10 @@ import {
 } from '../../../src/features/chat/engine/commands/knowledge/dictionary';
 import { readSenses, type Sense } from './wordNet';
 
+const OWN_DEFINITIONS_PATH = path.join(
+  __dirname,
+  '../../../content/commands/words/definitions.yaml',
+);
 const DIALECTS = ['english', 'american', 'british'];
 /** SCOWL sizes. A larger one adds rarer words, and does not fit in `MAX_BYTE_COUNT`. */
 const WORD_LIST_SIZES = [10, 20, 35, 40];
@@ -79,18 +87,39 @@ function isRareDerivative(
   );
 }
 
+function listWordNetEntries(): [string, string][] {
+  const sensesByWord = readSenses(listCommonWords());
+  return [...sensesByWord]
+    .filter(
+      ([word, senses]) =>
+        senses.some(formatDefinition) && !isRareDerivative(word, sensesByWord),
+    )
+    .map(([word, senses]) => [
+      word,
+      selectSenses(senses)
+        .map(
+          sense =>
+            (isNoun(sense) ? '' : NON_NOUN_MARK) + formatDefinition(sense),
+        )
+        .join('|'),
+    ]);
+}
+
+function listOwnEntries(): [string, string][] {
+  const definitions = parseYaml(readFileSync(OWN_DEFINITIONS_PATH, 'utf8'));
+  return Object.entries(
+    z.record(z.string(), z.string().regex(/^[ -~]+$/)).parse(definitions),
+  );
+}
+
 export function buildDictionary(): DictionaryData {
   const sections: DictionaryData = {};
-  const sensesByWord = readSenses(listCommonWords());
-  for (const [word, senses] of sensesByWord) {
-    const definitions = selectSenses(senses).map(
-      sense => (isNoun(sense) ? '' : NON_NOUN_MARK) + formatDefinition(sense),
-    );
-    if (definitions.length > 0 && !isRareDerivative(word, sensesByWord)) {
-      const key = getSectionKey(word);
-      sections[key] =
-        `${sections[key] ?? ''}\n${[word, ...definitions].join('|')}`;
-    }
+  for (const [word, senses] of new Map([
+    ...listWordNetEntries(),
+    ...listOwnEntries(),
+  ])) {
+    const key = getSectionKey(word);
+    sections[key] = `${sections[key] ?? ''}\n${word}|${senses}`;
   }
   const byteCount = Object.values(sections).join('').length;
   if (byteCount > MAX_BYTE_COUNT) {

@@ -67,21 +67,26 @@ function isOffensive(
   );
 }
 
-/** Returns the senses of each of `words`, without proper names and offensive senses. */
+/**
+ * Returns the senses of each of `words`, without proper names and offensive senses.
+ * A word with an offensive sense keeps only those that are in real use.
+ */
 export function readSenses(words: Set<string>): Map<string, Sense[]> {
   const synsets = readSynsets();
   const sensesByWord = new Map<string, Sense[]>();
+  const offensiveWords = new Set<string>();
   for (const line of readLines('index.sense')) {
     const [word = '', lexicalKey = '', offset, senseNumber, tagCount] =
       line.split(/[% ]/);
     const partOfSpeech = PARTS_OF_SPEECH[parseInt(lexicalKey, 10) - 1] ?? '';
     const synset = synsets.get(`${partOfSpeech} ${offset}`);
     // A synset capitalises a proper name, so it does not include the lowercase word.
-    if (
-      words.has(word) &&
-      synset?.words.includes(word) &&
-      !isOffensive(synset, synsets)
-    ) {
+    if (!words.has(word) || !synset?.words.includes(word)) {
+      continue;
+    }
+    if (isOffensive(synset, synsets)) {
+      offensiveWords.add(word);
+    } else {
       const sense = {
         partOfSpeech,
         senseNumber: Number(senseNumber),
@@ -90,6 +95,12 @@ export function readSenses(words: Set<string>): Map<string, Sense[]> {
       };
       sensesByWord.set(word, [...(sensesByWord.get(word) ?? []), sense]);
     }
+  }
+  for (const word of offensiveWords) {
+    sensesByWord.set(
+      word,
+      sensesByWord.get(word)?.filter(({ tagCount }) => tagCount > 0) ?? [],
+    );
   }
   return sensesByWord;
 }

@@ -60,7 +60,7 @@ function explainWord(
   const senses =
     entry?.senses.filter(({ isNoun }) => isNoun || !ARTICLE.test(term)) ?? [];
   const [definition, otherDefinition] = senses.map(sense => sense.definition);
-  if (!entry || !definition) {
+  if (!entry || !definition || content.lexicon.rudeWords.has(word)) {
     return undefined;
   }
   const exactReplyId = otherDefinition

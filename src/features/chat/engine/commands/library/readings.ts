@@ -2,6 +2,7 @@ import type { Reading } from '../chatTools';
 import type { Command, CommandResult, CommandTurn } from '../command';
 import type { ReplyId } from '../commandContent';
 import type { Slots } from '../commandState';
+import { listRecentCards } from '../recentCommand';
 import { listNameWords } from '../text/nameMatching';
 
 const SEED_COUNT = 1000;
@@ -77,7 +78,25 @@ function offerSpeech(
   return speech ? presentReading('readings.speech', speech, seed) : undefined;
 }
 
+function continueReading(
+  _: Slots,
+  turn: CommandTurn,
+): CommandResult | undefined {
+  const [card] = listRecentCards(turn);
+  return card?.type === 'reading'
+    ? {
+        replyId: 'readings.readOn',
+        values: { title: card.title },
+        cards: [card],
+      }
+    : undefined;
+}
+
 export const readings: Command = {
   kind: 'command',
-  handlers: { story: tellStory, speech: offerSpeech },
+  handlers: {
+    story: tellStory,
+    speech: offerSpeech,
+    continue: continueReading,
+  },
 };
