@@ -1,6 +1,6 @@
 patterns:
   add: |
-    (.+ (so|please|abeg|can you) )?(remind|remember) me( {when=when})? (<to>|make i|say( make i)?|that i (need|have|want) to|that i (must|should)|i (need|have) to) {title}
+    ({reason} (so|please|abeg|can you) )?(remind|remember) me( {when=when})? (<to>|make i|say( make i)?|that i (need|have|want) to|that i (must|should)|i (need|have) to) {title}
     remind me( {when=when})? (about|that|for|of(?= .*<date>)) (?!your |you |what |who |how |why ){title}
     remind me( {when=when})? (?=not to |i have |(pay|buy|call|send|read|collect|submit|check|take|go|do) ){title}
     remind me( {when=when})?( <to>| about| of something)?

@@ -1,10 +1,8 @@
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { parse as parseYaml } from 'yaml';
 import { z } from 'zod';
 import { compilePattern, expandPhrases, listKeywords } from './compilePatterns';
-
-const CONTENT_DIRECTORY = path.join(__dirname, '../../../content/commands');
+import { CONTENT_DIRECTORY, readYaml } from './readYaml';
 
 const listsSchema = z.record(z.string(), z.array(z.string()).min(1));
 const commandSchema = z.strictObject({
@@ -13,21 +11,8 @@ const commandSchema = z.strictObject({
   replies: listsSchema,
 });
 
-function readYaml<Value>(fileName: string, schema: z.ZodType<Value>): Value {
-  const result = schema.safeParse(
-    parseYaml(readFileSync(path.join(CONTENT_DIRECTORY, fileName), 'utf8')),
-  );
-  if (!result.success) {
-    throw new Error(
-      `content/commands/${fileName}: ${z.prettifyError(result.error)}`,
-    );
-  }
-  return result.data;
-}
-
 export function buildContent(outputDirectory: string): void {
   const phraseLists = readYaml('words/phrases.yaml', listsSchema);
-  const unitNames = readYaml('words/unitNames.yaml', listsSchema);
   const commands = readdirSync(CONTENT_DIRECTORY)
     .filter(fileName => fileName.endsWith('.yaml'))
     .map(fileName => ({
@@ -69,6 +54,6 @@ export function buildContent(outputDirectory: string): void {
   ]);
   writeFileSync(
     path.join(outputDirectory, 'content.json'),
-    JSON.stringify({ phrases, patterns, replies, keywords, unitNames }),
+    JSON.stringify({ phrases, patterns, replies, keywords }),
   );
 }

@@ -1,3 +1,5 @@
+import { sortByFrequency } from './sortByFrequency';
+
 type PhraseLists = Record<string, string[]>;
 
 const PHRASE_REFERENCE = /<([a-z]\w*)>/gi;
@@ -41,14 +43,10 @@ export function compilePattern(pattern: string): {
 
 /** Returns the words that `sources` spell out, most frequent first. */
 export function listKeywords(sources: string[]): string[] {
-  const counts = new Map<string, number>();
-  for (const match of sources.join(' ').match(/(?<!\\)[a-z]{3,}\??/g) ?? []) {
-    const words = match.endsWith('?')
-      ? [match.slice(0, -2), match.slice(0, -1)]
-      : [match];
-    words.forEach(word => counts.set(word, (counts.get(word) ?? 0) + 1));
-  }
-  return [...counts]
-    .sort((first, second) => second[1] - first[1])
-    .map(([word]) => word);
+  const matches = sources.join(' ').match(/(?<!\\)[a-z]{3,}\??/g) ?? [];
+  return sortByFrequency(
+    matches.flatMap(match =>
+      match.endsWith('?') ? [match.slice(0, -2), match.slice(0, -1)] : match,
+    ),
+  );
 }

@@ -2,14 +2,18 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { buildCountries } from './countries';
 import { buildDictionary } from './dictionary';
+import { buildUnits } from './units';
 
 export function buildContent(outputDirectory: string): void {
-  writeFileSync(
-    path.join(outputDirectory, 'countries.json'),
-    JSON.stringify(buildCountries()),
-  );
-  writeFileSync(
-    path.join(outputDirectory, 'dictionary.json'),
-    JSON.stringify(buildDictionary()),
-  );
+  const tables = {
+    countries: buildCountries(),
+    dictionary: buildDictionary(),
+    units: buildUnits(),
+  };
+  for (const [name, table] of Object.entries(tables)) {
+    writeFileSync(
+      path.join(outputDirectory, `${name}.json`),
+      JSON.stringify(table),
+    );
+  }
 }

@@ -1,23 +1,22 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import { parse as parseYaml } from 'yaml';
 import { z } from 'zod';
 import {
   getSectionKey,
   listBaseForms,
   NON_NOUN_MARK,
   type DictionaryData,
+  type DictionarySense,
 } from '../../../src/features/chat/engine/commands/knowledge/dictionary';
+import {
+  encodeWords,
+  MAX_VOCABULARY_SIZE,
+} from '../../../src/features/chat/engine/commands/knowledge/wordCodes';
+import { readYaml } from '../commands/readYaml';
+import { sortByFrequency } from '../commands/sortByFrequency';
 import { readSenses, type Sense } from './wordNet';
 
-const OWN_DEFINITIONS_PATH = path.join(
-  __dirname,
-  '../../../content/commands/words/definitions.yaml',
-);
 const DIALECTS = ['english', 'american', 'british'];
-/** SCOWL sizes. A larger one adds rarer words, and does not fit in `MAX_BYTE_COUNT`. */
+/** SCOWL sizes. A larger one adds rarer words, at the cost of a larger app. */
 const WORD_LIST_SIZES = [10, 20, 35, 40];
-const MAX_BYTE_COUNT = 1_300_000;
 const MIN_COMMON_TAG_COUNT = 3;
 
 function listCommonWords(): Set<string> {
@@ -37,7 +36,7 @@ function formatDefinition({ gloss, partOfSpeech }: Sense): string {
   // Hermes stores a string with any other character in two bytes per character.
   const definition = clause
     .replace(/`/g, "'")
-    .replace(/[^ -~]|\|/g, '')
+    .replace(/[^ -{]/g, '')
     .replace(/ +(?=[ ,])|^[ ,]+|[ ,.]+$/g, '')
     .trim();
   return definition && partOfSpeech === 'verb'
@@ -87,7 +86,7 @@ function isRareDerivative(
   );
 }
 
-function listWordNetEntries(): [string, string][] {
+function listWordNetEntries(): [string, DictionarySense[]][] {
   const sensesByWord = readSenses(listCommonWords());
   return [...sensesByWord]
     .filter(
@@ -96,36 +95,44 @@ function listWordNetEntries(): [string, string][] {
     )
     .map(([word, senses]) => [
       word,
-      selectSenses(senses)
-        .map(
-          sense =>
-            (isNoun(sense) ? '' : NON_NOUN_MARK) + formatDefinition(sense),
-        )
-        .join('|'),
+      selectSenses(senses).map(sense => ({
+        definition: formatDefinition(sense),
+        isNoun: isNoun(sense),
+      })),
     ]);
 }
 
-function listOwnEntries(): [string, string][] {
-  const definitions = parseYaml(readFileSync(OWN_DEFINITIONS_PATH, 'utf8'));
-  return Object.entries(
-    z.record(z.string(), z.string().regex(/^[ -~]+$/)).parse(definitions),
+function listOwnEntries(): [string, DictionarySense[]][] {
+  const definitions = readYaml(
+    'words/definitions.yaml',
+    z.record(z.string(), z.string().regex(/^[ -|]+$/)),
   );
+  return Object.entries(definitions).map(([word, text]) => [
+    word,
+    text.split('|').map(definition => ({ definition, isNoun: true })),
+  ]);
 }
 
 export function buildDictionary(): DictionaryData {
-  const sections: DictionaryData = {};
-  for (const [word, senses] of new Map([
-    ...listWordNetEntries(),
-    ...listOwnEntries(),
-  ])) {
+  const entries = new Map([...listWordNetEntries(), ...listOwnEntries()]);
+  const definitionWords = [...entries.values()]
+    .flat()
+    .flatMap(({ definition }) => definition.split(' '));
+  const vocabulary = sortByFrequency(definitionWords).slice(
+    0,
+    MAX_VOCABULARY_SIZE,
+  );
+  const indexesByWord = new Map(vocabulary.map((word, index) => [word, index]));
+  const sections: DictionaryData['sections'] = {};
+  for (const [word, senses] of entries) {
     const key = getSectionKey(word);
-    sections[key] = `${sections[key] ?? ''}\n${word}|${senses}`;
-  }
-  const byteCount = Object.values(sections).join('').length;
-  if (byteCount > MAX_BYTE_COUNT) {
-    throw new Error(
-      `The dictionary has ${byteCount} bytes, over the limit of ${MAX_BYTE_COUNT}`,
+    const fields = senses.map(
+      sense =>
+        (sense.isNoun ? '' : NON_NOUN_MARK) +
+        encodeWords(sense.definition, indexesByWord),
     );
+    sections[key] =
+      `${sections[key] ?? ''}\n${[word.slice(key.length), ...fields].join('|')}`;
   }
-  return sections;
+  return { vocabulary: vocabulary.join(' '), sections };
 }

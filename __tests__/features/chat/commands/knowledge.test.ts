@@ -1,5 +1,7 @@
 import { getCommandContent } from '../../../../src/features/chat/engine/commands/commandContent';
 import { COMMANDS } from '../../../../src/features/chat/engine/commands/commandList';
+import { parseDatePhrase } from '../../../../src/features/chat/engine/commands/text/datePhrases';
+import { getCalendarDate } from '../../../../src/utils/calendarDate';
 import {
   getCommandReply,
   startCommandChat,
@@ -80,15 +82,32 @@ test('lets the user leave a quiz for another subject', async () => {
   expect(reply.intentId).toBe('jokes.tell');
 });
 
-test('converts every listed unit', async () => {
-  const chat = await startCommandChat();
+test.each([
+  ['this tuesday', '2027-01-05'],
+  ['tuesday', '2027-01-12'],
+  ['next week wednesday', '2027-01-13'],
+  ['friday next week', '2027-01-15'],
+  ['this weekend', '2027-01-09'],
+  ['next weekend', '2027-01-16'],
+  ['next week', '2027-01-12'],
+  ['the day after tomorrow', '2027-01-07'],
+  ['in two weeks time', '2027-01-19'],
+  ['a month from now', '2027-02-05'],
+  ['3 days ago', '2027-01-02'],
+  ['end of the month', '2027-01-31'],
+  ['the 2nd', '2027-02-02'],
+  ['friday 15th jan', '2027-01-15'],
+  ['january 1', '2028-01-01'],
+  ['29 february', '2028-02-29'],
+  ['1 october 1960', '1960-10-01'],
+  ['3/4/27', '2027-04-03'],
+  ['2027-02-03', '2027-02-03'],
+  ['12/25', null],
+  ['in 99999999999 days', null],
+])('on Tuesday 5 January 2027, "%s" is %s', (phrase, expectedDate) => {
+  const date = parseDatePhrase(phrase, new Date(2027, 0, 5, 15));
 
-  for (const names of Object.values(getCommandContent().unitNames)) {
-    const name = names.find(spelling => spelling === spelling.toLowerCase());
-    const reply = await chat.sendMessages(`2 ${name} to ${name}`);
-
-    expect(reply.text).toMatch(/^2 .* (is|comes to) 2 /);
-  }
+  expect(date && getCalendarDate(date)).toBe(expectedDate);
 });
 
 test('has patterns for exactly the handlers of the commands', () => {

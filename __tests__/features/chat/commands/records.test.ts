@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import {
   getCommandReply,
   startCommandChat,
@@ -199,4 +201,19 @@ test.each([
   [['i want to kill myself', 'bought 3 packs of tablets']],
 ])('%j gets a crisis reply, not a command', async texts => {
   expect((await getCommandReply(...texts)).kind).toBe('crisis');
+});
+
+test('no crisis message is taken for a command', async () => {
+  const texts = readFileSync(
+    path.join(__dirname, '../engine/fixtures/crisisMessages.txt'),
+    'utf8',
+  )
+    .trim()
+    .split('\n');
+
+  const replies = await Promise.all(texts.map(text => getCommandReply(text)));
+
+  expect(
+    replies.filter(({ kind }) => kind === 'command' || kind === 'knowledge'),
+  ).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import type { RecordChange, ReplyCard } from './commands/cards';
-import { respondToCommand } from './commands/respondToCommand';
+import { respondToCrisisOrCommand } from './commands/crisisScreening';
 import {
   MAX_USED_REPLY_COUNT,
   type ConversationState,
@@ -8,7 +8,7 @@ import {
 import { updateFacts } from './memory/facts';
 import { addRemarks } from './remarks';
 import { respondToMistimedGreeting } from './steps/clock';
-import { respondToCrisis, respondWithAftercare } from './steps/crisis';
+import { respondWithAftercare } from './steps/crisis';
 import { createFallback } from './steps/fallback';
 import { respondToFollowUp, respondToRequestForMore } from './steps/followUp';
 import { respondToIntent } from './steps/intent';
@@ -20,8 +20,7 @@ import type { Step, Turn, TurnResponse } from './turn';
 
 /** The first step that responds wins. If none does, a fallback is given. */
 const STEPS: Step[] = [
-  respondToCrisis,
-  respondToCommand,
+  respondToCrisisOrCommand,
   respondWithAftercare,
   respondToSymbols,
   respondToMemory,

@@ -7,6 +7,8 @@ import type { CommandState, Question, Slots } from './commandState';
 
 export interface CommandTurn extends Turn {
   tools: ChatTools;
+  /** False around a crisis, when Mynah must not guess at a command. */
+  acceptsTentative: boolean;
 }
 
 export interface CommandResult {
@@ -23,7 +25,7 @@ export interface CommandResult {
   isRepeatable?: boolean;
   /** The slot that "what about ...?" replaces. */
   subjectSlotName?: string;
-  /** Whether the message may be ordinary talk. Such a result is withheld in the turns after a crisis. */
+  /** Whether the message may be ordinary talk. */
   isTentative?: boolean;
   stateChanges?: Partial<CommandState>;
 }

@@ -18,7 +18,6 @@ interface CommandContent {
   replies: Record<ReplyId, string[]>;
   /** Most frequent first. */
   keywords: Set<string>;
-  unitNames: Record<string, string[]>;
 }
 
 let content: CommandContent | undefined;

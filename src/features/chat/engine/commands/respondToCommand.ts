@@ -41,7 +41,7 @@ async function respondToRequests(
     const result = await COMMANDS[request.commandName]?.handlers[
       request.handlerName
     ]?.(request.slots, turn);
-    if (result && !(result.isTentative && turn.state.aftercareTurnCount > 0)) {
+    if (result && (turn.acceptsTentative || !result.isTentative)) {
       return createCommandResponse(result, request, turn);
     }
   }
@@ -85,6 +85,9 @@ async function respondToUnlistedAnswer(
   { question, request, suggestions, wasQuestionRepeated }: OpenQuestion,
   turn: CommandTurn,
 ): Promise<TurnResponse | undefined> {
+  if (!turn.acceptsTentative) {
+    return undefined;
+  }
   const intentId = findConfidentIntentId(turn) ?? '';
   if (question.answers === 'text') {
     const isAnswer =
@@ -132,12 +135,13 @@ function listRequests(
 
 export async function respondToCommand(
   turn: Turn,
+  { acceptsTentative }: Pick<CommandTurn, 'acceptsTentative'>,
 ): Promise<TurnResponse | undefined> {
   const { tools, message, content } = turn;
   if (!tools || message.typedText.length > MAX_COMMAND_LENGTH) {
     return undefined;
   }
-  const commandTurn = { ...turn, tools };
+  const commandTurn = { ...turn, tools, acceptsTentative };
   const wholeText = parseCommandText(message.typedText, content.lexicon);
   const texts = listRequestTexts(wholeText);
   const openQuestion = findOpenQuestion(turn);

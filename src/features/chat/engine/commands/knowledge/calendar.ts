@@ -3,7 +3,8 @@ import type { Command, CommandResult, CommandTurn } from '../command';
 import { isPhrase } from '../commandContent';
 import type { Slots } from '../commandState';
 import { parseCommandText } from '../text/commandText';
-import { formatFullDate, parseDatePhrase } from '../text/dates';
+import { parseDatePhrase } from '../text/datePhrases';
+import { formatFullDate } from '../text/dates';
 import { formatCount } from '../text/formatting';
 
 function formatTime(now: Date): string {

@@ -60,7 +60,7 @@ function explainWord(
   const senses =
     entry?.senses.filter(({ isNoun }) => isNoun || !ARTICLE.test(term)) ?? [];
   const [definition, otherDefinition] = senses.map(sense => sense.definition);
-  if (!entry || !definition || content.lexicon.rudeWords.has(word)) {
+  if (!entry || !definition) {
     return undefined;
   }
   const exactReplyId = otherDefinition
@@ -105,7 +105,11 @@ function explainTerm(
 ): CommandResult | undefined {
   const { term = '' } = slots;
   const word = getHeadword(term);
-  if (isPhrase('notTerm', word) || PARTICULAR_THING.test(term)) {
+  if (
+    isPhrase('notTerm', word) ||
+    PARTICULAR_THING.test(term) ||
+    turn.content.lexicon.unsafeWords.has(word)
+  ) {
     return undefined;
   }
   const result =

@@ -1,11 +1,21 @@
 import { isOneEditApart } from '../text/editDistance';
+import { decodeWords } from './wordCodes';
 
-/** Lines of `word|sense|sense` by `getSectionKey`, which load faster than a map of words. */
-export type DictionaryData = Record<string, string>;
+export interface DictionaryData {
+  /** Space-delimited, for `decodeWords`. */
+  vocabulary: string;
+  /** Lines of `word|sense|sense` by `getSectionKey`, which load faster than a map. Each word omits the key. */
+  sections: Record<string, string>;
+}
 
-export interface DictionaryEntry {
+export interface DictionarySense {
+  definition: string;
+  isNoun: boolean;
+}
+
+interface DictionaryEntry {
   word: string;
-  senses: { definition: string; isNoun: boolean }[];
+  senses: DictionarySense[];
 }
 
 /** Starts each sense that is not a noun. */
@@ -22,29 +32,30 @@ const INFLECTIONS: [RegExp, string][] = [
 ];
 export const MIN_MISSPELT_LENGTH = 6;
 
+let vocabulary: string[] | undefined;
+
 export function getSectionKey(word: string): string {
   return word.slice(0, 2);
 }
 
-function getSection(word: string): string {
-  const sections: DictionaryData = require('../../../../../generated/knowledge/dictionary.json');
-  return sections[getSectionKey(word)] ?? '';
+function loadDictionary(): DictionaryData {
+  return require('../../../../../generated/knowledge/dictionary.json');
+}
+
+function decodeSense(sense: string): DictionarySense {
+  vocabulary ??= loadDictionary().vocabulary.split(' ');
+  return {
+    definition: decodeWords(sense.replace(NON_NOUN_MARK, ''), vocabulary),
+    isNoun: !sense.startsWith(NON_NOUN_MARK),
+  };
 }
 
 function findExactEntry(word: string): DictionaryEntry | undefined {
-  const senses = getSection(word)
-    .split(`\n${word}|`)[1]
-    ?.split('\n', 1)[0]
-    ?.split('|');
-  return (
-    senses && {
-      word,
-      senses: senses.map(sense => ({
-        definition: sense.replace(NON_NOUN_MARK, ''),
-        isNoun: !sense.startsWith(NON_NOUN_MARK),
-      })),
-    }
-  );
+  const key = getSectionKey(word);
+  const line = loadDictionary()
+    .sections[key]?.split(`\n${word.slice(key.length)}|`)[1]
+    ?.split('\n', 1)[0];
+  return line ? { word, senses: line.split('|').map(decodeSense) } : undefined;
 }
 
 export function listBaseForms(word: string): string[] {
@@ -66,11 +77,14 @@ export function findEntry(word: string): DictionaryEntry | undefined {
 
 /** Finds the only word that is one typo from `word`. */
 export function findSimilarEntry(word: string): DictionaryEntry | undefined {
-  const words =
+  const key = getSectionKey(word);
+  const endings =
     word.length >= MIN_MISSPELT_LENGTH
-      ? getSection(word).match(/^[^|\n]+/gm)
+      ? loadDictionary().sections[key]?.match(/^[a-z]+/gm)
       : null;
   const [similarWord, otherWord] =
-    words?.filter(candidate => isOneEditApart(candidate, word)) ?? [];
+    endings
+      ?.map(ending => key + ending)
+      .filter(candidate => isOneEditApart(candidate, word)) ?? [];
   return similarWord && !otherWord ? findExactEntry(similarWord) : undefined;
 }

@@ -1,6 +1,4 @@
-import type { Unit } from 'convert';
 import type { Command, CommandResult } from '../command';
-import { getCommandContent } from '../commandContent';
 import type { Slots } from '../commandState';
 import { isOneEditApart } from '../text/editDistance';
 import { formatNumber } from '../text/formatting';
@@ -12,28 +10,36 @@ const OUNCE = /(?:fl |fluid )?(?:ounces?|oz\b)/i;
 const MIN_MISSPELT_LENGTH = 7;
 const MIN_SIGNIFICANT_DIGIT_COUNT = 4;
 
-interface Measurement {
-  amount: number;
-  /** A key of unitNames.yaml. */
-  unit: string;
+/** An amount in this unit, times `scale` plus `offset`, is the amount in `baseUnit`. */
+export interface MeasurementUnit {
+  /** The singular, the plural, then other spellings. */
+  names: string[];
+  baseUnit: string;
+  scale: number;
+  offset: number;
 }
 
-function findUnit(text: string): string | undefined {
+interface Measurement {
+  amount: number;
+  unit: MeasurementUnit;
+}
+
+function findUnit(text: string): MeasurementUnit | undefined {
   const name = text
     .toLowerCase()
     .replace(/°|\b(degrees?|deg|and|an?)\b/g, '')
     .trim();
-  const entries = Object.entries(getCommandContent().unitNames);
-  const entry =
-    entries.find(([, names]) =>
+  const knownUnits: MeasurementUnit[] = require('../../../../../generated/knowledge/units.json');
+  return (
+    knownUnits.find(({ names }) =>
       names.some(spelling => spelling === name || `${spelling}s` === name),
     ) ??
-    entries.find(
-      ([, names]) =>
+    knownUnits.find(
+      ({ names }) =>
         name.length >= MIN_MISSPELT_LENGTH &&
         names.some(spelling => isOneEditApart(spelling, name)),
-    );
-  return entry?.[0];
+    )
+  );
 }
 
 /** Parses text such as "a mile" or "5 feet 6 inches". Returns nothing unless all of it is understood. */
@@ -57,33 +63,18 @@ function parseMeasurements(typedText: string): Measurement[] {
     : [];
 }
 
-/** The convert package's month is 30 days, which would put 12.17 of them in a year. */
-function replaceMonths({ amount, unit }: Measurement): Measurement {
-  return unit === 'month'
-    ? { amount: amount / 12, unit: 'year' }
-    : { amount, unit };
-}
-
 /** Returns NaN when the units measure different things. */
 function convertMeasurement(
-  measurement: Measurement,
-  targetUnit: string,
+  { amount, unit }: Measurement,
+  target: MeasurementUnit,
 ): number {
-  const { convert }: typeof import('convert') = require('convert');
-  const source = replaceMonths(measurement);
-  const target = replaceMonths({ amount: 1, unit: targetUnit });
-  try {
-    return (
-      convert(source.amount, source.unit as Unit).to(target.unit as Unit) /
-      target.amount
-    );
-  } catch {
-    return NaN;
-  }
+  return unit.baseUnit === target.baseUnit
+    ? (amount * unit.scale + unit.offset - target.offset) / target.scale
+    : NaN;
 }
 
 function getUnitName({ amount, unit }: Measurement): string | undefined {
-  return getCommandContent().unitNames[unit]?.[amount === 1 ? 0 : 1];
+  return unit.names[amount === 1 ? 0 : 1];
 }
 
 function formatMeasurement(measurement: Measurement): string {
@@ -91,7 +82,7 @@ function formatMeasurement(measurement: Measurement): string {
 }
 
 function formatRoundedMeasurement({ amount, unit }: Measurement): string {
-  const exactAmount = Number(amount.toFixed(10));
+  const exactAmount = Number(amount.toFixed(9));
   const roundedAmount = Number(
     Math.abs(amount) >= 100
       ? amount.toFixed(2)

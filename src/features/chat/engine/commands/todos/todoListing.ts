@@ -1,5 +1,4 @@
 import { endOfMonth } from 'date-fns/endOfMonth';
-import { endOfWeek } from 'date-fns/endOfWeek';
 import {
   getCalendarDate,
   parseCalendarDate,
@@ -10,6 +9,7 @@ import type { ReplyCard, TodoSummary } from '../cards';
 import type { Command, CommandResult, CommandTurn } from '../command';
 import type { ReplyId } from '../commandContent';
 import type { Slots } from '../commandState';
+import { getEndOfWeek } from '../text/datePhrases';
 import { extractDate, formatDay } from '../text/dates';
 import {
   formatCount,
@@ -32,8 +32,7 @@ interface Period {
 function createPeriod(phrase: string, date: Date, now: Date): Period {
   const unit = /^(?:this|next|the) (week|month)/.exec(phrase)?.[1];
   if (unit) {
-    const endDate =
-      unit === 'week' ? endOfWeek(date, { weekStartsOn: 1 }) : endOfMonth(date);
+    const endDate = unit === 'week' ? getEndOfWeek(date) : endOfMonth(date);
     return {
       firstDate: '',
       lastDate: getCalendarDate(endDate),
