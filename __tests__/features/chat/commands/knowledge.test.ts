@@ -35,7 +35,7 @@ test.each([
   [['what money does japan use'], 'Japanese Yen'],
   [['what does ephemeral mean'], 'lasting a very short time'],
   [['what is a bear'], 'mammals'],
-  [['define definately'], 'If you mean “definitely”'],
+  [['define neccessary'], 'If you mean “necessary”'],
   [['define zxqv'], "isn't in my pocket dictionary"],
   [['John 3:16'], 'For God so loved the world'],
   [['what does 1 cor 13:4 say'], 'Love is patient'],

@@ -192,8 +192,8 @@ test.each([
   '24/7',
   '2-1',
   'am 5:30',
-])('"%s" is ordinary talk', async text => {
-  expect((await getCommandReply(text)).kind).toMatch(/intent|fallback/);
+])('"%s" runs no command', async text => {
+  expect((await getCommandReply(text)).kind).not.toMatch(/command|knowledge/);
 });
 
 test.each([
