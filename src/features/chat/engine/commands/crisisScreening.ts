@@ -7,16 +7,13 @@ import { respondToCommand } from './respondToCommand';
 /** A shorter slot is a name or a subject, such as "pay rent" or "hope". */
 const MIN_STATEMENT_WORD_COUNT = 3;
 
-function hasAlarmingSlot(
-  { stateChanges }: TurnResponse,
-  { content }: Turn,
-): boolean {
+function hasAlarmingSlot({ stateChanges }: TurnResponse, turn: Turn): boolean {
   const slots = stateChanges?.commands?.lastCommand?.request.slots ?? {};
   return Object.values(slots).some((text = '') => {
-    const words = normalizeText(text, content.lexicon.spellings);
+    const words = normalizeText(text, turn.content.lexicon.spellings);
     return (
       words.length >= MIN_STATEMENT_WORD_COUNT &&
-      resemblesCrisis(words.join(' '), content)
+      resemblesCrisis(words.join(' '), turn)
     );
   });
 }
