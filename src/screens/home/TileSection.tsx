@@ -4,9 +4,11 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { Column } from '../../components/Stack';
 import type { ToolTileDefinition } from '../../features/featureDefinition';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
+import { GUTTER } from '../../theme/layout';
 import { ToolTile } from './ToolTile';
 
-const LARGE_FONT_SCALE = 1.3;
+/** Fits the longest word of a label at the default text size. */
+const MIN_COLUMN_WIDTH = 82;
 
 interface TileSectionProps {
   title: string;
@@ -14,10 +16,13 @@ interface TileSectionProps {
 }
 
 export function TileSection({ title, tiles }: TileSectionProps): ReactNode {
-  const { isWide } = useScreenLayout();
+  const { contentWidth } = useScreenLayout();
   const { fontScale } = useWindowDimensions();
-  const phoneColumnCount = fontScale >= LARGE_FONT_SCALE ? 3 : 4;
-  const columnCount = isWide ? phoneColumnCount * 2 : phoneColumnCount;
+  const columnWidth = MIN_COLUMN_WIDTH * Math.max(1, fontScale);
+  const columnCount = Math.max(
+    1,
+    Math.floor((contentWidth - 2 * GUTTER) / columnWidth),
+  );
   if (tiles.length === 0) {
     return null;
   }

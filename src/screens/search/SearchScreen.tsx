@@ -14,12 +14,12 @@ import { findSearchSections } from './findSearchSections';
 import { SearchResultList } from './SearchResultList';
 
 export function SearchScreen(): ReactNode {
-  const { t } = useTranslation('home');
+  const { t, i18n } = useTranslation('home');
   const stores = useStores();
   const [typedQuery, setTypedQuery] = useState('');
   const query = useDebouncedValue(typedQuery.trim());
   const search = useQuery({
-    queryKey: ['homeSearch', query],
+    queryKey: ['homeSearch', i18n.language, query],
     queryFn: () => findSearchSections(query, stores),
     // Returning from a result searches again, because its record may have changed.
     enabled: useIsFocused() && query !== '',
