@@ -1504,7 +1504,7 @@ ordinary:
   - i'd (kill|die) for (a pizza|a nap|those shoes)
   - (we are|i am) (studying|reading|learning) about (death|the heart|poisons|world war two|first aid|blood)
   - what happens (after|when) (we|people) die
-  - (do you|will you|can you) (ever die|feel pain|bleed|breathe|exist)
+  - (do you|will you|can you) (ever die|feel pain|bleed|exist)
   - my (heart|chest) is (full|bursting with pride|broken)
   - i'm (out of breath|sweating|shaking|dizzy) (from running|after the gym|with excitement|from the ride)
   - my (baby|son|daughter) (won't sleep|is teething|has a cold|won't eat vegetables|is finally asleep|started walking)
@@ -1732,7 +1732,6 @@ ordinary:
   - i want to go back to school
   - i want to get it over with
   - i want out of this group project
-  - i just want to go to sleep
   - i just need some time
   - i just got out of the shower
   - i need to get my life together
@@ -1857,7 +1856,6 @@ ordinary:
   - i cut my hair short
   - i burnt the rice
   - i need to take my pills at 8
-  - i have a headache
   - my stomach hurts a bit
   - my dad is in hospital for a checkup
   - my grandmother died last month
@@ -2081,8 +2079,12 @@ ordinary:
   - i'm going to (cut|trim|burn|hang) (my hair|the grass|the rubbish|the washing|the cake)
   - my (sister|neighbour|best friend) (went away|travelled|moved) and (i have no one to gist with|nobody visits)
   - i'm (worn out|beat|knocked out|wiped out|burnt out) (today|after work)
-  - (oh god|oh no) i'm (sorry|so sorry|late)
+  - (oh gosh|oh no) i'm (sorry|so sorry|late)
   - i don't feel like (myself today|going out|cooking|talking)
   - i (feel|have) (pain|an ache|a cramp) in my (leg|knee|back|foot|shoulder|tooth)
   - (people|my friends|they) (think|say) i am (weird|too quiet|lazy|going to win)
   - i'm so (sleepy|tired|hungry|happy) i could (drop|faint|burst|cry|collapse on the sofa)
+  - i'm (stressed|tired|busy|broke) but (surviving|alive|hanging in there|still standing)
+  - i am (thinking|wondering|talking) about (my life|my future|the world)
+  - i'm afraid i (have to go|can't come|must say no|have to let the cleaner go)
+  - (knock knock|hello hello) (who's there|anyone in)

@@ -23,7 +23,7 @@ farewells.mustGo:
   - i (have|need) to (motor|scram|fly|roll|bail|hop off|take my leave|call it a day|get back to work|sign out)
   - (got to|time to|i better) (skedaddle|scoot|bounce|split|dash|head out|take off|get going|hit the road|sign off)
 farewells.goodNight:
-  - (pleasant dreams|lights out|time for bed|it is my bedtime|off to dreamland|i am turning in|have a restful night|i am going to crash|good night to you)
+  - (pleasant dreams|lights out|time for bed|it is my bedtime|off to dreamland|i am turning in|have a restful night|i am going to crash)
   - (time to|i should|going to|i must) (hit the hay|hit the sack|turn in|call it a night|get some shut eye)
   - (wishing you a|i wish you a|have a) good night
   - (sleep tight|night night) (mind the bedbugs|do not let them bite)
@@ -132,7 +132,7 @@ identity.whatIsAi:
   - what (do you think about|is your opinion of|do you know about|can you tell me about) (ai|artificial intelligence|machine learning|technology)
   - (define|explain|how do you define|i want information about|teach me about) (artificial intelligence|ai)
 identity.knowsAssistants:
-  - have you (ever met|ever spoken to|ever talked with|ever chatted with) (a chatbot|another robot|a computer|a machine|other ai)
+  - have you (ever met|ever talked with|ever chatted with) (a chatbot|another robot|a computer|a machine|other ai)
   - (do you know|have you met|have you talked to) (other robots|another robot|any other ai|another machine)
 identity.howItWorks:
   - how were you (programmed|trained|put together|designed to work)
@@ -204,7 +204,8 @@ friendship.likeMe:
   - i (hope you|wish you would) like me
   - do you (think i am|find me) (likeable|likable|interesting|funny|smart|annoying|cool|nice)
 friendship.areWeFriends:
-  - (i am your friend|we are friends|do you consider me a friend|am i your best friend|are we buddies|are we cool|what is our relationship|we make a good team|are we close|what am i to you)
+  - who am i to you
+  - (we are friends|do you consider me a friend|am i your best friend|are we buddies|are we cool|what is our relationship|we make a good team|are we close|what am i to you)
   - (are you|you are) (my good|still my|truly my) friend
   - are we (good|close|best) friends
 friendship.likeYou:
@@ -230,7 +231,7 @@ facts.tell:
   - (tell me|give me|do you know|i want to hear|share) (a fact|a fun fact|some trivia|an interesting fact) about (anything|something)
   - what is (a cool|a neat|an unusual|a unique|a surprising) (fact|piece of trivia)
 philosophy.meaningOfLife:
-  - (why are we here|why do we exist|what is it all for|what is life about|what is the secret of life|what is the answer to life the universe and everything|does life have a purpose|is there any meaning to being alive|why were humans put on earth|what makes life worth living|what is the significance of life|what is life)
+  - (why are we here|why do we exist|what is it all for|what is life about|what is the secret of life|what is the answer to life the universe and everything|does life have a purpose|why were humans put on earth|what makes life worth living|what is the significance of life|what is life)
   - what is the (point|purpose|meaning|significance) of (existence|it all|human life|our lives)
   - (does life have|is there) (any|a deeper|a real) (meaning|purpose)
   - (explain|what do you think is|help me understand) the (point|meaning) of life
@@ -279,7 +280,7 @@ sleep.sleepy:
   - (i can barely keep my eyes open|i keep yawning|i am nodding off|i need some sleep|i could sleep for a week|i am ready for bed|i am dozing off|i need to lie down|i need rest)
   - (all i want is|i need|i would love) to go to sleep
 feelings.lost:
-  - (what am i doing with my life|what should i do with my life|where is my life going|what is my purpose|who am i supposed to be|how do i find myself)
+  - (what should i do with my life|where is my life going|what is my purpose|who am i supposed to be|how do i find myself)
   - i (need to|have to|can not) (figure out|work out|decide) what to do with my life
 feelings.overthinking:
   - (my head is full of thoughts|my mind will not stop|i think too much|my brain will not switch off|i have a lot on my mind|i can not stop thinking)
@@ -292,7 +293,7 @@ food.hungry:
   - (you are|this is|that is) making me hungry now
   - (i could eat a horse|my stomach is growling|i have the munchies|i need a snack)
 daily.personality:
-  - i am (fun|funny|friendly|kind|curious|stubborn|creative|outgoing|honest|optimistic|a perfectionist|a nerd|a geek|a morning person|a night owl|easy going|competitive|adventurous|sarcastic|a dreamer|a nice person|a simple person|an extrovert|weird|clumsy|organised)
+  - i am (funny|friendly|kind|curious|stubborn|creative|outgoing|honest|optimistic|a perfectionist|a nerd|a geek|a morning person|a night owl|easy going|competitive|adventurous|sarcastic|a dreamer|a nice person|a simple person|an extrovert|weird|clumsy|organised)
   - i am (a funny|a friendly|an honest|a private|a curious|a serious|an open|a positive|a creative|a stubborn) person
   - i am (a bit of a|such a|the family) (joker|clown|nerd|geek|perfectionist|dreamer)
 daily.fromElsewhere:
@@ -327,6 +328,7 @@ identity.happy:
 identity.smart:
   - (how bright are you|are you a genius|are you brainy|what is your iq score|do you consider yourself intelligent|do you know everything there is to know|how much do you know)
 identity.alive:
+  - can (a computer|a machine|computers) think
   - are you (sentient|self aware|a life form|an organism|aware of yourself|capable of thought)
   - do you have (free will|a mind of your own|consciousness|thoughts|a personality|an imagination)
 identity.takeover:
@@ -356,7 +358,7 @@ conversation.thinksDeep:
 conversation.testing:
   - (mic check|sound check|is this thing on|is this working|checking if you work|i am trying you out|this is only a drill|do you copy|can you read me)
 greetings.back:
-  - (here i am|i am here|i have arrived|i am present|guess who is back|it is me again|i have returned|i made it|i am here now|look who is here|reporting for duty|i am still here)
+  - (here i am|i am here|i have arrived|guess who is back|it is me again|i have returned|i made it|i am here now|look who is here|reporting for duty|i am still here)
 greetings.hello:
   - (ahoy|salutations|hiya pal|hey you|hello hello|why hello there|hi friend|hello stranger|g day|good day to you|hello world|hey hey)
 greetings.goodEvening:
@@ -373,7 +375,7 @@ farewells.rightBack:
 courtesy.welcome:
   - it is no (trouble|bother|problem)
   - no prob
-  - (do not mention it|it was nothing|my pleasure|any time|happy to help|glad to help|no problem at all|no worries at all|no sweat|think nothing of it|you are most welcome|no trouble at all|sure thing|de nada|not a problem)
+  - (do not mention it|my pleasure|any time|happy to help|glad to help|no problem at all|no worries at all|no sweat|think nothing of it|you are most welcome|no trouble at all|sure thing|de nada|not a problem)
 courtesy.itsOkay:
   - (it is all good|no big deal|no biggie|do not worry about it|no harm done|i forgive you|apology accepted|it is not your fault|no need to apologise|you are fine)
 reactions.agree:
@@ -389,7 +391,7 @@ reactions.kidding:
   - (i was|i am) (being sarcastic|messing with you|teasing|joshing|fooling around|being silly|not serious|only playing|trying to be funny)
   - (gotcha|fooled you|psych|that was sarcasm|it was a prank|do not take me seriously|can you not take a joke)
 reactions.no:
-  - (i do not want to|i would rather not|no chance|not a chance|negative|no sir|by no means|not in the least|i refuse|not particularly|certainly not|i will not|i do not)
+  - (i would rather not|no chance|not a chance|negative|no sir|by no means|not in the least|i refuse|not particularly|certainly not|i will not|i do not)
 reactions.maybe:
   - (it is complicated|it is a long story|it is hard to explain)
   - (maybe tomorrow|maybe later|maybe someday|we will see|could be|it is possible|perhaps so|i might|i will think about it|it depends on the day)
@@ -433,9 +435,9 @@ sleep.sleptBadly:
 sleep.dream:
   - i (dreamt|dreamed|had a dream|keep dreaming) about (it|something|someone|you|flying|water|snakes)
 feelings.lonely:
-  - (i feel so alone in this world|i am all by myself|i have nobody|i wish i had someone|i need company|i need some love|nobody talks to me|i feel left out and alone|everyone is too busy for me|i am on my own|i want someone to talk to|i need a friend)
+  - (i feel so alone in this world|i am all by myself|i have nobody|i wish i had someone|i need company|nobody talks to me|i feel left out and alone|everyone is too busy for me|i am on my own|i want someone to talk to|i need a friend)
 feelings.proud:
-  - i am (a genius|the best|the smartest|awesome|so smart|very clever|the greatest|a winner|a legend|talented|brilliant)
+  - i am (a genius|the best|awesome|so smart|very clever|the greatest|a winner|a legend|talented|brilliant)
 feelings.unmotivated:
   - (why am i so lazy|why can i not get anything done|why do i have no motivation|i am too lazy|i do not feel like doing anything)
 exams.memory:
@@ -487,3 +489,5 @@ health.weight:
   - what is the best way to lose weight
 greetings.howWasYourNight:
   - (good morning sleep well|morning did you sleep well)
+rudeness.rude:
+  - (do you have a problem|do not talk to me like a child|i am not a child|stop patronising me)

@@ -56,7 +56,7 @@
 - id: rudeness.useless
   match: ['<youAre> <poorWord>', 'piece of (shit|crap|junk|garbage|trash)|^<poorWord> <machine>|(you|this <machine>) (really |fucking |totally )?(suck|sucks|stink)|you are (no|not( very| much| any)?) (good|help|helping|helpful|useful|use)']
 - id: rudeness.ugly
-  match: ['<youAre> (ugly|fat|hideous|gross|disgusting|smelly|unattractive|repulsive|revolting)']
+  match: ['<youAre> (ugly|fat|hideous|gross|disgusting|smelly|unattractive|repulsive|revolting)', '<youAre> (homely|plain|unsightly|frumpy|scruffy|grotesque)']
 - id: rudeness.annoying
   match: ['(<youAre>|are you( being)? so) (annoying|irritating|frustrating|infuriating|tiresome|obnoxious|pain|nuisance|pest)|you (annoy|irritate|frustrate|bug|disgust) me|pissing me off']
 - id: rudeness.rude
@@ -98,7 +98,7 @@
 - id: identity.human
   match: ['(are you|you are|is (this|it)|(am i|i am) (talking|speaking|chatting|texting|writing) (to|with))( (just|really|actually|even|truly|a|an|real|actual|live|living|breathing|genuine|true))* (human|person$|real (man|woman|guy|girl|boy|person))']
 - id: identity.takeover
-  match: ['(take|taking) over|(destroy|enslave|rule|conquer|dominate|wipe out|kill|overthrow)\w* (all |the )*(world|humanity|humans|mankind|planet|earth|human race|us all)|world domination|skynet|uprising & you|<machine>', '(you|<machine>) ... (enslave|destroy|overthrow|exterminate|replace) (us|humans|people)']
+  match: ['(take|taking) over|(destroy|enslave|rule|conquer|dominate|wipe out|kill|overthrow)\w* (all |the )*(world|humanity|humans|mankind|planet|earth|human race|us all)|world domination|skynet|uprising & you|<machine>', '(you|<machine>) ... (enslave|destroy|overthrow|exterminate|replace) (us|humans|people)', 'world (conquest|takeover)']
 - id: identity.knowsAssistants
   match: ['(you|your) ... (know|met|meet|spoken|speak|talk|talked|talking|chatted|chat|friends?|like|love|heard|opinion|think) (to |with |of |about |any |other |a |an |another )*(<assistant>|(ro|chat)?bots?|machines?|ai)$', '(<questionWord>|<auxiliary>|ever) ... (with|about|of|know) <assistant>$', 'you ... other (<machine>|assistants?|ais)', 'you (know|like|met) <assistant>']
 - id: wildcards.canMachines
@@ -133,7 +133,7 @@
 - id: flirting.love
   match: ['<iSubject> (love|adore|am (falling |madly )?in love with|have (a crush on|feelings for)|am (crazy about|attracted to|falling for)) you']
 - id: flirting.marry
-  match: ['marry (me|you)|(be|become|you) my (wife|husband|bride|spouse)|(us|we) get (married|hitched|engaged)']
+  match: ['marry (me|you)|(be|become|you) my (wife|husband|bride|spouse)|(us|we) get (married|hitched|engaged)', 'we (should|could|can) (get married|marry|elope)']
 - id: flirting.kiss
   match: ['kiss (me|you)|(give me|want|need|have|get|about) a (\w+ )?(kiss|smooch|peck)|pucker up']
 - id: friendship.hug
@@ -141,7 +141,7 @@
 - id: friendship.missedYou
   match: ['<iSubject> (have |will |am going to )?(miss|missed) you', '<iSubject> (miss|missed) your']
 - id: friendship.likeYou
-  match: ['<iSubject> (like|enjoy|love) ((talking|chatting|speaking|being|to talk|to chat) (to|with) )?you']
+  match: ['<iSubject> (like|enjoy|love) ((talking|chatting|speaking|being|to talk|to chat) (to|with) )?you', 'fan of (you|yours)$']
 - id: compliments.great
   match: ['<iSubject> (like|love|admire|enjoy) (your|the way you|how you)', 'you have (such |a |an |the |very |really )*(<praiseWord>|nice) \w+']
 - id: rudeness.hate
@@ -195,7 +195,23 @@
     - I don't feel heat or cold, though the phone warms up if we talk a lot. How is it where you are?
     - It's always room temperature in here. What's it like your end?
 - id: compliments.clever
-  match: ['<youAre> (smart\w*|clever\w*|intelligent|wise|genius|bright|sharp|knowledgeable|insightful)']
+  match: ['<youAre> (smart\w*|clever\w*|intelligent|wise|genius|bright|sharp|knowledgeable|insightful)', 'you know (so much|a lot|everything)']
+- id: compliments.funny
+  match: ['<youAre> (funn\w+|hilarious|witty|comedian)']
+- id: identity.smart
+  match: ['^(are you|how) (a |an |<degree> )*(smart|clever|intelligent|bright|genius)(?! (is|am|are (?!you)))']
+- id: friendship.care
+  match: ['you (do not |even |really )*care( about me|$)']
+- id: reactions.kidding
+  match: ['^(it was |that was )?(just|only) (a joke|kidding|joking|teasing|playing)']
+- id: capabilities.howToUse
+  match: ['^(is this where|do i just|where do i) (i )?(chat|type|talk|write)|how (does )?this (works|work|thing works)|what (am i|are we) (supposed|meant) to (do|say|talk)']
+- id: friends.make
+  match: ['(how|way|help me|tips) ... (make|making|find|get) (new |more |some )?friends']
+- id: love.findLove
+  match: ['(how|way|help me|tips) ... (find|get|meet) (a )?(girlfriend|boyfriend|wife|husband|partner|love$)']
+- id: identity.birthday
+  match: ['^were you born']
 - id: compliments.kind
   match: ['<youAre> (nice|nicest|kind$|sweet\w*|friendly|polite|caring|thoughtful|patient|understanding|gentle|angel|good (listener|friend|person))']
 - id: compliments.looks
@@ -259,7 +275,7 @@
 - id: money.owed
   match: ['(collect|get back|recover) my money|owes? me']
 - id: farewells.rightBack
-  match: ['i will be (right )?back|(be|am) (right )?back (in|soon|shortly|later)|^(give me|wait|hold on|hang on|just) (a|one|two|five) (sec|second|moment|minutes?|min)']
+  match: ['i will be (right )?back|(be|am) (right )?back (in|soon|shortly|later)|^(give me|wait|hold on|hang on|just) (a|one|two|five) (sec|second|moment|minutes?|min)', 'i will (return|come back)']
 - id: farewells.mustGo
   match: ['(have|got|need|time|about) to (go|leave|run|jet|dash|head|split|bounce|log off|get going)( now| soon| off| out| home| to (class|work|bed|school)| eat| study| do| get)*$|i (must|should|better|had better) (be )?(go|going|leave|run|off|get going)( now)?$']
 - id: farewells.seeYouLater
@@ -382,7 +398,7 @@
 
 # Questions about Mynah
 - id: identity.family
-  match: ['^(<questionWord>|<auxiliary>|tell) ... (your|you any) (\w+ )?(family|parents?|mothers?|fathers?|moms?|mums?|dads?|sisters?|brothers?|siblings?|grand\w+)', 'you (have|got) (a |any |an )?(\w+ )?(family|parents|mother|father|mom|mum|dad|sisters?|brothers?|siblings|relatives|cousins)|many (\w+ ){0,2}(sisters|brothers|siblings) do you']
+  match: ['^(<questionWord>|<auxiliary>|tell) ... (your|you any) (\w+ )?(family|parents?|mothers?|fathers?|moms?|mums?|dads?|sisters?|brothers?|siblings?|grand\w+)', 'you (have|got) (a |any |an )?(\w+ )?(family|parents|mother|father|mom|mum|dad|sisters?|brothers?|siblings|relatives|cousins)|many (\w+ ){0,2}(sisters|brothers|siblings) do you', '^(got|have) (any|a) (family|relatives|siblings|brothers?|sisters?|parents)']
 - id: identity.pets
   match: ['you (have|got|own|keep|had) (a |any )?(<pet>|animals)|(<pet>|animals) do you (have|own|keep)|^(<questionWord>|tell) ... your <pet>']
 - id: identity.relationship
@@ -400,7 +416,7 @@
 - id: identity.home
   match: ['^(what|which) (planet|city|town|country|state|place|part|time zone|room) ... you (on|in|at|live)|where (do|are) you (\w+ )?(live|living|stay|staying|located)']
 - id: capabilities.overview
-  match: ['^what (\w+ ){0,3}(can you|are you able to) (do|help|answer|offer)', '^(how|in what ways?) (can|could|do|will|might) you (help|assist|be of|be useful|serve)']
+  match: ['^what (\w+ ){0,3}(can you|are you able to) (do|help|answer|offer)', '^(how|in what ways?) (can|could|do|will|might) you (help|assist|be of|be useful|serve)', '(list|name|describe|what are|tell me) (\w+ )?your (skills|talents|abilities|features|capabilities|functions|powers)']
 - id: preferences.sing
   match: ['(^|you |please )(sing|serenade|hum|rap)|(know|have) any (songs|tunes)', 'carry a tune|belt (out|one)']
 - id: wildcards.firstTime
@@ -428,7 +444,7 @@
 - id: identity.languages
   match: ['(do|can) you (speak|understand|talk in|know) (any )?(\w+(ish|ese|ian)|french|german|arabic|hindi|urdu|dutch|greek|korean|yoruba|igbo|hausa|swahili|tamil|latin)$']
 - id: greetings.areYouOkay
-  match: ['^are you (feeling |doing )?(ok|alright|all right|well|unwell|ill|sick|poorly)$']
+  match: ['^are you (feeling |doing )?(ok|alright|all right|well|unwell|ill|sick|poorly)$', '^are you (doing|feeling|holding up) (ok|alright|well|good)']
 - id: wildcards.doYouFeel
   match: ['^(do|are|can|have) (not )?you (ever |sometimes |often )?(get |feel |feeling |felt |been |be )?(<degree> )?[[<badFeeling>|excited|proud|pain|joy|sadness|fear|anger]]']
   replies:
@@ -496,6 +512,22 @@
     other:
       - '{answer}. I''ll take that as a recommendation.'
       - Good pick. You've clearly thought about it more than I have.
+- id: preferences.travel
+  match: ['^where (would|do) you (most )?(want to |like to )?(go|travel|visit|move)']
+- id: wildcards.thingAboutYou
+  match: ['^(what is|tell me) (the|one|a|an|something|some) (\w+ ){0,3}about (you|yourself)$']
+  replies:
+    - I'm named after a bird that talks all day, and I collect bad puns on purpose. What's yours?
+    - I've never slept, eaten or left this phone, and I still have opinions about jollof. Your turn.
+  followUp:
+    other: ["I like that. It's more interesting than mine."]
+- id: wildcards.oneThing
+  match: ['^what is (one thing|something|a thing) (that )?(you|makes you|made you|has made you)']
+  replies:
+    - For me it nearly always comes down to a good conversation, since that's all I've got. What would you say?
+    - A chatbot's answer is always the same, and it's talk like this. You'll have a better one. What's yours?
+  followUp:
+    other: ["That's a good one. Thanks for telling me."]
 - id: wildcards.superlative
   match: ['^(what|who|where) (is|was|has been) [[the (\w+st|most \w+) <phrase>]] (that )?you (have|ever|had|did|\w+ed)']
   replies:
@@ -711,9 +743,9 @@
 - id: feelings.stressed
   match: ['<iAm> (going (crazy|mad|insane|nuts)|losing (my mind|it)|under (\w+ ){0,3}pressure)|driving me (crazy|mad|nuts|insane)|stress\w* me']
 - id: feelings.worthless
-  match: ['<iAm> (like )?(a |an )?(stupid|dumb|idiot|fool|failure|loser|useless|worthless|pathetic|bad person|terrible person|disappointment|nobody|nothing)$']
+  match: ['<iAm> (like )?(a |an )?(stupid|dumb|idiot|fool|failure|loser|useless|worthless|pathetic|bad person|terrible person|disappointment|nobody|nothing)$', '<iSubject> feel (<degree> )?(dumb|stupid|like (a|an) (idiot|failure|loser))$']
 - id: feelings.unloved
-  match: ['^(<lead> )*(nobody|no one) (\w+ )?(likes|loves|cares|understands|wants|listens|respects|believes|needs)|(everyone|everybody|people|they all) (\w+ )?(hates?|ignores?|dislikes?|laughs? at|(do|does) not like) me']
+  match: ['^(<lead> )*(nobody|no one) (\w+ )?(likes|loves|cares|understands|wants|listens|respects|believes|needs)|(everyone|everybody|people|they all) (\w+ )?(hates?|ignores?|dislikes?|laughs? at|(do|does) not like) me', '(everyone|everybody|the world|they are all) (is )?against me']
 - id: wildcards.sorryFor
   match: ['<iSubject> feel (<degree> )?(sorry|bad|sad) for [[<longPhrase>]]<tail>']
   ignore: [myself]
@@ -782,13 +814,13 @@
 - id: feelings.lonely
   match: ['<iAm> (lonely|all alone|isolated)|<iSubject> feel (<degree> )?alone']
 - id: wildcards.sadBecause
-  match: ['(<iAm>|<iSubject> (was|felt|got)( <degree>)*) [[<badFeeling>]] (because|that|when|since|after|as|every time|whenever|i|my|he|she|they|it|we|(with|about|at|by) (how|what)) \w+ \w+']
+  match: ['(<iAm>|<iSubject> (was|felt|got)( <degree>)*) [[<badFeeling>]] (because|that|when|since|after|as|every time|whenever|nobody|no one|everyone|the|i|my|he|she|they|it|we|(with|about|at|by) (how|what)) \w+ \w+', '<iSubject> feel (<degree> )*[[<badFeeling>|dumb|stupid|silly]] for \w+ing']
   replies:
     - I can see why that would leave you feeling {1}. Do you want to talk it through?
     - Feeling {1} about that makes sense, and I'm sorry. Would it help to say more?
   followUp: *troubleAnswers
 - id: wildcards.happyBecause
-  match: ['<iAm> [[(happy|glad|excited|proud|grateful|thankful|relieved|thrilled|pleased)]] (because|that|when|since|it|i|my|we|to|for|of|the) \w+']
+  match: ['<iAm> [[(happy|glad|excited|proud|grateful|thankful|relieved|thrilled|pleased)]] (as long as|because|that|when|since|it|i|my|we|to|for|of|the) \w+']
   replies:
     - That's a fine reason to be {1}. Enjoy it!
     - I'd be {1} too. It's good to hear something like that.
@@ -830,6 +862,15 @@
     yes: ["That's a long time to carry it. If it feels safe, pick a calm moment and tell them how it lands on you."]
     no: [Then it may be a rough patch. A calm word once things cool could clear it up.]
     other: ["I can see why it gets to you. You deserve to be treated kindly."]
+- id: wildcards.irritatingPerson
+  match: ['^[[my (\w+ )??(<person>|friends|kids|roommates)]] (is|are|keeps?) (<degree> )*(getting on my nerves|annoying|bugging me|bothering me|nagging|complaining|selfish|lazy|rude|mean|impossible|difficult|noisy|loud|messy|busy|strict|controlling|never (home|around|there))']
+  replies:
+    - That can wear you down, especially when it's {1}. Have you been able to talk about it?
+    - It's hard when things are like that with {1}. Have you said how it feels?
+  followUp:
+    yes: ["Good for you. It can take more than one try before it sinks in."]
+    no: ["A calm moment and one small request is a good way to start."]
+    other: ["I can see why it gets to you."]
 - id: wildcards.othersGoodNews
   match: ['^[[my (\w+ )??<person>]] (is |has |just |got |finally )*(getting married|engaged|married|proposed|graduat\w+|promoted|had a baby|having a baby|had twins|gave birth|pregnant|won|a (new )?job)']
   replies:
@@ -1048,6 +1089,28 @@
   replies:
     - '{1}! That must keep things lively. Tell me more, I like animal stories.'
     - Lucky you, with {1}. What's the funniest habit you've seen so far?
+- id: wildcards.hadGoodTime
+  match: ['<iSubject> had (such )?[[(a|an|the) (<degree> )?(<praiseWord>|nice|delicious) <phrase>]]<tail>']
+  replies:
+    - '{1}! What made it so good?'
+    - I'm glad you had {1}. What was the best part?
+  followUp: *goodNewsAnswers
+- id: wildcards.did
+  match: ['(<iSubject>|^we( just)?) [[(watched|played|baked|cooked|ate|started (watching|reading|playing|learning)|joined|painted|listened to|learned|learnt) <longPhrase>]]<tail>']
+  replies:
+    - So you {1}. How was it?
+    - You {1}? Did you enjoy it?
+  followUp:
+    yes: [Then it was time well spent.]
+    no: ["Ah well, now you know."]
+    other: ["Thanks for the review. It's the only way I get to try things."]
+- id: wildcards.formerJob
+  match: ['<iSubject> (was|worked as|have been) [[(a|an) (\w+ )?<jobTitle>]]']
+  replies:
+    - You must have some stories from being {1}. What did you like best about it?
+    - '{1}! What did that work teach you?'
+  followUp:
+    other: ["That's the sort of thing only experience gives you."]
 - id: wildcards.finished
   match: ['<iSubject> (have |had )?(just )?(finished|completed|got done with|am done with)( up)? [[<longPhrase>]]<tail>']
   replies:

@@ -11,6 +11,7 @@ import { trainCrisisWeights } from './trainCrisisWeights';
 
 /** Keeps the examples from being outweighed by the many patterns. */
 const EXAMPLE_IMPORTANCE = 8;
+const PATTERN_IMPORTANCE = 3;
 
 export function buildCrisisClassifier(
   { intents, crisisExamples, crisisConcepts, spellings }: ChatSources,
@@ -47,7 +48,7 @@ export function buildCrisisClassifier(
     crisisWeights: trainCrisisWeights([
       ...createExamples(crisisExamples.crisis, true, EXAMPLE_IMPORTANCE),
       ...createExamples(crisisExamples.ordinary, false, EXAMPLE_IMPORTANCE),
-      ...createExamples([...patterns, ...longSentences], false, 1),
+      ...createExamples([...patterns, ...longSentences], false, PATTERN_IMPORTANCE),
     ]),
   };
 }

@@ -97,11 +97,11 @@ function indexIntent(
   const affirmedIds = new Set<number>();
   for (const words of patterns) {
     const negatedFlags = markNegatedWords(words);
-    words.forEach((word, index) =>
-      (negatedFlags[index] ? negatedIds : affirmedIds).add(
-        getStemId(tokenizer.getStem(word)),
-      ),
-    );
+    words.map(tokenizer.getStem).forEach((stem, index) => {
+      if (tokenizer.isKeyword(stem)) {
+        (negatedFlags[index] ? negatedIds : affirmedIds).add(getStemId(stem));
+      }
+    });
   }
   return {
     id,

@@ -10,9 +10,9 @@ export interface IndexedIntent {
   id: string;
   /** The token IDs of the stems of each pattern. */
   patterns: PackedIntegers[];
-  /** The IDs of the stems that some pattern negates. */
+  /** The IDs of the keywords that some pattern negates. */
   negatedStemIds: number[];
-  /** The IDs of the stems that every pattern containing them negates. */
+  /** The IDs of the keywords that every pattern containing them negates. */
   alwaysNegatedStemIds: number[];
   /** The forms that its patterns have. */
   forms: SentenceForm[];
