@@ -29,18 +29,33 @@ interface CsvTableOptions {
 
 // Excel reads a CSV file as UTF-8 only when it starts with a byte-order mark.
 const BYTE_ORDER_MARK = '\uFEFF';
-// Text that a spreadsheet would alter: a formula, or digits that would lose a leading
-// zero or be shown with an exponent. Leading apostrophes match so that escaping is reversible.
-const UNSAFE_TEXT_PATTERN = /^'*(?:[=+\-@\t\r]|0\d+$|\d{12,}$)/;
+// Leading apostrophes match so that escaping is reversible.
+const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
+// A phone number or code, from which a spreadsheet would drop the plus sign, leading zeros or last digits.
+const NUMERIC_CODE_PATTERN = /^(?:\+\d[\d ()-]{6,}|0\d+|\d{12,})$/;
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 20;
 
-/** A string that a spreadsheet would alter gets a leading apostrophe. Pass numbers as numbers. */
+/** Strings stay text in a spreadsheet, so pass numbers as numbers. */
 export function formatCsv(rows: CsvRow[]): string {
   return (
     BYTE_ORDER_MARK +
-    Papa.unparse(rows, { escapeFormulae: UNSAFE_TEXT_PATTERN })
+    Papa.unparse(
+      rows.map(row => row.map(escapeCell)),
+      { quotes: cell => typeof cell === 'string' && /^['\t]/.test(cell) },
+    )
   );
+}
+
+/** A spreadsheet shows the apostrophe of a CSV cell. A tab is invisible, and readers trim it. */
+function escapeCell(cell: string | number): string | number {
+  if (typeof cell !== 'string') {
+    return cell;
+  }
+  if (NUMERIC_CODE_PATTERN.test(cell)) {
+    return `\t${cell}`;
+  }
+  return FORMULA_PATTERN.test(cell) ? `'${cell}` : cell;
 }
 
 export function shareCsv(
@@ -114,7 +129,7 @@ function parseRows(
 }
 
 function unescapeCell(cell: string): string {
-  return cell.startsWith("'") && UNSAFE_TEXT_PATTERN.test(cell)
+  return cell.startsWith("'") && FORMULA_PATTERN.test(cell)
     ? cell.slice(1)
     : cell;
 }
