@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { i18n } from '../../i18n/i18n';
 import { parseDecimal } from '../../utils/parseDecimal';
+import { formatCostInput, listCostReadings } from './costInput';
 import { hasSupportedPrecision, MAX_FRACTION_DIGITS } from './money';
 
 export const MAX_QUANTITY = 1_000_000_000;
@@ -68,10 +69,22 @@ const typedQuantitySchema = z
   })
   .transform(parseTypedNumber)
   .pipe(quantitySchema);
+const typedCostSchema = z
+  .string()
+  .refine(text => listCostReadings(text).length <= 1, {
+    error: ({ input }) => {
+      const [first, second] = listCostReadings(String(input)).map(amount =>
+        formatCostInput(amount),
+      );
+      return i18n.t('inventory:errors.ambiguousCost', { first, second });
+    },
+  })
+  .transform(parseTypedNumber)
+  .pipe(unitCostSchema);
 const blankAsZeroSchema = z.string().transform(text => text.trim() || '0');
 
 export const itemFormSchema = itemInputSchema.extend({
-  unitCost: blankAsZeroSchema.transform(parseTypedNumber).pipe(unitCostSchema),
+  unitCost: blankAsZeroSchema.pipe(typedCostSchema),
   qty: blankAsZeroSchema.pipe(typedQuantitySchema),
   reorderLevel: blankAsZeroSchema.pipe(typedQuantitySchema),
 });

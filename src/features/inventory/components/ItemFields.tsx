@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { FormTextField } from '../../../components/FormTextField';
 import { Column } from '../../../components/Stack';
 import type { TextFieldProps } from '../../../components/TextField';
-import { parseDecimal } from '../../../utils/parseDecimal';
+import { listCostReadings } from '../costInput';
 import type { ItemField, ItemFormValues, ItemInput } from '../inputSchemas';
 import { useFormatMoney } from '../useFormatMoney';
 
@@ -24,7 +24,10 @@ export function ItemFields({
   const { t } = useTranslation('inventory');
   const formatMoney = useFormatMoney();
   const { control, setFocus } = form;
-  const unitCost = parseDecimal(useWatch({ control, name: 'unitCost' }));
+  const [unitCost, otherReading] = listCostReadings(
+    useWatch({ control, name: 'unitCost' }),
+  );
+  const hasOneReading = unitCost !== undefined && otherReading === undefined;
 
   function renderField(
     name: ItemField,
@@ -70,7 +73,7 @@ export function ItemFields({
         {renderField('unitCost', 'reorderLevel', {
           inputMode: 'decimal',
           placeholder: formatMoney(0),
-          hint: unitCost === null ? t('item.costHint') : formatMoney(unitCost),
+          hint: hasOneReading ? formatMoney(unitCost) : t('item.costHint'),
         })}
         {renderField('reorderLevel', 'sku', {
           inputMode: 'numeric',

@@ -6,6 +6,7 @@ import { Sheet } from '../../../components/Sheet';
 import { useToast } from '../../../components/ToastProvider';
 import { createFormResolver } from '../../../i18n/formResolver';
 import { useAppStore } from '../../../storage/StoresContext';
+import { formatCostInput } from '../costInput';
 import { itemFormSchema } from '../inputSchemas';
 import { createInventoryStore } from '../inventoryStore';
 import type { InventoryItem } from '../schemas';
@@ -28,7 +29,7 @@ export function ItemSheet({ item, onClose }: ItemSheetProps): ReactNode {
       name: item?.name ?? '',
       sku: item?.sku ?? '',
       unit: item?.unit ?? '',
-      unitCost: String(item?.unitCost ?? ''),
+      unitCost: item ? formatCostInput(item.unitCost) : '',
       qty: '',
       reorderLevel: String(item?.reorderLevel ?? ''),
     },
