@@ -4,10 +4,11 @@ import type { Stores } from '../../storage/stores';
 import { getCalendarDate } from '../../utils/calendarDate';
 import { compareStrings } from '../../utils/compareStrings';
 import { shareCsv, type CsvRow } from '../../utils/csv';
+import { formatCostInput } from './costInput';
 import { ITEM_FIELDS } from './inputSchemas';
 import { readLatestMoves } from './inventoryRepository';
 import { loadInventory } from './inventoryStore';
-import { listItems, requireItem } from './itemIndex';
+import { listItems, requireItem, type ItemsById } from './itemIndex';
 import { getMoveLabel } from './labels';
 import type { InventoryItem, StockMove } from './schemas';
 import { getSignedQuantity } from './stockRules';
@@ -54,31 +55,30 @@ export async function exportMoves(stores: Stores): Promise<void> {
     i18n.t('inventory:export.movesFile', { date }),
     [
       MOVE_FIELDS.map(field => i18n.t(`inventory:fields.${field}`)),
-      ...moves.map(move =>
-        createMoveRow(move, requireItem(inventory.itemsById, move.itemId)),
-      ),
+      ...createMoveRows(moves, inventory.itemsById),
     ],
   );
 }
 
 function createItemRow(item: InventoryItem): CsvRow {
-  // A fraction of three digits is padded, because 1.125 could be read back as 1125.
-  const unitCost = String(item.unitCost).replace(
-    /\.\d{3}$/,
-    fraction => `${fraction}0`,
-  );
-  const cells = { ...item, unitCost };
+  const cells = { ...item, unitCost: formatCostInput(item.unitCost, '.') };
   return ITEM_FIELDS.map(field => cells[field]);
 }
 
-function createMoveRow(move: StockMove, { name, sku }: InventoryItem): CsvRow {
-  return [
-    formatISO9075(move.createdAt),
-    name,
-    sku,
-    getMoveLabel(move),
-    getSignedQuantity(move),
-    move.balance,
-    move.note,
-  ];
+function createMoveRows(moves: StockMove[], itemsById: ItemsById): CsvRow[] {
+  // Translating each row's label would take half of the export's time.
+  const labels: Record<string, string> = {};
+  return moves.map(move => {
+    const { name, sku } = requireItem(itemsById, move.itemId);
+    const label = (labels[move.kind + move.status] ??= getMoveLabel(move));
+    return [
+      formatISO9075(move.createdAt),
+      name,
+      sku,
+      label,
+      getSignedQuantity(move),
+      move.balance,
+      move.note,
+    ];
+  });
 }
