@@ -1,6 +1,7 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useAutosave } from '../../hooks/useAutosave';
+import { useFormChanges } from '../../hooks/useFormChanges';
 import { createFormResolver } from '../../i18n/formResolver';
 import {
   blockFormSchema,
@@ -25,13 +26,14 @@ export function useBlockForm(
 ): BlockForm {
   const { scheduleSave, flushSave } = useAutosave();
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
-  const { control, handleSubmit, formState, subscribe, trigger } = useForm({
+  const form = useForm({
     resolver: createFormResolver(blockFormSchema),
     defaultValues: getBlockFormValues(block),
     mode: 'onTouched',
   });
+  const { control, handleSubmit, formState, trigger } = form;
 
-  const handleChange = useEffectEvent((values: BlockFormValues) => {
+  useFormChanges(form, values => {
     void trigger('content');
     if (!blockContentSchema.safeParse(values.content).success) {
       return;
@@ -46,14 +48,6 @@ export function useBlockForm(
       }
     });
   });
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values }) => handleChange({ ...values }),
-      }),
-    [subscribe],
-  );
 
   const isTooLong = Boolean(formState.errors.content);
   return {

@@ -1,9 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { RenderedPdf } from '../../services/webTypes';
-import {
-  createRecordListSlice,
-  type RecordListSlice,
-} from '../../storage/recordListSlice';
+import { createFileOwningListSlice } from '../../storage/fileOwningListSlice';
+import type { RecordListSlice } from '../../storage/recordListSlice';
 import type { Stores } from '../../storage/stores';
 import { createId } from '../../utils/createId';
 import { pdfCollection, type PdfDoc } from './schemas';
@@ -18,16 +16,13 @@ interface PdfState extends RecordListSlice<PdfDoc> {
     id: string,
     change: Partial<Pick<PdfDoc, 'title' | 'lastPageNumber'>>,
   ): Promise<void>;
-  deletePdf(pdf: PdfDoc): Promise<void>;
 }
 
-export function createPdfStore({
-  records,
-  storedFiles,
-  services: { files },
-}: Stores): StoreApi<PdfState> {
+export function createPdfStore(stores: Stores): StoreApi<PdfState> {
+  const { storedFiles } = stores;
+  const { files } = stores.services;
   return createStore<PdfState>((setState, getState) => ({
-    ...createRecordListSlice(records, pdfCollection, setState, getState),
+    ...createFileOwningListSlice(stores, pdfCollection, setState, getState),
 
     async addPdf({ path, pageCount }, source) {
       let fileUri: string | undefined;
@@ -53,11 +48,5 @@ export function createPdfStore({
 
     updatePdf: (id, change) =>
       getState().updateRecord(id, pdf => ({ ...pdf, ...change })),
-
-    async deletePdf({ id, fileUri }) {
-      // In this order, an interruption cannot leave a record without its file.
-      await getState().deleteRecord(id);
-      await storedFiles.deleteFile(fileUri);
-    },
   }));
 }

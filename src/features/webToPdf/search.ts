@@ -1,7 +1,7 @@
 import { i18n } from '../../i18n/i18n';
 import { getLoadedState } from '../../storage/loadingSlice';
 import type { Stores } from '../../storage/stores';
-import { compareStrings } from '../../utils/compareStrings';
+import { sortNewestFirst } from '../../utils/sortNewestFirst';
 import { createQueryMatcher } from '../../utils/textSearch';
 import type { SearchGroup, SearchResult } from '../featureDefinition';
 import { createPdfStore } from './pdfStore';
@@ -11,11 +11,9 @@ import { getSiteName } from './siteName';
 /** Returns the PDFs whose title or address matches `query`, newest first. */
 export function findPdfs(pdfs: PdfDoc[], query: string): PdfDoc[] {
   const matchesQuery = createQueryMatcher(query);
-  return pdfs
-    .filter(pdf =>
-      matchesQuery(pdf.title, pdf.sourceUrl.replace(/^https?:\/\//, '')),
-    )
-    .sort((first, second) => compareStrings(second.createdAt, first.createdAt));
+  return sortNewestFirst(pdfs).filter(pdf =>
+    matchesQuery(pdf.title, pdf.sourceUrl.replace(/^https?:\/\//, '')),
+  );
 }
 
 export async function findSearchResults(

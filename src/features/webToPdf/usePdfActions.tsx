@@ -24,7 +24,7 @@ export function usePdfActions(onDeleted?: () => void): PdfActions {
   const { services, storedFiles } = useStores();
   const { showToast } = useToast();
   const confirm = useConfirm();
-  const deletePdf = useAppStore(createPdfStore, state => state.deletePdf);
+  const deleteRecord = useAppStore(createPdfStore, state => state.deleteRecord);
   const [menuPdf, setMenuPdf] = useState<PdfDoc | null>(null);
   const [renamedPdf, setRenamedPdf] = useState<PdfDoc | null>(null);
 
@@ -43,7 +43,7 @@ export function usePdfActions(onDeleted?: () => void): PdfActions {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await deletePdf(pdf);
+      await deleteRecord(pdf.id);
       onDeleted?.();
       showToast(t('common:deleted', { name: pdf.title }));
     }

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
@@ -9,6 +9,7 @@ import { ScrollScreen } from '../../../components/ScrollScreen';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useAutosave } from '../../../hooks/useAutosave';
+import { useFormChanges } from '../../../hooks/useFormChanges';
 import { createFormResolver } from '../../../i18n/formResolver';
 import type { RouteProps } from '../../../navigation/routes';
 import { useAppStore, useStores } from '../../../storage/StoresContext';
@@ -48,24 +49,16 @@ function AppForm({
     state => state.updateRecord,
   );
   const { scheduleSave, flushSave } = useAutosave();
-  const { control, handleSubmit, subscribe } = useForm({
+  const form = useForm({
     resolver: createFormResolver(createAppFormSchema(sites)),
     defaultValues: getAppFormValues(app),
     mode: 'onChange',
   });
-
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values }) =>
-          scheduleSave(() =>
-            updateRecord(app.id, current =>
-              applyAppFormValues(current, values),
-            ),
-          ),
-      }),
-    [subscribe, scheduleSave, updateRecord, app.id],
+  const { control, handleSubmit } = form;
+  useFormChanges(form, values =>
+    scheduleSave(() =>
+      updateRecord(app.id, current => applyAppFormValues(current, values)),
+    ),
   );
 
   function updateApp(change: Partial<AppProject>): Promise<void> {

@@ -1,4 +1,4 @@
-import { useIsFocused, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
@@ -6,8 +6,8 @@ import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { ScrollScreen } from '../../../components/ScrollScreen';
 import { TextField } from '../../../components/TextField';
-import { useConfirmDiscard } from '../../../components/useConfirmDiscard';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { describeError } from '../../../i18n/describeError';
 import type { RouteProps } from '../../../navigation/routes';
 import { useServices } from '../../../services/ServicesContext';
@@ -20,19 +20,13 @@ export function ImportScreen({
 }: RouteProps<'InventoryImport'>): ReactNode {
   const { t } = useTranslation(['inventory', 'common']);
   const services = useServices();
-  const confirmDiscard = useConfirmDiscard();
   const isFocused = useIsFocused();
   const [pastedText, setPastedText] = useState('');
   const [errors, setErrors] = useState<{ file?: string; pastedText?: string }>(
     {},
   );
   const hasPastedText = pastedText.trim() !== '';
-
-  usePreventRemove(isFocused && hasPastedText, async ({ data }) => {
-    if (await confirmDiscard()) {
-      navigation.dispatch(data.action);
-    }
-  });
+  useDiscardGuard(isFocused && hasPastedText);
 
   const previewAction = useAsyncAction(async (source: keyof typeof errors) => {
     setErrors({});
