@@ -126,5 +126,11 @@ test.describe('an existing site', () => {
     await context.setOffline(true);
     await getVisibleText(page, /^No connection/).waitFor();
     await captureScreenshot(page, 'site-publish-offline');
+
+    await context.setOffline(false);
+    await page.route('**/sites', route => route.abort());
+    await getButton(page, 'Publish').click();
+    await getButton(page, 'Retry').waitFor();
+    await captureScreenshot(page, 'site-publish-unconfirmed');
   });
 });

@@ -65,6 +65,49 @@ test('repeats the idempotency key when retrying a lost upload', async () => {
   expect(keys).toEqual([SITE.id, SITE.id]);
 });
 
+describe('a first upload whose response is lost', () => {
+  async function loseFirstUpload() {
+    const services = await renderPublishScreen();
+    services.api.setUnreachable('publishSite');
+    await pressButton('Publish');
+    services.api.setSuccess('publishSite', RESPONSE);
+    services.api.setSuccess('unpublishSite');
+    return services;
+  }
+
+  test('is listed as not confirmed after a restart', async () => {
+    await restartApp(await loseFirstUpload());
+
+    await pressButton('Site Builder');
+
+    expect(await screen.findByText('Not confirmed')).toBeOnTheScreen();
+  });
+
+  test('is unpublished when its project is deleted', async () => {
+    const { api } = await loseFirstUpload();
+    await pressButton('Back');
+
+    await deleteSite();
+
+    expect(api.requests.slice(1)).toMatchObject([
+      { operationId: 'publishSite', headers: { 'Idempotency-Key': SITE.id } },
+      {
+        operationId: 'unpublishSite',
+        headers: { 'X-Management-Token': 'new-token' },
+      },
+    ]);
+  });
+});
+
+test('stores nothing when a first upload is refused', async () => {
+  const services = await renderPublishScreen();
+  services.api.setRefusal('publishSite', 'site_archive_too_large');
+
+  await pressButton('Publish');
+
+  expect(await readRecords(services, publicationCollection)).toEqual([]);
+});
+
 test('refuses an oversized zip without uploading it', async () => {
   const { api, files } = await renderPublishScreen();
   jest.spyOn(files, 'getFileSize').mockResolvedValue(21 * 1024 ** 2);

@@ -1,13 +1,15 @@
 import type { ApiClient, UploadFile } from '../../api/apiClient';
-import { ApiRefusalError } from '../../api/apiErrors';
-import type { ApiErrorCode, ApiSchema } from '../../api/apiTypes';
+import { ApiRefusalError, isRefusal } from '../../api/apiErrors';
+import type { ApiSchema } from '../../api/apiTypes';
 import { callApi } from '../../api/callApi';
 import { i18n } from '../../i18n/i18n';
 import { getLoadedState } from '../../storage/loadingSlice';
 import type { Stores } from '../../storage/stores';
+import { runWithTemporaryZip } from '../../utils/temporaryZip';
 import { UserFacingError } from '../../utils/UserFacingError';
 import { createPublicationStore } from './publicationStore';
-import type { Publication, SiteProject } from './schemas';
+import { isConfirmedPublication } from './schemas';
+import type { ConfirmedPublication, Publication, SiteProject } from './schemas';
 import { runWithSiteZip } from './siteExport';
 
 /** The server's limit, checked first so that a refused upload spends no mobile data. */
@@ -21,7 +23,7 @@ interface Upload {
   timeoutMs: number;
 }
 
-/** Returns every site that this phone has online, including those whose project no longer exists. */
+/** Returns every site that this phone may have online, including those whose project no longer exists. */
 export async function listPublications(stores: Stores): Promise<Publication[]> {
   return (await getLoadedState(stores, createPublicationStore)).records;
 }
@@ -49,7 +51,10 @@ export async function publishSite(
         file,
         timeoutMs: BASE_UPLOAD_TIMEOUT_MS + byteCount / MIN_UPLOAD_BYTES_PER_MS,
       };
-      return publication
+      if (publication === undefined) {
+        return sendFirstUpload(stores, site, upload);
+      }
+      return isConfirmedPublication(publication)
         ? replaceUpload(api, publication, upload)
         : createUpload(api, site.id, upload);
     },
@@ -67,18 +72,69 @@ export async function publishSite(
 /** Takes the site offline and then deletes its record. The record is kept when this rejects. */
 export async function unpublishSite(
   stores: Stores,
-  { id, managementToken }: Publication,
+  publication: Publication,
 ): Promise<void> {
+  const { id } = publication;
   try {
+    const { managementToken } = isConfirmedPublication(publication)
+      ? publication
+      : await uploadBlankSite(stores, id);
     await callApi(stores.services.api, 'unpublishSite', {
       headers: { 'X-Management-Token': managementToken },
     });
   } catch (error) {
-    if (!isRefusal(error, 'not_found')) {
+    if (
+      !isRefusal(error, 'not_found') &&
+      !isRefusal(error, 'site_taken_down')
+    ) {
       throw error;
     }
   }
   await stores.getStore(createPublicationStore).getState().deleteRecord(id);
+}
+
+/** Leaves an unconfirmed publication stored, unless the server refuses the upload. */
+async function sendFirstUpload(
+  stores: Stores,
+  { id, name }: SiteProject,
+  upload: Upload,
+): Promise<ApiSchema<'SiteResponse'>> {
+  const { saveRecord, deleteRecord } = stores
+    .getStore(createPublicationStore)
+    .getState();
+  await saveRecord({ id, siteName: name });
+  try {
+    return await createUpload(stores.services.api, id, upload);
+  } catch (error) {
+    if (error instanceof ApiRefusalError) {
+      await deleteRecord(id);
+    }
+    throw error;
+  }
+}
+
+/** Obtains the token of an unconfirmed publication, which only an upload with the same key returns. */
+function uploadBlankSite(
+  { services }: Stores,
+  projectId: string,
+): Promise<ApiSchema<'SiteResponse'>> {
+  return runWithTemporaryZip(
+    services,
+    {
+      fileName: 'site.zip',
+      writeEntries: directory =>
+        services.files.writeFile(
+          `${directory}/index.html`,
+          '<!doctype html>',
+          'utf8',
+        ),
+    },
+    file =>
+      createUpload(services.api, projectId, {
+        file,
+        timeoutMs: BASE_UPLOAD_TIMEOUT_MS,
+      }),
+  );
 }
 
 /** `projectId` is random and appears in no rendered file, so it serves as the secret idempotency key. */
@@ -95,7 +151,7 @@ function createUpload(
 
 async function replaceUpload(
   api: ApiClient,
-  { id, managementToken }: Publication,
+  { id, managementToken }: ConfirmedPublication,
   upload: Upload,
 ): Promise<ApiSchema<'SiteResponse'>> {
   try {
@@ -110,8 +166,4 @@ async function replaceUpload(
     }
     throw error;
   }
-}
-
-function isRefusal(error: unknown, code: ApiErrorCode): boolean {
-  return error instanceof ApiRefusalError && error.code === code;
 }

@@ -72,17 +72,34 @@ const siteProjectSchema = z.object({
 export type SiteProject = z.infer<typeof siteProjectSchema>;
 export type SiteAppearance = Pick<SiteProject, 'theme' | 'accentColor'>;
 
-const publicationSchema = z.object({
+/** Stored before a first upload, whose response can be lost while the site goes online. */
+const unconfirmedPublicationSchema = z.strictObject({
   /** The ID of the project, which may no longer exist. */
   id: z.uuid(),
   siteName: siteNameSchema,
+});
+
+const confirmedPublicationSchema = z.object({
+  ...unconfirmedPublicationSchema.shape,
   url: z.string().min(1),
   managementToken: z.string().min(1),
   /** The `updatedAt` of the project that was uploaded. */
   projectUpdatedAt: z.iso.datetime(),
   publishedAt: z.iso.datetime(),
 });
+export type ConfirmedPublication = z.infer<typeof confirmedPublicationSchema>;
+
+const publicationSchema = z.union([
+  confirmedPublicationSchema,
+  unconfirmedPublicationSchema,
+]);
 export type Publication = z.infer<typeof publicationSchema>;
+
+export function isConfirmedPublication(
+  publication: Publication | undefined,
+): publication is ConfirmedPublication {
+  return publication !== undefined && 'url' in publication;
+}
 
 export function listImageFileNames(blocks: Block[]): string[] {
   return blocks.flatMap(block => block.imageUri ?? []);

@@ -7,7 +7,7 @@ import { Column, Row } from '../../../components/Stack';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCopyText } from '../../../hooks/useCopyText';
 import { useServices } from '../../../services/ServicesContext';
-import type { Publication } from '../schemas';
+import { isConfirmedPublication, type Publication } from '../schemas';
 import { useUnpublishAction } from '../useUnpublishAction';
 
 const BUTTON_PROPS = {
@@ -22,39 +22,21 @@ export function PublicationAddress({
 }: {
   publication: Publication;
 }): ReactNode {
-  const { t } = useTranslation(['siteBuilder', 'common']);
-  const { url } = publication;
-  const { links, sharing } = useServices();
-  const copyText = useCopyText();
-  const openAction = useAsyncAction(() => links.openUrl(url));
-  const shareAction = useAsyncAction(() => sharing.shareText(url));
+  const { t } = useTranslation('siteBuilder');
   const unpublishAction = useUnpublishAction();
   return (
     <Column gap={10}>
-      <View style={{ direction: 'ltr' }}>
-        <AppText selectable variant="label" color="link">
-          {url}
-        </AppText>
-      </View>
+      {isConfirmedPublication(publication) && (
+        <View style={{ direction: 'ltr' }}>
+          <AppText selectable variant="label" color="link">
+            {publication.url}
+          </AppText>
+        </View>
+      )}
       <Row isWrapping gap={8}>
-        <Button
-          {...BUTTON_PROPS}
-          icon="open-outline"
-          label={t('publish.open')}
-          onPress={openAction.run}
-        />
-        <Button
-          {...BUTTON_PROPS}
-          icon="copy-outline"
-          label={t('common:copy')}
-          onPress={() => copyText(url)}
-        />
-        <Button
-          {...BUTTON_PROPS}
-          icon="share-social-outline"
-          label={t('common:share')}
-          onPress={shareAction.run}
-        />
+        {isConfirmedPublication(publication) && (
+          <AddressButtons url={publication.url} />
+        )}
         <Button
           {...BUTTON_PROPS}
           variant="danger"
@@ -64,5 +46,35 @@ export function PublicationAddress({
         />
       </Row>
     </Column>
+  );
+}
+
+function AddressButtons({ url }: { url: string }): ReactNode {
+  const { t } = useTranslation(['siteBuilder', 'common']);
+  const { links, sharing } = useServices();
+  const copyText = useCopyText();
+  const openAction = useAsyncAction(() => links.openUrl(url));
+  const shareAction = useAsyncAction(() => sharing.shareText(url));
+  return (
+    <>
+      <Button
+        {...BUTTON_PROPS}
+        icon="open-outline"
+        label={t('publish.open')}
+        onPress={openAction.run}
+      />
+      <Button
+        {...BUTTON_PROPS}
+        icon="copy-outline"
+        label={t('common:copy')}
+        onPress={() => copyText(url)}
+      />
+      <Button
+        {...BUTTON_PROPS}
+        icon="share-social-outline"
+        label={t('common:share')}
+        onPress={shareAction.run}
+      />
+    </>
   );
 }

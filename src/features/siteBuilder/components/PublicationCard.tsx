@@ -6,8 +6,13 @@ import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { Column, Row } from '../../../components/Stack';
 import { formatTimestamp } from '../../../i18n/formatters';
-import type { Publication, SiteProject } from '../schemas';
+import {
+  isConfirmedPublication,
+  type Publication,
+  type SiteProject,
+} from '../schemas';
 import { PublicationAddress } from './PublicationAddress';
+import { PublicationBadge } from './PublicationBadge';
 import { SiteThumbnail } from './SiteThumbnail';
 
 interface PublicationCardProps {
@@ -20,8 +25,15 @@ export function PublicationCard({
   publication,
 }: PublicationCardProps): ReactNode {
   const { t } = useTranslation('siteBuilder');
-  const isUpToDate = publication?.projectUpdatedAt === site.updatedAt;
-  const publishedText = t(isUpToDate ? 'publish.upToDate' : 'publish.changed');
+
+  function describeStatus(): string {
+    if (!isConfirmedPublication(publication)) {
+      return t(publication ? 'publish.unconfirmedHelp' : 'publish.description');
+    }
+    const isUpToDate = publication.projectUpdatedAt === site.updatedAt;
+    return t(isUpToDate ? 'publish.upToDate' : 'publish.changed');
+  }
+
   return (
     <Card style={styles.card}>
       <Row gap={14}>
@@ -32,20 +44,20 @@ export function PublicationCard({
           </AppText>
           <Row isWrapping gap={8}>
             {publication ? (
-              <>
-                <Badge tone="success" label={t('publish.online')} />
-                <AppText variant="caption" color="textMuted">
-                  {formatTimestamp(publication.publishedAt)}
-                </AppText>
-              </>
+              <PublicationBadge publication={publication} />
             ) : (
               <Badge label={t('publish.notPublished')} />
+            )}
+            {isConfirmedPublication(publication) && (
+              <AppText variant="caption" color="textMuted">
+                {formatTimestamp(publication.publishedAt)}
+              </AppText>
             )}
           </Row>
         </Column>
       </Row>
       <AppText variant="supporting" color="textSecondary">
-        {publication ? publishedText : t('publish.description')}
+        {describeStatus()}
       </AppText>
       {publication && <PublicationAddress publication={publication} />}
     </Card>

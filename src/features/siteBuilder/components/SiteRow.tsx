@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../components/Badge';
 import { ListRow } from '../../../components/ListRow';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { formatRelativeDay } from '../../../i18n/formatters';
-import type { SiteProject } from '../schemas';
+import type { Publication, SiteProject } from '../schemas';
+import { PublicationBadge } from './PublicationBadge';
 import { SiteThumbnail } from './SiteThumbnail';
 
 interface SiteRowProps {
   site: SiteProject;
-  isPublished: boolean;
+  publication: Publication | undefined;
   onDelete(): void;
 }
 
 export function SiteRow({
   site,
-  isPublished,
+  publication,
   onDelete,
 }: SiteRowProps): ReactNode {
   const { t } = useTranslation(['siteBuilder', 'common']);
@@ -27,9 +27,7 @@ export function SiteRow({
       title={site.name}
       subtitle={`${t('pageCount', { count: site.pages.length })} · ${formatRelativeDay(new Date(site.updatedAt))}`}
       startContent={<SiteThumbnail appearance={site} width={56} />}
-      endContent={
-        isPublished && <Badge tone="success" label={t('publish.online')} />
-      }
+      endContent={publication && <PublicationBadge publication={publication} />}
       swipeActions={[
         {
           label: t('common:delete'),

@@ -55,7 +55,7 @@ export function SiteListScreen(): ReactNode {
           renderItem={({ item: site }) => (
             <SiteRow
               site={site}
-              isPublished={publications.some(({ id }) => id === site.id)}
+              publication={publications.find(({ id }) => id === site.id)}
               onDelete={() => deleteSite(site)}
             />
           )}

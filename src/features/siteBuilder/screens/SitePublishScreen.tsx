@@ -21,7 +21,7 @@ import { ReadinessNotice } from '../components/ReadinessNotice';
 import { SiteLoader } from '../components/SiteLoader';
 import { createPublicationStore } from '../publicationStore';
 import { publishSite } from '../publishing';
-import type { SiteProject } from '../schemas';
+import { isConfirmedPublication, type SiteProject } from '../schemas';
 import { findEmptyPage } from '../siteExport';
 
 export function SitePublishScreen({
@@ -40,7 +40,7 @@ function PublishOptions({ site }: { site: SiteProject }): ReactNode {
   const isOnline = useIsOnline();
   const { showToast } = useToast();
   const loadState = useLoadState(createPublicationStore);
-  const publication = useAppStore(createPublicationStore, state =>
+  const storedPublication = useAppStore(createPublicationStore, state =>
     state.records.find(({ id }) => id === site.id),
   );
   const [error, setError] = useState<unknown>(null);
@@ -51,6 +51,10 @@ function PublishOptions({ site }: { site: SiteProject }): ReactNode {
       setError,
     );
   });
+  const isPublished = isConfirmedPublication(storedPublication);
+  // A first upload that is still running has not lost its response.
+  const publication =
+    isPublished || !publishAction.isPending ? storedPublication : undefined;
 
   return (
     <ScrollScreen
@@ -60,7 +64,7 @@ function PublishOptions({ site }: { site: SiteProject }): ReactNode {
         <Button
           isExpanded
           icon="cloud-upload-outline"
-          label={t(publication ? 'publish.republish' : 'publish.action')}
+          label={t(isPublished ? 'publish.republish' : 'publish.action')}
           isDisabled={!isOnline || findEmptyPage(site) !== null}
           isBusy={publishAction.isPending}
           onPress={publishAction.run}
