@@ -1,4 +1,4 @@
-import { getToken, type TokenWeights } from './tokenize';
+import { CONTENT_WEIGHT, getToken, type TokenWeights } from './tokenize';
 
 /** A token that no pair contains is more often detail than a different subject. */
 const UNKNOWN_TOKEN_FACTOR = 0.45;
@@ -24,6 +24,18 @@ export function alignTokens(
     }
   });
   return alignedTokens;
+}
+
+/** Returns whether the result of `alignTokens` has a content word that no pair contains. */
+export function hasUnknownSubject(
+  alignedTokens: TokenWeights,
+  knownTokens: TokenWeights,
+): boolean {
+  return [...alignedTokens].some(
+    ([token, weight]) =>
+      !knownTokens.has(token) &&
+      weight >= CONTENT_WEIGHT * UNKNOWN_TOKEN_FACTOR,
+  );
 }
 
 function findVariant(

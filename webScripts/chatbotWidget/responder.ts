@@ -1,4 +1,4 @@
-import { alignTokens } from './alignTokens';
+import { alignTokens, hasUnknownSubject } from './alignTokens';
 import {
   CONTENT_WEIGHT,
   splitWords,
@@ -9,7 +9,9 @@ import { GREETINGS } from './vocabulary';
 
 const MESSAGE_COVERAGE_SHARE = 0.6;
 /** Above the score of "How much is rice?" against "How much is delivery?". */
-const MIN_ANSWER_SCORE = 0.5;
+const MIN_ANSWER_SCORE = 0.48;
+/** Above the score of "Can I smoke in the room?" against "How much is a room?". */
+const MIN_UNKNOWN_SUBJECT_SCORE = 0.6;
 const MAX_SUGGESTION_COUNT = 5;
 
 export interface QuestionPair {
@@ -64,7 +66,10 @@ export function createResponder(
     const [best, runnerUp] = matches;
     const isAmbiguous =
       best?.pair.q !== message && best?.score === runnerUp?.score;
-    if (best && best.score >= MIN_ANSWER_SCORE && !isAmbiguous) {
+    const minScore = hasUnknownSubject(messageTokens, knownTokens)
+      ? MIN_UNKNOWN_SUBJECT_SCORE
+      : MIN_ANSWER_SCORE;
+    if (best && best.score >= minScore && !isAmbiguous) {
       const { q, a } = best.pair;
       return {
         text: a,

@@ -14,6 +14,8 @@ const GENERIC_WEIGHT = 0.45;
 const MINOR_WEIGHT = 0.02;
 /** Thai, kana and Han are written without spaces, so each character is one word. */
 const UNSPACED_CHARACTER = /[\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff]/g;
+/** Wi-Fi and e-mail are also written as one word. */
+const HYPHENATED_PREFIX = /\b(wi|e)-(?=fi|mail)/g;
 
 const functionWords = new Set([...FUNCTION_WORDS, ...GREETINGS]);
 const synonymTokens = new Map<string, string>();
@@ -33,7 +35,8 @@ export function splitWords(text: string): string[] {
     .normalize('NFKD')
     .replace(/\p{M}/gu, '')
     .replace(UNSPACED_CHARACTER, ' $& ')
-    .toLowerCase();
+    .toLowerCase()
+    .replace(HYPHENATED_PREFIX, '$1');
   return plainText.match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 

@@ -30,10 +30,24 @@ export const SYNONYM_GROUPS = [
   'refund return exchange remboursement retour reembolso devolucion devolver استرجاع ارجاع',
   'enrol enroll enrolment enrollment register registration admission apply application inscrire inscription inscribir inscripcion inscribo تسجيل اسجل',
   'child children kid daughter enfant hijo hija طفل طفلي ابني',
+  'booking reserve reservation appointment reserver rendez reservar reserva cita حجز احجز',
+  'discount promo promotion reduce reduction remise descuento promocion خصم تخفيض',
+  'bulk wholesale wholesaler gros grossiste mayoreo mayorista جملة بالجملة',
+  'warranty guarantee garantie garantia ضمان',
+  'repair fix mend reparer reparation reparar reparacion arreglar تصليح اصلاح',
+  'job vacancy hiring emploi recrutez empleo وظيفة وظائف',
+  'photo picture image foto صورة صور',
+  'food meal eat repas nourriture comida طعام وجبة',
+  'start begin commence debut empieza comienza يبدا تبدا',
+  'shop store boutique magasin tienda متجر محل',
+  'far near distance loin pres lejos cerca بعيد قريب',
+  'car vehicle voiture coche carro سيارة',
+  'wifi internet انترنت',
 ].map(words => words.split(' '));
 
 /** Words that give a question's kind but not its subject. Each also stands for its synonyms. */
 export const GENERIC_WORDS = (
   'price when where order long many take make sell offer available work ' +
-  'vendez proposez disponible venden ofrecen كم تبيعون متاح متوفر'
+  'far shop accept provide give send serve include ' +
+  'vendez proposez acceptez disponible venden ofrecen aceptan كم تبيعون تقبلون متاح متوفر'
 ).split(' ');

@@ -19,6 +19,7 @@ test.each([
   ["what's your address", '14 Market Road'],
   ['payment methods', 'cash or transfer'],
   ['cash?', 'cash or transfer'],
+  ['do you accept cash', 'cash or transfer'],
   ['do u delivr', 'anywhere in town'],
   ['brithday', '₦12,000'],
 ])('answers the reworded question "%s"', (message, expectedText) => {
@@ -33,6 +34,16 @@ test.each([
 ])('does not guess an answer to "%s"', message => {
   expect(getReply(message).text).toBe('Not sure.');
 });
+
+test.each([
+  ['How much is a room for one night?', 'can I smoke in the room'],
+  ['How far is the airport?', 'how far is the beach'],
+])(
+  'does not take "%s" for "%s", which shares one word',
+  (question, message) => {
+    expect(matchQuestion([question], message)).toBe('Not sure.');
+  },
+);
 
 test('offers the known questions when it has no answer', () => {
   expect(getReply('jobs').suggestions).toEqual(
@@ -75,6 +86,7 @@ test('prefers the same word to a synonym', () => {
 });
 
 test.each([
+  ['Do you have Wi-Fi?', 'Do you deliver?', 'wifi available?'],
   ['Quels sont vos horaires ?', 'Livrez-vous ?', 'vous ouvrez a quelle heure'],
   ['¿Hacen envíos?', '¿Cómo puedo pagar?', 'tienen envio a domicilio'],
   ['هل لديكم توصيل؟', 'ما مواعيد العمل؟', 'هل التَّوصيل متاح'],
