@@ -22,7 +22,6 @@ interface NavigationApi {
 
 export function monitorPageActivity(): PageActivity {
   let lastActivityTime = Date.now();
-  let lastTimerDeadline = 0;
   let pendingRequestCount = 0;
   let hasStartedNavigation = false;
 
@@ -35,14 +34,7 @@ export function monitorPageActivity(): PageActivity {
     lastActivityTime = Date.now();
   });
 
-  observeTimers(delayMs => {
-    if (
-      performance.timing.loadEventEnd === 0 &&
-      delayMs <= MAX_STARTUP_TIMER_DELAY_MS
-    ) {
-      lastTimerDeadline = Math.max(lastTimerDeadline, Date.now() + delayMs);
-    }
-  });
+  const startupTimerDeadlines = observeStartupTimers();
 
   const { navigation } = window as { navigation?: NavigationApi };
   navigation?.addEventListener('navigate', ({ destination }) => {
@@ -52,7 +44,10 @@ export function monitorPageActivity(): PageActivity {
 
   return {
     hasPendingWork: () =>
-      pendingRequestCount > 0 || Date.now() <= lastTimerDeadline,
+      pendingRequestCount > 0 ||
+      [...startupTimerDeadlines.values()].some(
+        deadline => Date.now() <= deadline,
+      ),
     getIdleDuration: () => Date.now() - lastActivityTime,
     isRedirecting: () => hasStartedNavigation || hasRefreshRedirect(),
   };
@@ -88,10 +83,27 @@ function observeRequests(onCountChange: (countChange: 1 | -1) => void): void {
   };
 }
 
-function observeTimers(onTimerStart: (delayMs: number) => void): void {
+/** Returns the deadline, by ID, of each short timer that the page sets while it loads and does not clear. */
+function observeStartupTimers(): Map<number | undefined, number> {
+  const deadlines = new Map<number | undefined, number>();
+
   const originalSetTimeout = window.setTimeout.bind(window);
-  window.setTimeout = (handler, delayMs, ...args) => {
-    onTimerStart(Number(delayMs ?? 0));
-    return originalSetTimeout(handler, delayMs, ...args);
+  window.setTimeout = (handler, timeout, ...args) => {
+    const timerId = originalSetTimeout(handler, timeout, ...args);
+    const delayMs = Number(timeout ?? 0);
+    if (
+      performance.timing.loadEventEnd === 0 &&
+      delayMs <= MAX_STARTUP_TIMER_DELAY_MS
+    ) {
+      deadlines.set(timerId, Date.now() + delayMs);
+    }
+    return timerId;
   };
+
+  const originalClearTimeout = window.clearTimeout.bind(window);
+  window.clearTimeout = timerId => {
+    deadlines.delete(timerId);
+    originalClearTimeout(timerId);
+  };
+  return deadlines;
 }

@@ -11,8 +11,20 @@ export async function waitUntil(
 ): Promise<void> {
   const deadline = Date.now() + timeoutMs;
   while (!condition() && Date.now() < deadline) {
-    await new Promise(resolve => startTimer(resolve, POLL_INTERVAL_MS));
+    await waitForPoll();
   }
+}
+
+/** Resolves early when the document's `readyState` changes, after the page's own `load` listeners. */
+function waitForPoll(): Promise<void> {
+  return new Promise(resolve => {
+    function handleEnd(): void {
+      document.removeEventListener('readystatechange', handleEnd);
+      startTimer(resolve);
+    }
+    document.addEventListener('readystatechange', handleEnd);
+    startTimer(handleEnd, POLL_INTERVAL_MS);
+  });
 }
 
 /** Resolves after the next frame's scroll events and observers. A covered WebView may draw no frames. */
