@@ -15,6 +15,8 @@ import { findChromiumPath } from '../chromium';
 const POINTS_PER_INCH = 72;
 
 let browserPromise: Promise<Browser> | undefined;
+/** Reused because a new page starts a renderer process, which Android's print engine does not. */
+const idlePrintPages: Page[] = [];
 
 /** Returns the shared Chromium, and starts it when none is running. */
 export async function getBrowser(): Promise<Browser> {
@@ -28,6 +30,7 @@ export async function getBrowser(): Promise<Browser> {
     .then(browser =>
       browser.on('disconnected', () => {
         browserPromise = undefined;
+        idlePrintPages.length = 0;
       }),
     );
   return browserPromise;
@@ -83,9 +86,11 @@ export async function printHtml({
   paper,
 }: PdfRenderRequest): Promise<Buffer> {
   // A fulfilled document counts as public, so it needs this to load from a second local origin.
-  const page = await createIsolatedPage({
-    permissions: ['local-network-access'],
-  });
+  const page =
+    idlePrintPages.pop() ??
+    (await createIsolatedPage({
+      permissions: ['local-network-access'],
+    }));
   try {
     await page.route(
       () => true,
@@ -97,14 +102,19 @@ export async function printHtml({
             })
           : route.continue(),
     );
-    await page.goto(baseUrl);
-    return await page.pdf({
+    // With a fragment, a reused page would scroll within its previous document.
+    await page.goto(baseUrl.replace(/#.*/, ''));
+    const bytes = await page.pdf({
       width: `${paper.width / POINTS_PER_INCH}in`,
       height: `${paper.height / POINTS_PER_INCH}in`,
       printBackground: true,
     });
-  } finally {
+    await page.unrouteAll();
+    idlePrintPages.push(page);
+    return bytes;
+  } catch (error) {
     await page.close();
+    throw error;
   }
 }
 

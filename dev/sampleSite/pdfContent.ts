@@ -1,4 +1,4 @@
-import type { Browser } from '@playwright/test';
+import { getBrowser } from '../previewServer/browser';
 import { COOKIE_TEXT } from './markup';
 
 /** Excludes the icon that Chromium draws for an image that failed to load. */
@@ -43,11 +43,8 @@ export async function readPdfContent(bytes: Uint8Array): Promise<PdfContent> {
 }
 
 /** Returns the text that a visitor sees at `url` once its article is there, without the cookie banner. */
-export async function readVisibleText(
-  browser: Browser,
-  url: string,
-): Promise<string> {
-  const page = await browser.newPage();
+export async function readVisibleText(url: string): Promise<string> {
+  const page = await (await getBrowser()).newPage();
   await page.goto(url, { waitUntil: 'commit' });
   await page.locator('article p').first().waitFor();
   await page.getByText(COOKIE_TEXT).waitFor();

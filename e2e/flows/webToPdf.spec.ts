@@ -6,18 +6,30 @@ import {
   openApp,
 } from '../support/fixtures';
 import {
-  convertPage,
+  createAndSharePdf,
   submitAddress,
   test,
   waitForDrawnPage,
 } from '../support/webToPdf';
+
+test("the stored page count equals the file's", async ({
+  page,
+  siteOrigin,
+}) => {
+  const { pageCount } = await createAndSharePdf(
+    page,
+    `${siteOrigin}/lazy-images`,
+  );
+
+  await expect(getButton(page, `Page 1 of ${pageCount}`)).toBeVisible();
+});
 
 test('a saved PDF reopens offline at the last page read', async ({
   page,
   context,
   siteOrigin,
 }) => {
-  const { pageCount } = await convertPage(page, `${siteOrigin}/article`);
+  const { pageCount } = await createAndSharePdf(page, `${siteOrigin}/article`);
   const lastPageButton = getButton(page, `Page ${pageCount} of ${pageCount}`);
   await page.getByRole('document', { name: ARTICLE_TITLE }).press('End');
   await lastPageButton.waitFor();
@@ -47,23 +59,6 @@ test('a page that never answers times out and saves nothing', async ({
   ).toBeVisible({ timeout: 40_000 });
   await expect(getVisibleText(page, 'No PDFs yet')).toBeVisible();
 });
-
-for (const [path, message] of [
-  ['/missing', /this page doesn’t exist \(404\)/],
-  ['/image', /a file, not a web page/],
-  ['/blank', /This page is blank/],
-] as const) {
-  test(`${path} is refused with its own message`, async ({
-    page,
-    siteOrigin,
-  }) => {
-    await getButton(page, /^Web to PDF/).click();
-
-    await submitAddress(page, siteOrigin + path);
-
-    await expect(getVisibleText(page, message)).toBeVisible();
-  });
-}
 
 test("the preview's browser refuses a call from another origin", async ({
   request,

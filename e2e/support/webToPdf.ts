@@ -30,13 +30,8 @@ export function waitForDrawnPage(page: Page) {
 }
 
 /** Creates a PDF from Home, shares it, and returns the content of the shared file. */
-export async function convertPage(
-  page: Page,
-  address: string,
-  layoutLabel = 'Full page',
-) {
+export async function createAndSharePdf(page: Page, address: string) {
   await getButton(page, /^Web to PDF/).click();
-  await page.getByRole('radio', { name: layoutLabel }).click();
   await submitAddress(page, address);
   await waitForDrawnPage(page);
   const [download] = await Promise.all([

@@ -145,6 +145,13 @@ describe('a failure has its own message and saves nothing', () => {
     await expectFailure(message);
   });
 
+  test('a page without content', async () => {
+    await submitAddress();
+    await postPageMessage({ type: 'failed', reason: 'emptyPage' });
+
+    await expectFailure(/This page is blank/);
+  });
+
   test('an address of a file', async () => {
     services.webResources.setContentType('application/zip');
 
