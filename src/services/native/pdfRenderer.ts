@@ -27,7 +27,6 @@ export function createPdfRenderer(files: FileSystem): PdfRenderer {
           // Only iOS reads the remaining options. Its default paper is beige.
           padding: paper.margin,
           bgColor: lightColors.surface,
-          shouldPrintBackgrounds: true,
         });
         // `numberOfPages` is typed as a number, but both platforms return a string.
         return { path: filePath, pageCount: Number(numberOfPages) };
