@@ -32,7 +32,7 @@
 - name: The Meaning of the Glorious Koran
   licence: Public domain
   url: https://tanzil.net/trans
-  notice: Marmaduke Pickthall’s English translation of 1930, as published by the Tanzil Project.
+  notice: Marmaduke Pickthall’s English translation of 1930, as published by the Tanzil Project, with evident misprints corrected.
 - name: Classic stories
   licence: Public domain
   url: https://www.gutenberg.org

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { SettingsGroup } from '../../components/SettingsGroup';
 import { SettingsRow } from '../../components/SettingsRow';
+import { EnhancedRepliesRow } from '../../features/chat';
 import type { RouteProps } from '../../navigation/routes';
 import { APP_VERSION } from '../../utils/appVersion';
 import { CrashReportingRow } from './CrashReportingRow';
@@ -24,6 +25,7 @@ export function SettingsScreen({
         <CurrencyRow />
       </SettingsGroup>
       <SettingsGroup title={t('groups.privacy')}>
+        <EnhancedRepliesRow />
         <CrashReportingRow />
       </SettingsGroup>
       <SettingsGroup title={t('groups.data')}>
