@@ -121,6 +121,19 @@ describe('translating', () => {
     ]);
   });
 
+  test('translates an undetected text as soon as its language is chosen', async () => {
+    const { services } = await renderTranslate();
+    services.api.setRefusal('translateText', 'language_not_detected');
+    await translateText('Merci');
+
+    await chooseLanguage(/^From/, 'French');
+
+    expect(listRequestBodies(services).map(body => body.source)).toEqual([
+      'auto',
+      'fr',
+    ]);
+  });
+
   test('sends one request for a double tap', async () => {
     const { services } = await renderTranslate();
     await fillField('Text to translate', 'Good morning');

@@ -1,8 +1,10 @@
+import re
 from pathlib import Path
 
 from mynah.translation.detection import detect_language
 from mynah.translation.engine_pool import EnginePool
 from mynah.translation.errors import (
+    LanguageNotDetectedError,
     LanguageUnavailableError,
     SameLanguageError,
     TranslationFailedError,
@@ -42,14 +44,41 @@ def check_pair(model_directory: Path, source: str, target: str) -> None:
         )
 
 
-async def translate_text(
-    engine_pool: EnginePool, model_directory: Path, request: TranslationCreate
-) -> TranslationResponse:
-    detected_source = detect_language(request.text) if request.source == AUTO_DETECT else None
-    source = detected_source or request.source
+def guess_source(model_directory: Path, request: TranslationCreate) -> str:
+    """Return the likeliest language of a short text, if it can be translated to the target."""
+    source = detect_language(request.text, allows_guess=True)
+    if (
+        source is None
+        or source == request.target
+        or not is_pair_installed(model_directory, source, request.target)
+    ):
+        raise LanguageNotDetectedError
+    return source
+
+
+async def run_models(
+    engine_pool: EnginePool, model_directory: Path, source: str, request: TranslationCreate
+) -> str:
     check_pair(model_directory, source, request.target)
     model_directories = [model_directory / name for name in get_model_names(source, request.target)]
     output = await engine_pool.translate_text(request.text, model_directories)
     if not output.strip():
         raise TranslationFailedError
-    return TranslationResponse(output=output, detected_source=detected_source)
+    return output
+
+
+def list_words(text: str) -> list[str]:
+    return re.findall(r"\w+", text.casefold())
+
+
+async def translate_text(
+    engine_pool: EnginePool, model_directory: Path, request: TranslationCreate
+) -> TranslationResponse:
+    is_automatic = request.source == AUTO_DETECT
+    known_source = detect_language(request.text) if is_automatic else request.source
+    source = guess_source(model_directory, request) if known_source is None else known_source
+    output = await run_models(engine_pool, model_directory, source, request)
+    # A model copies words that are not in its source language, which reveals a wrong guess.
+    if known_source is None and list_words(output) == list_words(request.text):
+        raise LanguageNotDetectedError
+    return TranslationResponse(output=output, detected_source=source if is_automatic else None)

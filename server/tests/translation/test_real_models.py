@@ -4,6 +4,8 @@ from pathlib import Path
 
 import pytest
 
+from tests.support.responses import get_refusal
+
 MODEL_DIRECTORY = os.environ.get("TRANSLATION_MODEL_DIRECTORY")
 
 pytestmark = pytest.mark.skipif(
@@ -49,6 +51,21 @@ async def test_detects_source_language(client):
     result = await translate_text(client, "auto", "en", "Mi hermano tiene un perro.")
 
     assert result == {"output": "My brother has a dog.", "detectedSource": "es"}
+
+
+async def test_guesses_source_language_of_one_word(client):
+    result = await translate_text(client, "auto", "es", "Rice")
+
+    assert result == {"output": "Arroz", "detectedSource": "en"}
+
+
+@pytest.mark.parametrize(("text", "target"), [("Merci", "en"), ("Merci", "es"), ("Danke", "es")])
+async def test_wrong_guess_asks_for_source_language(client, text, target):
+    response = await client.post(
+        "/translate", json={"source": "auto", "target": target, "text": text}
+    )
+
+    assert get_refusal(response) == (422, "language_not_detected")
 
 
 @pytest.mark.parametrize(

@@ -18,7 +18,7 @@ export interface Translator {
   error: Error | null;
   isPending: boolean;
   editDraft(draft: Draft): void;
-  /** Like `editDraft`, and translates again when a translation was shown or pending. */
+  /** Like `editDraft`, and translates again when a translation was shown, pending or refused. */
   changeLanguages(draft: Draft): void;
   /** Does nothing when the input is blank or too long. */
   translateDraft(): void;
@@ -76,7 +76,7 @@ export function useTranslator(): Translator {
     editDraft,
     changeLanguages(nextDraft) {
       editDraft(nextDraft);
-      if (translation || request.isPending) {
+      if (translation || request.isPending || request.error) {
         sendDraft(nextDraft);
       }
     },
