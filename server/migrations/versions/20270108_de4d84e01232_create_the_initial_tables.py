@@ -245,7 +245,11 @@ def upgrade() -> None:
         sa.Column(
             "search_vector",
             postgresql.TSVECTOR(),
-            sa.Computed("to_tsvector('simple', title || ' ' || body)", persisted=True),
+            sa.Computed(
+                "to_tsvector('simple', regexp_replace(normalize(title || ' ' || body, NFD),"
+                r" '[\u0300-\u036f\u064b-\u0655]', '', 'g'))",
+                persisted=True,
+            ),
             nullable=True,
         ),
         sa.Column("topic_id", sa.Uuid(), nullable=True),

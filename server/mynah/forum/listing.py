@@ -1,3 +1,5 @@
+import re
+import unicodedata
 from typing import TypeVar
 from uuid import UUID
 
@@ -5,7 +7,7 @@ from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from mynah.forum.models import Post, Reply, Topic
+from mynah.forum.models import DIACRITIC_PATTERN, Post, Reply, Topic
 from mynah.forum.posts import get_visible_topic
 from mynah.forum.schemas import ReplyPage, ReplyQuery, TopicPage, TopicQuery
 from mynah.members.blocks import has_blocked
@@ -28,7 +30,8 @@ def get_activity_columns(topic: type[Topic]) -> SortColumns:
 
 def matches_search(topic: type[Topic], search: str) -> ColumnElement[bool]:
     """Treat each word of `search` as a quoted prefix, so that none is a tsquery operator."""
-    words = search.replace("\\", " ").replace("'", " ").split()
+    text = re.sub(DIACRITIC_PATTERN, "", unicodedata.normalize("NFD", search))
+    words = text.replace("\\", " ").replace("'", " ").split()
     prefix_query = func.to_tsquery("simple", " & ".join(f"'{word}':*" for word in words))
     return topic.search_vector.bool_op("@@")(prefix_query)
 

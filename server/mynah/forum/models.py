@@ -12,6 +12,12 @@ from mynah.attachments.models import Attachment
 from mynah.database import Model
 from mynah.members.models import Member
 
+# Latin accents and Arabic vowel marks, which search ignores. Matches text in NFD.
+DIACRITIC_PATTERN = r"[\u0300-\u036f\u064b-\u0655]"
+SEARCH_TEXT_SQL = (
+    f"regexp_replace(normalize(title || ' ' || body, NFD), '{DIACRITIC_PATTERN}', '', 'g')"
+)
+
 
 class TopicStatus(StrEnum):
     OPEN = auto()
@@ -52,7 +58,7 @@ class Topic(Post):
     locked_by: Mapped[LockOwner | None]
     search_vector: Mapped[str | None] = mapped_column(
         TSVECTOR,
-        Computed("to_tsvector('simple', title || ' ' || body)", persisted=True),
+        Computed(f"to_tsvector('simple', {SEARCH_TEXT_SQL})", persisted=True),
         deferred=True,
     )
 

@@ -98,6 +98,16 @@ async def test_search_matches_word_prefixes_in_title_and_body(author, search, ex
     assert get_item_values(response, "title") == expected_titles
 
 
+@pytest.mark.parametrize(
+    ("title", "search"),
+    [("Révision du bac", "revision"), ("Economie", "ÉCONOMIE"), ("أسئلة الامتحان", "اسئلة")],
+)
+async def test_search_ignores_diacritics(author, title, search):
+    await author.create_topic(title)
+
+    assert get_item_values(await author.get("/topics", search=search), "title") == [title]
+
+
 async def test_search_pages_through_recent_and_older_topics(author, monkeypatch):
     monkeypatch.setattr("mynah.forum.listing.RECENT_TOPIC_COUNT", 2)
     for title in ["Rice one", "Beans", "Beans", "Rice two", "Rice three"]:
