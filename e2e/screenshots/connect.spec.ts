@@ -126,6 +126,11 @@ test('an instructor', async ({ page }) => {
   await getButton(page, 'End conversation').click();
   await getVisibleText(page, /has ended/).waitFor();
   await captureScreenshot(page, 'connect-ended');
+
+  await callApi(api, 'deleteMembership', { headers: thread.headers });
+  await getButton(page, 'Back').click();
+  await getButton(page, /Former member/).click();
+  await captureScreenshot(page, 'connect-former-member');
 });
 
 test('a sixth pending request', async ({ page }) => {

@@ -11,7 +11,12 @@ import {
   registerMember,
   sendText,
 } from '../support/community';
-import { getButton, getVisibleText, test } from '../support/fixtures';
+import {
+  getButton,
+  getTextbox,
+  getVisibleText,
+  test,
+} from '../support/fixtures';
 
 async function openSeededForum(page: Page) {
   const trader = await registerMember('Kofi');
@@ -96,6 +101,26 @@ test('offline and refused posts', async ({ page, context }) => {
 
   await topicRow.click();
   await captureScreenshot(page, 'forum-locked');
+});
+
+test('a long thread', async ({ page, context }) => {
+  const { topic, topicRow, trader } = await openSeededForum(page);
+  for (let week = 1; week <= 45; week++) {
+    await createReply(trader, topic.id, `Week ${week}: the price rose again.`);
+  }
+  await topicRow.click();
+  await getButton(page, 'Go to the newest reply').click();
+  await getVisibleText(page, /Week 45/).waitFor();
+  await captureScreenshot(page, 'forum-newest-reply');
+
+  await context.setOffline(true);
+  await getTextbox(page, 'Write a reply').fill(
+    'Have you tried another supplier?',
+  );
+  await lockTopic(trader, topic);
+  await context.setOffline(false);
+  await getButton(page, 'Copy').waitFor();
+  await captureScreenshot(page, 'forum-locked-while-typing');
 });
 
 test('first use', async ({ page }) => {
