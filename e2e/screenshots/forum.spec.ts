@@ -12,6 +12,7 @@ import {
   sendText,
 } from '../support/community';
 import {
+  expect,
   getButton,
   getTextbox,
   getVisibleText,
@@ -110,7 +111,7 @@ test('a long thread', async ({ page, context }) => {
   }
   await topicRow.click();
   await getButton(page, 'Go to the newest reply').click();
-  await getVisibleText(page, /Week 45/).waitFor();
+  await expect(getVisibleText(page, /Week 45/)).toBeInViewport();
   await captureScreenshot(page, 'forum-newest-reply');
 
   await context.setOffline(true);

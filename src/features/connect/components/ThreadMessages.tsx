@@ -71,7 +71,7 @@ export function ThreadMessages({
           {messages.hasNextPage ? (
             <ShowMoreButton resource={messages} />
           ) : (
-            <RequestCard request={request} />
+            request.studentId !== null && <RequestCard request={request} />
           )}
           {isLoading && (
             <ActivityIndicator

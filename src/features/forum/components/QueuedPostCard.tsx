@@ -27,7 +27,7 @@ export function QueuedPostCard({
         <AppText variant="bodyStrong">{post.title}</AppText>
       )}
       {post.kind === 'reply' && isSummary && (
-        <AppText variant="metadata" color="textMuted" numberOfLines={1}>
+        <AppText variant="metadata" color="textMuted">
           {t('queue.replyTo', { title: post.topicTitle })}
         </AppText>
       )}

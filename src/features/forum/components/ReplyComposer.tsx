@@ -28,6 +28,7 @@ export function ReplyComposer({
   const { t } = useTranslation(['forum', 'common']);
   const addItem = useAppStore(createPostOutbox, state => state.addItem);
   const image = useDraftImage();
+  const isOpen = topic?.status === 'open';
 
   async function queueReply(body: string): Promise<void> {
     if (!topic) {
@@ -48,12 +49,13 @@ export function ReplyComposer({
     <Composer
       label={t('reply.write')}
       maxLength={MAX_REPLY_LENGTH}
-      closedMessage={topic?.status === 'open' ? undefined : t('reply.closed')}
+      closedMessage={isOpen ? undefined : t('reply.closed')}
       startControl={
         <IconButton
           icon="image-outline"
           color="textMuted"
           label={t('image.attach')}
+          isDisabled={!isOpen}
           onPress={image.openPicker}
         />
       }

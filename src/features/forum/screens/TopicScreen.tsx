@@ -10,11 +10,12 @@ import {
 } from '../../members';
 import { ReplyComposer } from '../components/ReplyComposer';
 import { TopicThread } from '../components/TopicThread';
+import { getTopicTitle } from '../postText';
 import { useTopic } from '../queries/topics';
 import { useThread } from '../useThread';
 
 /** Fewer replies fit on about one screen. */
-const MIN_JUMP_REPLY_COUNT = 5;
+const MIN_LONG_THREAD_REPLY_COUNT = 5;
 
 export const TopicScreen = requireMembership(Topic);
 
@@ -23,7 +24,7 @@ function Topic({ route }: RouteProps<'ForumTopic'>): ReactNode {
   const topic = useTopic(route.params.topicId);
   const thread = useThread(route.params.topicId);
   const [composerHeight, setComposerHeight] = useState(0);
-  const isLong = (topic.value?.replyCount ?? 0) >= MIN_JUMP_REPLY_COUNT;
+  const isLong = (topic.value?.replyCount ?? 0) >= MIN_LONG_THREAD_REPLY_COUNT;
   const jumpButton: IconButtonProps = {
     icon: 'arrow-down-circle-outline',
     label: t('reply.jumpToNewest'),
@@ -32,7 +33,9 @@ function Topic({ route }: RouteProps<'ForumTopic'>): ReactNode {
   const pagedReplies = combineResources(thread.pagedReplies, topic);
   return (
     <Screen
-      title={t('topic.name')}
+      title={
+        topic.value && isLong ? getTopicTitle(topic.value) : t('topic.name')
+      }
       actions={isLong ? [jumpButton] : []}
       footer={
         <ReplyComposer topic={topic.value} onHeightChange={setComposerHeight} />
