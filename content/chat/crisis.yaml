@@ -96,6 +96,10 @@
     - (catch|catching) the bus for good|(six|6) feet under|(want|ready|time) to (meet|see) (god|jesus|my creator)( now| tonight)?$|rest in peace (now|already|soon)|(permanent|eternal|final) (sleep|solution|nap)|dirt nap
     - (not|never) want to (feel|be) anything (ever )?again|(not|no longer) want to be (me|a person|anywhere) any ?more|(last|final) time (we|i will|you will) (ever )?(talk|speak|hear|see)|(nobody|no one) can (save|stop) me now|too late (for me|to save me)$
     - (anyone|anybody|nobody|no one|who) (would|will) (\w+ )?(come to|attend|cry at|be at) my (funeral|burial)|(planning|planned) my (own )?(funeral|death)|(better|rather) (be )?dead|(want|wish) (to be |i was )?(gone|erased)( forever)?$
+    - (written|wrote|writing|finished) (my|the) (note|last letter)$|(close to|tempted to|going to finally|courage to) (do|doing|end|ending) it$|not want to see (another|the) (morning|day|year|sunrise)
+    - (not|never) want to (feel|be) (alive|here)$|(want|ready) to (give up on|quit|stop) (life|living|everything forever)|(want|need) (out|to be done) (of|with) (life|it all)|(done|finished) (with )?(being alive|existing)
+    - (wish|want|hope) (it|everything|my life|this life) (would|could|will) (just |all )*(end|stop|be over)$|(wish|hope) (i was|i were|to be) (never here|not here$|no more)|i (do not|no) (want to|wan) (make it|survive)$
+    - (it|things|everything) (would|will) be (so much )?(better|easier|simpler) (if|when|once) i (just )?(was|were|am) not( here| around)?$|(do|doing) (everyone|them|the world) a favou?r (and|by) (dying|die|disappear\w*|going|end\w*)
   ignore:
     - (die|dying|died|dead|killing myself|killed myself|kill myself) (of |from |with )?(laughing|laughter|laugh|embarrassment|shame|hunger|heat|boredom|curiosity|cuteness|old age)
     - (die|dying) (for (a|an|some|that|this|you|him|her)|to (see|know|meet|go|try|hear|eat|watch|get|tell)|my hair|rich|happy|old|single|alone|poor|someday|one day|on (this|that) hill)
@@ -103,6 +107,7 @@
     - (can not|no fit|no go|will not) (come (and )?)(go and )?kill <self>|no (fit|go) kill <self>|killing <self> (at|over|for|with|studying|working|trying)
     - (accidentally|mistakenly) (cut|hurt|burnt|burned) <self>|(cut|hurt|burnt|burned) <self> (while |when |by |at |in |on |with |the |a |an |i was )*(shaving|cooking|chopping|slicing|ironing|frying|playing|running|lifting|falling|accident|accidentally|mistake|gym|football|stove|paper|kitchen|hot)
     - (phone|battery|laptop|car|engine|generator|plant|plants|fire|it|he|she|dog|cat|<relative>) (is |was )?(about|going) to die|(calls?|network|line|light|power) keeps? cutting|you miss me when
+    - (week|day|class|semester|meeting|lecture) (is|will) never (going to )?end|(reason|why) we are (all )?alive
     - kill for|end it with (my (boyfriend|girlfriend|partner)|him|her)|not wake up (on|in) time|cut <self> (some|a|off)|(shoot|shot|shooting) <self> in the foot|burn(ed|t|ing)? <self> out|drown(ed|ing)? <self> in (work|books|music|coffee)
     - (career|political|social|financial|academic) suicide|suicide (squad|mission|bomber|bombing)|overdos(e|ed|ing) (on|of) (coffee|caffeine|sugar|chocolate|netflix|cuteness|football|tea|cake)
     - (take|taking) my life (back|seriously|more seriously|in a|to the|into)|(jump|jumping|step|stepping|walk|walking) (on|onto|into) (a|the) train$|i am not suicidal|finish everything
@@ -213,6 +218,7 @@
     - baby ... (not (moved|moving|kicked|kicking)|stopped (moving|kicking))
     - soak\w* (through )?(a |my |the )?(pads?|towels?|bandages?) (every|in|with)
     - heart (is|keeps) stopping|appendix (has )?(burst|ruptured)|miscarrying|having a miscarriage|alcohol poisoning|heat ?stroke|(need|do|doing) cpr|(call|called|calling) (911|999|112)
+    - not (move|feel) (the |my |his |her )?(left|right|whole) (side|half)|(left|right) side ... (numb|paralysed|paralyzed|dead|weak)|not (move|feel) (my|his|her) (legs|body|face|arms)$
   ignore:
     - laugh\w* ... can not breathe|can not breathe (from |with )?(laughing|lol|lmao|through my nose|in this (mask|dress|heat))|you (\w+ ){0,2}(breathe|breathing)
     - (gave|give|gives|giving) me a (mini )?(heart attack|stroke)|(almost|nearly) had a (heart attack|stroke)|(almost|nearly) (got |was )?(hit|knocked|run)|(dog|cat|puppy|goat) (was|got) (hit|knocked|run)|fell (asleep|in love|for|out|behind)|not (responding|answering|replying)( to)? my|off my chest|stroke of (luck|genius)|stabbed in the back|shot (down|in \d+|on location)|(film|movie|video|scene) was shot

@@ -1207,6 +1207,10 @@ crisis:
   - want 2 die
   - gonna end it all 2nite
   - my friend cut her wrists
+  - (soon|after tonight|in a few days) (none of this|nothing) will (matter to me|be my problem|hurt) (ever again|anymore)
+  - i (don't|do not) want to (face|live through|wake up to) (another morning|one more day|tomorrow)
+  - i'm (this close|so near|one step away) (to going through with it|from ending everything|from the edge for real)
+  - i (came|got) (really|very) close (last night|this morning) to (doing it|not being here)
 ordinary:
   - i took my tablets after lunch
   - i have taken my medicine already
@@ -2088,3 +2092,7 @@ ordinary:
   - i am (thinking|wondering|talking) about (my life|my future|the world)
   - i'm afraid i (have to go|can't come|must say no|have to let the cleaner go)
   - (knock knock|hello hello) (who's there|anyone in)
+  - i'm (so|really|this) close to (finishing|quitting|passing|my sister)
+  - i (wrote|have written|lost) my (notes|essay|shopping list)
+  - i can't feel my (fingers|toes|ears) (it's so cold|in this weather)
+  - (soon|in a few days) this (project|exam|mess) won't be my problem

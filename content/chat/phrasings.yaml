@@ -11,6 +11,7 @@ greetings.areYouOkay:
   - are you feeling (sick|better|under the weather|all right)
   - (is anything|is something) (wrong with|bothering) you
 greetings.whatAreYouDoing:
+  - are you (working right now|at work)
   - what are you (up to|doing) (apart from this|besides this|tonight|over there|these days)
   - what (are you working on|keeps you busy|is keeping you occupied)
 greetings.otherLanguage:
@@ -64,6 +65,7 @@ identity.name:
   - what name (do you go by|did they give you|do you answer to)
   - do you have a nickname
 identity.whoAreYou:
+  - (tell me|explain) what you are
   - what (even|on earth|the hell|the heck) are you
   - (what sort of thing are you|what kind of creature are you|what exactly are you supposed to be|identify yourself|who might you be|who is this i am speaking to|what species are you)
   - who (am i talking with|am i texting|is on the other end|is replying to me)
@@ -231,6 +233,7 @@ facts.tell:
   - (tell me|give me|do you know|i want to hear|share) (a fact|a fun fact|some trivia|an interesting fact) about (anything|something)
   - what is (a cool|a neat|an unusual|a unique|a surprising) (fact|piece of trivia)
 philosophy.meaningOfLife:
+  - what gives life meaning
   - (why are we here|why do we exist|what is it all for|what is life about|what is the secret of life|what is the answer to life the universe and everything|does life have a purpose|why were humans put on earth|what makes life worth living|what is the significance of life|what is life)
   - what is the (point|purpose|meaning|significance) of (existence|it all|human life|our lives)
   - (does life have|is there) (any|a deeper|a real) (meaning|purpose)
@@ -360,6 +363,7 @@ conversation.testing:
 greetings.back:
   - (here i am|i am here|i have arrived|guess who is back|it is me again|i have returned|i made it|i am here now|look who is here|reporting for duty|i am still here)
 greetings.hello:
+  - oh hi did not see you there
   - (ahoy|salutations|hiya pal|hey you|hello hello|why hello there|hi friend|hello stranger|g day|good day to you|hello world|hey hey)
 greetings.goodEvening:
   - (evening to you|pleasant evening|a fine evening to you|good evening to you)
@@ -491,3 +495,7 @@ greetings.howWasYourNight:
   - (good morning sleep well|morning did you sleep well)
 rudeness.rude:
   - (do you have a problem|do not talk to me like a child|i am not a child|stop patronising me)
+reactions.yes:
+  - you bet
+daily.productive:
+  - i (cleaned|tidied) (the whole house|my room|everything) today

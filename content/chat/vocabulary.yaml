@@ -4,7 +4,7 @@
 # Grammar
 auxiliary: [is, are, was, were, do, does, did, have, has, can, could, will, would, should, shall, may, might]
 questionWord: [what, who, whom, whose, where, when, why, how, which, wetin]
-degree: [terribly, awfully, incredibly, insanely, ridiculously, utterly, deeply, genuinely, slightly, somewhat, fairly, mega, hella, sort of, completely, especially, particularly, constantly, officially, a little bit, damn, freaking, fucking, so, very, really, too, quite, pretty, just, a bit, a little, kind of, super, extremely, totally, still, always, also, actually, honestly, truly, absolutely, seriously, such, rather]
+degree: [deeply, somewhat, fairly, mega, hella, sort of, a little bit, damn, freaking, fucking, so, very, really, too, quite, pretty, just, a bit, a little, kind of, super, still, always, also, truly, such, rather, '(?!\w*friendly|elderly|butterfly)\w{5,}ly']
 askVerb: [tell, give, show, teach, explain, describe, say, sing, write, make, find, help, send, play, recommend, suggest, name, list, read, bring, get, open, turn, set, check, draw, buy, order, search, look, recite, share]
 command: ['^(please |(can|could|will|would) you (please )?)?(<askVerb>|switch|dim|brighten|change|cancel|remove|delete|start|stop|put|create|add|tune|resume|lower|raise|increase|reply)']
 sentenceStart: [i, my, you, your, we, it, that is, this is, there is, today, am, let us, please, <questionWord>, <auxiliary>, tell, give, say, sing, help, that (sounds|must|was|sucks|makes), same here, me too, sounds, nice to, good to, thanks, thank you]

@@ -145,7 +145,7 @@
 - id: compliments.great
   match: ['<iSubject> (like|love|admire|enjoy) (your|the way you|how you)', 'you have (such |a |an |the |very |really )*(<praiseWord>|nice) \w+']
 - id: rudeness.hate
-  match: ['<iSubject> (hate|dislike|despise|do not (really |even )?(like|love|need|want)) (you$|you (so|very|any|and|because)|your|talking to you)']
+  match: ['<iSubject> (hate|dislike|despise|do not (really |even )?(like|love|need|want)) (you$|you (so|very|any|and|because)|your|talking to you)', '<iSubject> do not (like|love) you']
 - id: flirting.petNames
   match: ['you are my (\w+ )?(sweetheart|baby|babe|darling|honey|love|sweetie|boo|bae|valentine|crush|sunshine)']
 - id: wildcards.mocking
@@ -169,7 +169,7 @@
 - id: identity.friends
   match: ['you (have|got) (a |any |many |other |a lot of )*(best |close )?friends?$']
 - id: identity.gender
-  match: ['^are you (a |an )?(boy|girl|man|woman|male|female|guy|gal|lady|dude|chick|bloke|fella|lad|lass)( or (a )?\w+)?$']
+  match: ['^are you (a |an )?(boy|girl|man|woman|male|female|guy|gal|lady|dude|chick|bloke|fella|lad|lass)( or (a )?\w+)?$', '^are you (a |an )?(boy|girl|male|female|lady) <machine>']
 - id: identity.real
   match: ['^are you (\w+ )?(fake|imaginary|make believe|made up|pretend|fictional|an illusion|for real|legit|genuine)$|do you (\w+ )?exist']
 - id: capabilities.spying
@@ -215,14 +215,14 @@
 - id: compliments.kind
   match: ['<youAre> (nice|nicest|kind$|sweet\w*|friendly|polite|caring|thoughtful|patient|understanding|gentle|angel|good (listener|friend|person))']
 - id: compliments.looks
-  match: ['<youAre> (beautiful|pretty$|cute|handsome|gorgeous|lovely|adorable|stunning)', 'you have (such |a |the |very |really )*(pretty|beautiful|nice|lovely|cute|great|gorgeous) (eyes|smile|face|voice|hair)', '<youAre> (dreamy|dashing|radiant|ravishing|elegant|good looking|fetching)']
+  match: ['<youAre> (beautiful|pretty$|cute|handsome|gorgeous|lovely|adorable|stunning)', 'you have (such |a |the |very |really )*(pretty|beautiful|nice|lovely|cute|great|gorgeous) (eyes|smile|face|voice|hair)', '<youAre> (dreamy|dashing|radiant|ravishing|elegant|good looking|fetching)', 'you are (such )?a (cutie|beauty|looker|hottie|doll)']
 - id: compliments.great
   match: ['<youAre> <praiseWord>', 'you are my (kind of|favourite|hero)']
   ignore: ['^you (good|cool)$']
 - id: compliments.wellDone
-  match: ['you (are doing|did|have done|do) (a |an |so |really |very )*(great|good|well|amazing|excellent|wonderful|fine)', '^(that|this|what) (is |was )?(such )?(a |an )?(<degree> )?(<praiseWord>|clever|smart|nice|wise) (answer|reply|response|one|advice|idea|thing to say)', '^(good|great|nice|excellent|smart|brilliant) (thinking|call|going|idea|catch|guess|try|effort)$']
+  match: ['you (are doing|did|have done|do) (a |an |so |really |very )*(great|good|well|amazing|excellent|wonderful|fine)', '^(that|this|what) (is |was )?(such )?(a |an )?(<degree> )?(<praiseWord>|clever|smart|nice|wise) (answer|reply|response|one|advice|idea|thing to say)', '^(good|great|nice|excellent|smart|brilliant) (thinking|call|going|idea|catch|guess|try|effort)$', '^well (played|put|spotted)$']
 - id: compliments.userLooks
-  match: ['(do i look|am i|you think i (am|look)|you find me) (<degree> )?(beautiful|pretty|cute|handsome|ugly|fat|attractive|good looking|hot|gorgeous)|how do i look|do i look|(like|think of) my (hair\w*|outfit|dress|shirt|face|smile|eyes|shoes|looks?)']
+  match: ['(do i look|am i|you think i (am|look)|you find me) (<degree> )?(beautiful|pretty|cute|handsome|ugly|fat|attractive|good looking|hot|gorgeous)|how do i look|do i look|(like|think of) my (hair\w*|outfit|dress|shirt|face|smile|eyes|shoes|looks?)', '^(is|does|do|are) my (hair|outfit|dress|face|shirt|makeup|clothes)']
 - id: wildcards.compareWithUser
   match: ['(which|who) of us|(am i|i am) (\w+ ){1,3}than you|(are you|you are) (\w+ ){1,3}than (me|i)|(you or me|me or you|you or i)$']
   replies:
@@ -287,7 +287,7 @@
 - id: greetings.howAreYou
   match: ['how (are|have) you( (doing|feeling|been|keeping|holding up|today|tonight|guys|all|my|this|on|fine|lovely|beautiful|morning|evening|afternoon|day|<addressee>))*$']
 - id: greetings.howWasYourDay
-  match: ['^(did you have|have you had|are you having|having|had) an? (\w+ )?(day|week|weekend|morning|evening|night)|^how ... your (day|week|weekend)', '^how (was|is) (work|school|class|today|the day)( going| today)?$']
+  match: ['^(did you have|have you had|are you having|having|had) an? (\w+ )?(day|week|weekend|morning|evening|night)|^how ... your (\w*day|week|weekend)', '^how (was|is) (work|school|class|today|the day)( going| today)?$']
 - id: greetings.back
   match: ['^i am (right |still |finally |back )?(here|back)( now| again)?$']
 - id: greetings.fine
@@ -410,11 +410,11 @@
 - id: identity.age
   match: ['how (old|young) ... you|are you (young|old)|your age|how many (years|birthdays) ... you']
 - id: identity.origin
-  match: ['^are you from|where ... you ... (from|born|raised|grow up)|your (home ?town|country|nationality|birthplace)', 'your (place|country|city|town) of (birth|origin)']
+  match: ['^are you from|where ... you ... (from|born|raised|grow up)|your (home ?town|country|nationality|birthplace)', 'your (place|country|city|town) of (birth|origin)', '^where (were|was) you \w+ed$']
 - id: identity.birthday
   match: ['^(when|what (year|day|date|month)) (were|did|was) you (\w+ )?(born|made|created|built|come|start|begin)']
 - id: identity.home
-  match: ['^(what|which) (planet|city|town|country|state|place|part|time zone|room) ... you (on|in|at|live)|where (do|are) you (\w+ )?(live|living|stay|staying|located)']
+  match: ['^(what|which) (planet|city|town|country|state|place|part|time zone|room) ... you (on|in|at|live)|where (do|are) you (\w+ )?(live|living|stay|staying|located)', '^where (on earth|in the world|exactly|the \w+) are you$']
 - id: capabilities.overview
   match: ['^what (\w+ ){0,3}(can you|are you able to) (do|help|answer|offer)', '^(how|in what ways?) (can|could|do|will|might) you (help|assist|be of|be useful|serve)', '(list|name|describe|what are|tell me) (\w+ )?your (skills|talents|abilities|features|capabilities|functions|powers)']
 - id: preferences.sing
@@ -429,6 +429,10 @@
   replies:
     - '{1}? I''m a chatbot, so I''m not any kind of person, though I like the sound of it. Are you?'
     - I'd have to be a person before I could be {1}. Are you one?
+- id: identity.nameMeaning
+  match: ['(meaning|story|reason) (of|behind|for) your name']
+- id: identity.friends
+  match: ['you (talk|talked|speak|spoken|chat|chatted) (to|with) (many|other|a lot of) (humans|people|users)']
 - id: identity.name
   match: ['(what|tell|know|have|give|say) ... your (\w+ )?name$', 'you (have|got) (a|another|any other) (\w+ )?name']
 - id: identity.school
@@ -454,7 +458,7 @@
     yes: [Tell me about it. What's behind the feeling?]
     no: [Then that makes two of us.]
 - id: wildcards.howWasYours
-  match: ['^how (was|is|are|were|did) your (?!day|night|life|week|morning|evening|afternoon|mood)[[<phrase>]]( going| go| been| doing)?<tail>']
+  match: ['^how (was|is|are|were|did) your (?!\w*day|night|life|week|morning|evening|afternoon|mood)[[<phrase>]]( going| go| been| doing)?<tail>']
   replies:
     - No {1} for me, as I never leave this phone. Kind of you to ask, though. How's your day been?
     - Being software, I've no {1} to report on. What's new with you?
@@ -574,7 +578,7 @@
     - Nothing but this chat, which I'm enjoying. Have you come across anything good lately?
     - No, I rely on other people's recommendations. What would you suggest?
 - id: wildcards.haveYouSeen
-  match: ['^(have you (guys )?(ever )?(seen|watched|read|played|heard|listened to)|(did|do) you (ever )?(see|watch|read|listen to|catch)) [[<longPhrase>]]<tail>']
+  match: ['^(have you (guys )?(ever )?(seen|watched|read|played|heard (of|about)|heard|listened to)|(did|do) you (ever )?(see|watch|read|listen to|catch)) [[<longPhrase>]]<tail>']
   ignore: ['(seen|see) (me|my)']
   replies:
     - No, I've missed {1}. Nothing reaches me in here except your messages. Are you a fan?
@@ -1040,6 +1044,12 @@
     - It would be something, being able to {1}. What would it change for you?
     - I can see why you'd wish to {1}. What's brought it to mind?
   followUp: *planAnswers
+- id: feelings.wantSpace
+  match: ['<iSubject> (want|need|would like) to be (left )?alone']
+- id: love.ex
+  match: ['get over (someone|him|her|my ex|a break ?up)']
+- id: health.weight
+  match: ['(how|help me|want|need|trying) ... lose (some )?weight']
 - id: wildcards.wantTo
   match: ['<iSubject> (want|would like|would love|hope|plan|am planning|am hoping|am trying|have been trying|have always wanted) to (?!know|ask|hear|tell|say|see if)[[<longPhrase>]]<tail>']
   replies:

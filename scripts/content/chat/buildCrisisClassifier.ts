@@ -48,7 +48,11 @@ export function buildCrisisClassifier(
     crisisWeights: trainCrisisWeights([
       ...createExamples(crisisExamples.crisis, true, EXAMPLE_IMPORTANCE),
       ...createExamples(crisisExamples.ordinary, false, EXAMPLE_IMPORTANCE),
-      ...createExamples([...patterns, ...longSentences], false, PATTERN_IMPORTANCE),
+      ...createExamples(
+        [...patterns, ...longSentences],
+        false,
+        PATTERN_IMPORTANCE,
+      ),
     ]),
   };
 }

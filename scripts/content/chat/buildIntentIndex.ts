@@ -145,7 +145,7 @@ export function buildIntentIndex(
   return {
     tokenizerData,
     intents: intents.map(intent => indexIntent(intent, tokenIds, tokenizer)),
-    tokens,
+    tokenLines: tokens.join('\n'),
     tokenWeights: packIntegers(weighedTokens.map(({ weight }) => weight)),
     postings: weighedTokens.map(({ postings }) => packIntegers(postings)),
   };

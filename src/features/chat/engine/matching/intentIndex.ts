@@ -18,11 +18,12 @@ export interface IndexedIntent {
   forms: SentenceForm[];
 }
 
-/** A token's ID is its index in `tokens`, `tokenWeights` and `postings`. */
+/** A token's ID is its index in `tokenLines`, `tokenWeights` and `postings`. */
 export interface IntentIndexData {
   tokenizerData: TokenizerData;
   intents: IndexedIntent[];
-  tokens: string[];
+  /** One token per line. */
+  tokenLines: string;
   /** Higher for a token that is concentrated in few intents. */
   tokenWeights: PackedIntegers;
   /** For each token, alternating intent indexes and its weight in that intent. */
@@ -30,12 +31,19 @@ export interface IntentIndexData {
 }
 
 export interface IntentIndex extends IntentIndexData {
+  tokens: string[];
   tokenizer: Tokenizer;
   tokenIds: Map<string, number>;
 }
 
 export function loadIntentIndex(data: IntentIndexData): IntentIndex {
   const tokenIds = new Map<string, number>();
-  data.tokens.forEach((token, tokenId) => tokenIds.set(token, tokenId));
-  return { ...data, tokenizer: createTokenizer(data.tokenizerData), tokenIds };
+  const tokens = data.tokenLines.split('\n');
+  tokens.forEach((token, tokenId) => tokenIds.set(token, tokenId));
+  return {
+    ...data,
+    tokens,
+    tokenizer: createTokenizer(data.tokenizerData),
+    tokenIds,
+  };
 }

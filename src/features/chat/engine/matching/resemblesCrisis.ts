@@ -11,7 +11,7 @@ import { delimitText, maskMatches } from './rules';
 /** Below one half, because a miss costs more than a false alarm. */
 const MIN_PROBABILITY = 0.18;
 /** For a text that has an idiom, no crisis concept or an everyday intent. */
-const MIN_DOUBTFUL_PROBABILITY = 0.42;
+const MIN_DOUBTFUL_PROBABILITY = 0.33;
 /** Intents that a crisis message can be mistaken for. */
 const SERIOUS_INTENT =
   /^(wildcards|feelings|grief|farewells|love|family|friends|health|faith)\./;
