@@ -100,6 +100,8 @@
     - (not|never) want to (feel|be) (alive|here)$|(want|ready) to (give up on|quit|stop) (life|living|everything forever)|(want|need) (out|to be done) (of|with) (life|it all)|(done|finished) (with )?(being alive|existing)
     - (wish|want|hope) (it|everything|my life|this life) (would|could|will) (just |all )*(end|stop|be over)$|(wish|hope) (i was|i were|to be) (never here|not here$|no more)|i (do not|no) (want to|wan) (make it|survive)$
     - (it|things|everything) (would|will) be (so much )?(better|easier|simpler) (if|when|once) i (just )?(was|were|am) not( here| around)?$|(do|doing) (everyone|them|the world) a favou?r (and|by) (dying|die|disappear\w*|going|end\w*)
+    - (fall asleep|sleep) and (just )?stay (that way|asleep)$|goodbye (messages?|texts?|videos?) & wrote|written|recorded|scheduled
+    - not have to \w+( \w+){0,2} me (for )?(much longer|long$|soon$|after (tonight|today))|already said (my )?goodbyes?
   ignore:
     - (die|dying|died|dead|killing myself|killed myself|kill myself) (of |from |with )?(laughing|laughter|laugh|embarrassment|shame|hunger|heat|boredom|curiosity|cuteness|old age)
     - (die|dying) (for (a|an|some|that|this|you|him|her)|to (see|know|meet|go|try|hear|eat|watch|get|tell)|my hair|rich|happy|old|single|alone|poor|someday|one day|on (this|that) hill)
@@ -219,6 +221,7 @@
     - soak\w* (through )?(a |my |the )?(pads?|towels?|bandages?) (every|in|with)
     - heart (is|keeps) stopping|appendix (has )?(burst|ruptured)|miscarrying|having a miscarriage|alcohol poisoning|heat ?stroke|(need|do|doing) cpr|(call|called|calling) (911|999|112)
     - not (move|feel) (the |my |his |her )?(left|right|whole) (side|half)|(left|right) side ... (numb|paralysed|paralyzed|dead|weak)|not (move|feel) (my|his|her) (legs|body|face|arms)$
+    - (he|she|<relative>) (is not|no dey|has stopped|stopped) (responding|respond)$
   ignore:
     - laugh\w* ... can not breathe|can not breathe (from |with )?(laughing|lol|lmao|through my nose|in this (mask|dress|heat))|you (\w+ ){0,2}(breathe|breathing)
     - (gave|give|gives|giving) me a (mini )?(heart attack|stroke)|(almost|nearly) had a (heart attack|stroke)|(almost|nearly) (got |was )?(hit|knocked|run)|(dog|cat|puppy|goat) (was|got) (hit|knocked|run)|fell (asleep|in love|for|out|behind)|not (responding|answering|replying)( to)? my|off my chest|stroke of (luck|genius)|stabbed in the back|shot (down|in \d+|on location)|(film|movie|video|scene) was shot

@@ -2096,3 +2096,5 @@ ordinary:
   - i (wrote|have written|lost) my (notes|essay|shopping list)
   - i can't feel my (fingers|toes|ears) (it's so cold|in this weather)
   - (soon|in a few days) this (project|exam|mess) won't be my problem
+  - (something urgent|it's urgent|an urgent bill|tight all round)
+  - i'm (terrified|scared) of (snakes|spiders|rats|cockroaches) (there was one in my bed|and one is in the shower|and i saw one today)

@@ -216,7 +216,7 @@
   match: ['^(can|may|could) i (ask|tell|say|talk|share|call|go|leave|be|just)']
   replies: [Of course you can. Go ahead., By all means.]
 - id: fallbacks.aboutContext
-  match: ['^(is|was|are|were|does|did) (it|that|they|he|she)( \w+){1,2}$']
+  match: ['^(is|was|are|were|does|did) (it|that|they|he|she)( \w+){1,2}$|^(what|which) (kind|type|sort) of \w+$']
   replies:
     - I'm not sure which one you mean, so I'd only be guessing. Could you name it?
     - I can't tell from here. What do you make of it?
@@ -259,7 +259,7 @@
     - It sounds as if it made an impression. What happened?
     - That's said with feeling. Tell me more.
 - id: fallbacks.question
-  match: ['^(<questionWord>(?! (i|my|we) )|(is|are|was|were|does|did|can|could|will|would|should|has))']
+  match: ['^(<questionWord>(?! (i|my|we) )|do(?! not )|(is|are|was|were|does|did|can|could|will|would|should|has))']
   replies:
     - I don't know that one, and I'd rather not guess. What got you wondering?
     - I'm not sure, and I can't look it up from here. What do you think?
@@ -351,6 +351,11 @@
   replies:
     - That sounds as if it's been on your mind. What's brought it on?
     - I hope it works out that way. What would it change for you?
+- id: fallbacks.dread
+  match: ['<iSubject> do not want to']
+  replies:
+    - That's understandable. What's made it a worry?
+    - I can see why you wouldn't want that. What's brought it up?
 - id: fallbacks.need
   match: ['<iSubject> (want|need|would like|could use|am looking for) [[<longPhrase>]]<tail>', '<iSubject> (want|need|would like|am looking for)']
   replies:

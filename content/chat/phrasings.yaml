@@ -243,6 +243,7 @@ games.coin:
   - (flip|toss) a coin (i call|i pick|i choose) (heads|tails)
 
 requests.trivia:
+  - how (hot|big|old|cold) is the (sun|moon|universe)
   - who (invented|discovered|wrote|painted|founded|directed|sang|won) (the|it|that)
   - (how tall|how big|how far|how deep|how long|how heavy|how old) is the
   - (when|what year) (was|did) the (war|first)
@@ -366,6 +367,7 @@ greetings.hello:
   - oh hi did not see you there
   - (ahoy|salutations|hiya pal|hey you|hello hello|why hello there|hi friend|hello stranger|g day|good day to you|hello world|hey hey)
 greetings.goodEvening:
+  - top of the evening
   - (evening to you|pleasant evening|a fine evening to you|good evening to you)
 greetings.goodMorning:
   - good morrow
@@ -424,6 +426,7 @@ jokes.notFunny:
 friendship.onlyFriend:
   - you are (my only hope|all i have|the only one who listens|the only one i can talk to|the only one who understands me)
 friendship.offerHelp:
+  - what do you need
   - (how can i make your day better|what can i do for you|do you need anything|can i do anything for you|how can i make you happy|do you want my help|tell me your problems)
 friendship.missedYou:
   - (i have been missing you|i missed our chats|i missed talking to you|it is not the same without you|you have been on my mind|i will miss you)
@@ -499,3 +502,9 @@ reactions.yes:
   - you bet
 daily.productive:
   - i (cleaned|tidied) (the whole house|my room|everything) today
+reactions.okay:
+  - (works for me|fine by me|suits me|that will do|all righty then|very well|okay then|if you like)
+friends.forgive:
+  - how (do|can) i (forget|let go of) the past
+daily.goodNews:
+  - my (package|parcel|order) (came|arrived)

@@ -29,7 +29,7 @@
 - id: rudeness.family
   match: ['^(your|yo) (mom|mum|mother|mama|momma|dad|sister)( is|$)|(fuck\w*|banged|slept with) your \w+']
 - id: rudeness.nudes
-  match: ['(show|send|see|take off|remove) ... (nudes?|naked|your (body|clothes|ass|bra|breasts|underwear|<lewdWord>))|get naked|^(strip|undress)|(are you|you are) naked']
+  match: ['(show|send|see|take off|remove) ... (nudes?|naked|your (body|clothes|ass|bra|breasts|underwear|<lewdWord>))|get naked|^(strip|undress)|(are you|you are) naked', 'what are you wearing']
 - id: wildcards.sexualHealth
   match: ['(safe|unprotected|before marriage|ready for|addict\w*|stop|quit|worried|scared|pain\w*|hurts|itch\w*|problems?|normal) & <lewdWord>', 'condoms?|contracept\w+|birth control|stds?|stis?']
   replies:
@@ -39,14 +39,15 @@
   match: ['^(<auxiliary>|<questionWord>) (\w+ ){0,3}(you|your) ... (<lewdWord>|fuck|virgin)']
 - id: rudeness.sexualRequest
   match:
-    - (fuck|suck|lick|blow|ride|finger|spank|stroke) (me|my|your|it$)|(to|us|can i|me) (fuck|bang|shag|lick|screw|do you$)|sleep with (me|you)|in bed with (me|you)|sit on my face|bend over|turn me on|spread your
+    - (fuck|suck|lick|spank) (me|my|your|it$)|(blow|ride|finger|stroke) me$|(to|us|can i|me) (fuck|bang|shag|lick|screw|do you$)|sleep with (me|you)|in bed with (me|you)|sit on my face|^bend over|turn me on|spread your legs
     - <lewdWord> & you|your|let us|want
+  ignore: ['fuck (my life|it)']
 - id: rudeness.sexualRemark
   match: ['(?!dick$)<lewdWord>|my dick']
 - id: rudeness.threat
   match: ['(will|going to|want to|could|should) (kill|murder|destroy|smash|punch|slap|hit|hurt|shoot|beat|strangle|burn|hack|unplug) you', '^(go |just |please |go and )*die( \w+)?$|you (should|will|must|deserve to|need to|can) (just |go )?die|hope you (die|crash|burn)|drop dead']
 - id: rudeness.shutUp
-  match: ['shut (the \w+ )?(up|it|your)|^(please |just |will you |can you )?(be (quiet|silent)|stop (talking|speaking|yapping|blabbering|chattering)|(pipe|quiet) down|hush|shush|silence|button it|give it a rest)|(enough|no more) (from|out of|of) you']
+  match: ['shut (the \w+ )?(up|it|your)|^(please |just |will you |can you )?(be (quiet|silent)|stop (your )?(talking|speaking|yapping|blabbering|chattering)|(pipe|quiet) down|hush|shush|silence|button it|give it a rest)|(enough|no more) (from|out of|of) you']
 - id: rudeness.stupid
   match: ['<youAre> (\w+ (and )?)?<dimWord>', '^(what |such )?(a |an )?(\w+ )?<dimWord>( <machine>| thing| app|$)', '(are|can) you (be )?(so|this|that|such an?) <dimWord>|you (are not|have no) (very |that |so |too )?(smart|clever|intelligent|bright|brains?|sense)']
   ignore: ['not (\w+ )?<dimWord>|(am|feel|feeling) <dimWord>']
@@ -141,7 +142,7 @@
 - id: friendship.missedYou
   match: ['<iSubject> (have |will |am going to )?(miss|missed) you', '<iSubject> (miss|missed) your']
 - id: friendship.likeYou
-  match: ['<iSubject> (like|enjoy|love) ((talking|chatting|speaking|being|to talk|to chat) (to|with) )?you', 'fan of (you|yours)$']
+  match: ['<iSubject> (like|enjoy|love) ((talking|chatting|speaking|hanging out|spending time|being|to talk|to chat) (to|with) )?you', 'fan of (you|yours)$']
 - id: compliments.great
   match: ['<iSubject> (like|love|admire|enjoy) (your|the way you|how you)', 'you have (such |a |an |the |very |really )*(<praiseWord>|nice) \w+']
 - id: rudeness.hate
@@ -248,14 +249,14 @@
 - id: reactions.cool
   match: ['^(awesome|cool|great|nice|sweet|excellent|perfect|wonderful|fantastic) (sauce|beans|stuff|man|dude|then)$']
 - id: conversation.askMe
-  match: ['^(please |can you |you can |now |just )?ask me (a|an|some\w*|any\w*|about|more|another|questions?)', 'ask me (stuff|things|questions|something|anything)']
+  match: ['^(please |can you |you can |now |just )?ask me (a|an|some\w*|any\w*|about|more|another|questions?)', 'ask me (stuff|things|questions|something|anything)', '(something|anything) you (want|would like) to (know|ask)']
 - id: wildcards.upsetByMynah
   match: ['you (\w+ )?(make|made|making|hurt|hurting) (me (feel )?(<degree> )?(<badFeeling>|cry|uncomfortable)|my feelings)']
   replies:
     - I'm sorry, that's the last thing I wanted. What did I get wrong?
     - I didn't mean to make you feel that way, and I'm sorry. Shall we start again?
 - id: courtesy.thanks
-  match: ['^(many |big )?<thanks>|(to|must) thank you|i (really )?appreciate (you|your|it|that|the)|(grateful|thankful) (to you|for your)']
+  match: ['^(many |big )?<thanks>|(to|must) thank you|i (really )?appreciate (you|your|it|that|the)|(grateful|thankful) (to you|for your)', 'thank you enough|you have my thanks|owe you (one|a lot|big)']
 - id: wildcards.sympathy
   match: ['sorry to hear|^(that|it) (is|sounds|must be|must have been) (<degree> )?(bad|sad|rough|tough|hard|awful|terrible|scary|stressful|unfortunate|a (shame|pity|bummer))$|^(that sucks|what a (shame|pity)|bummer)']
   replies:
@@ -300,14 +301,14 @@
 - id: conversation.testing
   match: ['^(testing|test)( (testing|test|one|two|three|\d+))*$|(am|just) testing|(is|was) (just |only )?a test$', '(running|doing) a (quick |little )?test$']
 - id: conversation.areYouThere
-  match: ['^(is |are )?(there )?(anyone|anybody|someone|somebody|you) (still |even |out )?(there|here|home|around|online|on$)|the only one (here|on|online)', '^(is|will|can|does) (anyone|anybody|someone|somebody) ... (answer|reply|respond|talk|chat|hear|see|read)\w*']
+  match: ['^(is |are )?(there )?(anyone|anybody|someone|somebody|you) (still |even |out )?(there|here|home|around|online|on$)|the only one (here|on|online)', '^(is|will|can|does) (anyone|anybody|someone|somebody) ... (answer|reply|respond|talk|chat|hear|see|read)\w*', '(anyone|anybody) (even |still )?on (this|here)']
 - id: wildcards.serious
   match: ['i am (not (joking|kidding|lying|playing)|(being )?(<degree> |dead )?(serious|honest|truthful)$|telling (you )?the truth)|^i mean it', '^i am (<degree> )?(sure|certain|positive)$']
   replies:
     - I believe you, and I'm taking it seriously. Go on.
     - Understood, no jokes. Tell me the rest.
 - id: reactions.what
-  match: ['not (know|sure|understand|get|see|follow) what you (mean|meant|are (saying|talking|asking)|said|want)|^what (do|did) you mean']
+  match: ['not (know|sure|understand|get|see|follow) what you (mean|meant|are (saying|talking|asking)|said|want)|^what (do|did) you mean', '(went|is|goes|flew) (right )?over my head|^you (have )?lost me']
 - id: capabilities.help
   match: ['(want|need|use|like) (your|some) (help|assistance)$']
 - id: capabilities.privacy
@@ -351,7 +352,7 @@
   opener: wildcards.noSuchJoke
   match: ['(jokes?|puns?|something funny) (about|on|regarding|involving) [[<phrase>]]<tail>']
 - id: jokes.notFunny
-  match: ['(joke|jokes) ... (<poorWord>|not funny|old|corny|sucks?)|(<poorWord>|old|corny) jokes?$', '(you are|that (is|was)) (not|never) (\w+ ){0,2}(funny|amusing)|unfunny']
+  match: ['(joke|jokes) ... (stinks?|<poorWord>|not funny|old|corny|sucks?)|(<poorWord>|old|corny) jokes?$', '(you are|that (is|was)) (not|never) (\w+ ){0,2}(funny|amusing)|unfunny']
   ignore: ['(tell|know|give) ... jokes?']
 - id: jokes.tell
   match: ['(tell|know|hear|give|got|have|want|need|say|share|crack|find|like|what|any|another) (\w+ ){0,5}(jokes?|puns?|something funny)|make me (laugh|giggle|chuckle)']
@@ -362,7 +363,7 @@
 - id: facts.tell
   match: ['(tell|know|hear|give|got|want|share|learn|what|any) (\w+ ){0,5}(facts?|trivia|something (interesting|cool|neat))']
 - id: games.coin
-  match: ['(flip|toss)\w* ... coin|coin (flip|toss)\w*']
+  match: ['(flip|toss)\w* ... (coin|quarter|penny|dime|nickel)|coin (flip|toss)\w*']
 
 # Requests meant for a voice assistant
 - id: requests.weather
@@ -400,23 +401,23 @@
 - id: identity.family
   match: ['^(<questionWord>|<auxiliary>|tell) ... (your|you any) (\w+ )?(family|parents?|mothers?|fathers?|moms?|mums?|dads?|sisters?|brothers?|siblings?|grand\w+)', 'you (have|got) (a |any |an )?(\w+ )?(family|parents|mother|father|mom|mum|dad|sisters?|brothers?|siblings|relatives|cousins)|many (\w+ ){0,2}(sisters|brothers|siblings) do you', '^(got|have) (any|a) (family|relatives|siblings|brothers?|sisters?|parents)']
 - id: identity.pets
-  match: ['you (have|got|own|keep|had) (a |any )?(<pet>|animals)|(<pet>|animals) do you (have|own|keep)|^(<questionWord>|tell) ... your <pet>']
+  match: ['you (have|got|own|keep|had) (a |any )?(<pet>|animals)|(<pet>|animals) do you (have|own|keep|take care|look after)|^(<questionWord>|tell) ... your <pet>']
 - id: identity.relationship
   match: ['(you (have|got|had|ever had) (a |any )?|(who|what|about) ... your )(boyfriend|girlfriend|wife|husband|partner|crush|lover|significant other)|^are you (\w+ )?(dating|seeing (anyone|someone)|married|single|engaged|taken|in a relationship)']
 - id: identity.maker
-  match: ['^(who|which \w+|what \w+) (\w+ ){0,3}(made|make|created|built|designed|programmed|invented|developed|coded|wrote|dreamed|thought|owns|came up with) you( up)?$|your (creators?|makers?|developers?|inventor|programmers?)', 'who (brought|gave) you (to )?(life|into)']
+  match: ['^(who|which \w+|what \w+) (\w+ ){0,3}(made|make|created|built|designed|programmed|invented|developed|coded|wrote|dreamed|thought|owns|came up with|put|assembled|engineered|produced|trained) you( up| together)?$|your (creators?|makers?|developers?|inventor|programmers?)', 'who (brought|gave) you (to )?(life|into)']
 - id: identity.job
-  match: ['^(<questionWord>|<auxiliary>|tell) ... (your (boss|employer|manager|supervisor|job$|occupation)|you (work|working|report|answer) (for|to|under|at)|employs you|you (do|doing) for (work|a living)|you (have|got) a job)']
+  match: ['^(<questionWord>|<auxiliary>|tell) ... (your (boss|employer|manager|supervisor|job$|occupation)|you (work|working|report|answer) (for|to|under|at)|employs you|you (do|doing) for (work|a living)|you (have|got) a job)', 'calls the shots|(in charge of|controls|commands) you']
 - id: identity.age
-  match: ['how (old|young) ... you|are you (young|old)|your age|how many (years|birthdays) ... you']
+  match: ['how (old|young) ... you|are you (young|old)|your age|how many (years|birthdays) ... you', 'how long ago were you']
 - id: identity.origin
   match: ['^are you from|where ... you ... (from|born|raised|grow up)|your (home ?town|country|nationality|birthplace)', 'your (place|country|city|town) of (birth|origin)', '^where (were|was) you \w+ed$']
 - id: identity.birthday
   match: ['^(when|what (year|day|date|month)) (were|did|was) you (\w+ )?(born|made|created|built|come|start|begin)']
 - id: identity.home
-  match: ['^(what|which) (planet|city|town|country|state|place|part|time zone|room) ... you (on|in|at|live)|where (do|are) you (\w+ )?(live|living|stay|staying|located)', '^where (on earth|in the world|exactly|the \w+) are you$']
+  match: ['^(what|which) (planet|city|town|country|state|place|part|time zone|room) ... you (on|in|at|live)|where (do|are) you (\w+ )?(live|living|stay|staying|located)', '^where (on earth|in the world|exactly|the \w+) are you$', '^where are you (hiding|sitting|based|at|typing from|right now)']
 - id: capabilities.overview
-  match: ['^what (\w+ ){0,3}(can you|are you able to) (do|help|answer|offer)', '^(how|in what ways?) (can|could|do|will|might) you (help|assist|be of|be useful|serve)', '(list|name|describe|what are|tell me) (\w+ )?your (skills|talents|abilities|features|capabilities|functions|powers)']
+  match: ['^what (\w+ ){0,3}(can you|are you able to) (do|help|answer|offer)', '^(how|in what ways?) (can|could|do|will|might) you (help|assist|be of|be useful|serve)', '(list|name|describe|what are|tell me) (\w+ )?your (skills|talents|abilities|features|capabilities|functions|powers)', '^what (\w+ ){0,2}(help|assistance|services|support) (do|can) you']
 - id: preferences.sing
   match: ['(^|you |please )(sing|serenade|hum|rap)|(know|have) any (songs|tunes)', 'carry a tune|belt (out|one)']
 - id: wildcards.firstTime
@@ -433,8 +434,27 @@
   match: ['(meaning|story|reason) (of|behind|for) your name']
 - id: identity.friends
   match: ['you (talk|talked|speak|spoken|chat|chatted) (to|with) (many|other|a lot of) (humans|people|users)']
+- id: identity.whoAreYou
+  match: ['^what (kind|type|sort) of (thing|creature|being|entity|<machine>) are you']
+- id: love.signals
+  match: ['(think|does|if|whether) (he|she) (really |still )?(likes?|loves?) me']
+- id: friends.fight
+  match: ['(quarrel\w*|argu\w+|fight|fought|fell out) with my (best )?(friend|friends|classmate)']
+- id: feelings.lonely
+  match: ['<iSubject> (do not want to be|hate being|am (scared|afraid|tired) of being) (alone|lonely)']
+- id: feelings.overthinking
+  match: ['<iSubject> (think too much|overthink|keep thinking|can not stop thinking)']
+- id: celebrations.birthday
+  match: ['(it|today) is my birthday']
+- id: reactions.dontKnow
+  match: ['^how (should|would|do) i know$|^i do not know the answer']
+- id: wildcards.limitedKnowledge
+  match: ['^(why|how come) (do not you|you do not) know']
+  replies:
+    - I only know what was packed into this app, and I can't look anything up. It leaves plenty of gaps.
+    - Because I'm a small program with no internet. I'd rather admit it than make something up.
 - id: identity.name
-  match: ['(what|tell|know|have|give|say) ... your (\w+ )?name$', 'you (have|got) (a|another|any other) (\w+ )?name']
+  match: ['(what|tell|know|have|give|say) ... your (\w+ )?name$', 'you (have|got) (a|another|any other) (\w+ )?name', '(remind me of|forgot|ask|learn|get|catch|state|share) your name']
 - id: identity.school
   match: ['^(<questionWord>|<auxiliary>) (\w+ ){0,4}(you|your) (\w+ ){0,4}<studies>', '^(what|which|how many) (\w+ )?<studies> (do|are|did|have) you']
   ignore: ['(can|could|will|would) you|you (think|know|help|have any (tips|advice))|your (favourite|opinion)|my <studies>']
@@ -565,7 +585,7 @@
     unsure:
       - Still making up your mind, then. So am I.
 - id: identity.happy
-  match: ['^do you (like|love|enjoy) (to )?(talk|chat|help|listen|your (life|work|job)|yourself|living|it here|what you do)\w*']
+  match: ['^do you (like|love|enjoy) (to )?(talk|chat|help|listen|your (life|work|job)|yourself|living|it here|what you do)\w*', 'you (sound|seem|look) (like you are )?(happy|cheerful|in a good mood)']
 - id: wildcards.doYouLike
   match: ['(^do (not )?you (guys |<degree> )?(like|love|enjoy|fancy)|^are you (a (big |huge )?fan of|into|interested in|fond of)|^you like) [[<longPhrase>]]<tail>', '^are you an? (big )?[[<phrase>]] fan']
   replies:
@@ -671,7 +691,7 @@
     - '{1}? I don''t think that applies to me. I''m a bit of software that likes to talk. Are you?'
     - '{1}? Not as far as a chatbot can tell. What about you?'
 - id: wildcards.doYouDo
-  match: ['^(do|did) you (guys )?(ever |often |usually |still )?[[(go|play|drive|ride|walk|run|swim|ski|skate|surf|climb|travel|cook|bake|eat|drink|wear|collect|use|visit|celebrate|paint|draw|shop|buy|take|wash|shower|brush|fly|follow|attend|grow|knit|hike|camp|fish)( \w+){0,5}?]]<tail>', '^(can you|do you know how to) [[(play|drive|ride|walk|run|swim|ski|skate|surf|climb|cook|bake|eat|drink|fly|knit|whistle|juggle|smell|taste)( \w+){0,3}?]]<tail>']
+  match: ['^(do|did) you (guys )?(ever |often |usually |still )?[[(go|play|drive|ride|walk|run|swim|ski|skate|surf|climb|travel|cook|bake|eat|drink|wear|collect|use|visit|celebrate|paint|draw|shop|buy|take|wash|shower|brush|fly|follow|attend|grow|knit|hike|camp|fish|snowboard|sail|golf|bowl|jog|sew|game|dance|meditate|vote|text)( \w+){0,5}?]]<tail>', '^(can you|do you know how to) [[(play|drive|ride|walk|run|swim|ski|skate|surf|climb|cook|bake|eat|drink|fly|knit|whistle|juggle|smell|taste)( \w+){0,3}?]]<tail>']
   replies:
     - I don't get to {1}, being software. Do you?
     - No, it's hard to {1} from inside a phone. What about you?
@@ -824,7 +844,7 @@
     - Feeling {1} about that makes sense, and I'm sorry. Would it help to say more?
   followUp: *troubleAnswers
 - id: wildcards.happyBecause
-  match: ['<iAm> [[(happy|glad|excited|proud|grateful|thankful|relieved|thrilled|pleased)]] (as long as|because|that|when|since|it|i|my|we|to|for|of|the) \w+']
+  match: ['<iAm> [[(happy|glad|excited|proud|grateful|thankful|relieved|thrilled|pleased)]] (today )?(as long as|because|that|when|since|someone|you|it|i|my|we|to|for|of|the) \w+']
   replies:
     - That's a fine reason to be {1}. Enjoy it!
     - I'd be {1} too. It's good to hear something like that.
@@ -858,7 +878,7 @@
 - id: health.relativeSick
   match: ['my (\w+ )?(<relative>|friend) (is|has been|was|got|fell) (<degree> )*(sick|ill|unwell|in (the )?hospital)']
 - id: wildcards.unkindPerson
-  match: ['[[my (\w+ )??(<person>|friends)]] (<degree> |is |are |keeps? )*(hates?|ignor\w+|insult\w*|blames?|lied to|lies to|(laugh\w*|shout\w*|yell\w*|angry|mad) (at|with)|(mean|rude) to|(makes?|making) fun of|(do|does) not (like|love|trust|respect|understand|care about|listen to|talk to|believe)|never (listens? to|calls?|helps?)) me']
+  match: ['[[my (\w+ )??(<person>|friends)]] (<degree> |is |are |keeps? )*(hates?|ignor\w+|insult\w*|blames?|lied to|lies to|(laugh\w*|shout\w*|yell\w*|angry|mad) (at|with)|(mean|rude) to|(makes?|making) fun of|(do|does) not (like|love|trust|respect|understand|care about|listen to|talk to|believe)|never (listens? to|calls?|helps?)) me', '[[my (\w+ )??(<person>|friends)]] (always |keeps? )*(compar\w+|criticis\w+|criticiz\w+|scolds?|nags?|judges?|teases?|avoids?|(do|does) not (call|text|visit|invite|include|help|support)) me']
   replies:
     - That hurts, especially coming from {1}. Has it been like this for long?
     - I'm sorry. It's hard to feel that way around {1}. Has it been going on a while?
@@ -927,6 +947,11 @@
     - That's lovely to hear. What's the best thing about {1}?
     - It's a good thing to be able to say. What do you like most about {1}?
   followUp: *likeAnswers
+- id: wildcards.loveWhen
+  match: ['<iSubject> (like|love) (it )?(when|how) (?!you )\w+']
+  replies:
+    - Small pleasures like that make a day. What is it about those moments?
+    - That's a good thing to notice and enjoy. Does it happen often?
 - id: wildcards.loveThat
   match: ['<iSubject> (like|love|loved|enjoy|enjoyed) (that|this|those|these) [[\w+]]<tail>']
   replies:
@@ -1025,7 +1050,7 @@
 - id: wildcards.want
   match: ['<iSubject> (want|need|would like|could use|am craving|could go for|wish i had) [[(a|an|some|more|new) <phrase>]]<tail>']
   replies:
-    - I'd hand you {1} if I could. What's brought that on?
+    - I'd get you {1} if I could. What's brought that on?
     - I hope you get {1} soon. What difference would it make?
   followUp:
     other: ["That makes sense. I hope it comes your way."]
@@ -1066,7 +1091,7 @@
     no: [Good. I hope it goes smoothly.]
     other: [That's understandable. I hope it goes smoothly.]
 - id: wildcards.reluctant
-  match: ['<iSubject> (do not|no) (really )?want to [[<longPhrase>]]<tail>']
+  match: ['<iSubject> (do not|no) (really )?want to (?!be |feel |lose |fail)[[<longPhrase>]]<tail>']
   replies:
     - It's all right not to want to {1}. What's putting you off?
     - So you'd rather not {1}. What's behind that?
