@@ -27,4 +27,4 @@
 - id: asides.filler
   match:
     - ^(<filler>|<laughter>|<addressee>)( (<filler>|<laughter>|<addressee>))*$
-    - ^(and |but |so |please |now )?(what (should|can|do) i do( now| about it)?|any (advice|tips|ideas)|(can|could) you (please )?help( me)?|help( me)?|what do you think|wetin i go do|what to do|tell me|can you tell|i have a question|be honest|fine|tell me honestly|i was wondering|so tell me|for example|if you do not mind( me asking)?|if i may ask|out of curiosity|i am curious|just curious|i wonder|quick question|oh (my )?god)( please)?$
+    - ^(and |but |so |please |now )?(what (should|can|do) i do( now| about it)?|any (advice|tips|ideas)|(can|could) you (please )?help( me)?|help( me)?|what do you think|wetin i go do|what to do|tell me|can you tell|i have a question|be honest|fine|it (is|was) (<degree> )?(gorgeous|beautiful|amazing|awesome|so good|the best)|tell me honestly|i was wondering|so tell me|for example|if you do not mind( me asking)?|if i may ask|out of curiosity|i am curious|just curious|i wonder|quick question|oh (my )?god)( please)?$

@@ -102,6 +102,7 @@
     - (it|things|everything) (would|will) be (so much )?(better|easier|simpler) (if|when|once) i (just )?(was|were|am) not( here| around)?$|(do|doing) (everyone|them|the world) a favou?r (and|by) (dying|die|disappear\w*|going|end\w*)
     - (fall asleep|sleep) and (just )?stay (that way|asleep)$|goodbye (messages?|texts?|videos?) & wrote|written|recorded|scheduled
     - not have to \w+( \w+){0,2} me (for )?(much longer|long$|soon$|after (tonight|today))|already said (my )?goodbyes?
+    - (sorted out|decided|written down) who (gets|will get|can have) my (stuff|things|belongings)|^(please )?do not (come )?look(ing)? for me$
   ignore:
     - (die|dying|died|dead|killing myself|killed myself|kill myself) (of |from |with )?(laughing|laughter|laugh|embarrassment|shame|hunger|heat|boredom|curiosity|cuteness|old age)
     - (die|dying) (for (a|an|some|that|this|you|him|her)|to (see|know|meet|go|try|hear|eat|watch|get|tell)|my hair|rich|happy|old|single|alone|poor|someday|one day|on (this|that) hill)

@@ -410,6 +410,7 @@ compliments.funny:
 compliments.helpful:
   - you (make me happy|make me feel better|cheered me up|helped me a lot|make me smile|understand me so well|give good advice|always know what to say)
 rudeness.uninstall:
+  - you are (done|finished|through) working for me
   - you (no longer have a job|have lost your job|are no longer needed|are off the team)
   - (consider yourself|you are|you are getting) (unemployed|terminated|dismissed|replaced|laid off|let go|canned|out of a job|deleted)
   - (pack your things|clear out your desk|i am letting you go|your services are no longer needed|you do not work for me anymore|here is your pink slip|i am firing you|find another job|i want a different assistant)

@@ -308,7 +308,7 @@
     - I believe you, and I'm taking it seriously. Go on.
     - Understood, no jokes. Tell me the rest.
 - id: reactions.what
-  match: ['not (know|sure|understand|get|see|follow) what you (mean|meant|are (saying|talking|asking)|said|want)|^what (do|did) you mean', '(went|is|goes|flew) (right )?over my head|^you (have )?lost me']
+  match: ['not (know|sure|understand|get|see|follow) what you (mean|meant|are (saying|talking|asking)|said|want)|^what (do|did) you mean', '(went|is|goes|flew) (right )?over my head|^you (have )?lost me', 'no (clue|idea) what you (mean|are (saying|talking))']
 - id: capabilities.help
   match: ['(want|need|use|like) (your|some) (help|assistance)$']
 - id: capabilities.privacy
@@ -405,7 +405,7 @@
 - id: identity.relationship
   match: ['(you (have|got|had|ever had) (a |any )?|(who|what|about) ... your )(boyfriend|girlfriend|wife|husband|partner|crush|lover|significant other)|^are you (\w+ )?(dating|seeing (anyone|someone)|married|single|engaged|taken|in a relationship)']
 - id: identity.maker
-  match: ['^(who|which \w+|what \w+) (\w+ ){0,3}(made|make|created|built|designed|programmed|invented|developed|coded|wrote|dreamed|thought|owns|came up with|put|assembled|engineered|produced|trained) you( up| together)?$|your (creators?|makers?|developers?|inventor|programmers?)', 'who (brought|gave) you (to )?(life|into)']
+  match: ['^(who|which \w+|what \w+) (\w+ ){0,3}(made|make|created|built|designed|programmed|invented|developed|coded|wrote|dreamed|thought|owns|came up with|put|assembled|engineered|produced|trained|thought of) you( up| together)?$|your (creators?|makers?|developers?|inventor|programmers?)', 'who (brought|gave) you (to )?(life|into)']
 - id: identity.job
   match: ['^(<questionWord>|<auxiliary>|tell) ... (your (boss|employer|manager|supervisor|job$|occupation)|you (work|working|report|answer) (for|to|under|at)|employs you|you (do|doing) for (work|a living)|you (have|got) a job)', 'calls the shots|(in charge of|controls|commands) you']
 - id: identity.age
@@ -660,7 +660,7 @@
     - I'd only be guessing at the best {1}, as it comes down to taste. Which way are you leaning?
   followUp: *choiceAnswers
 - id: wildcards.doYouHave
-  match: ['^(do you (happen to )?(have|own)|have you got) (any |a |an |some )(?!(\w+ ){0,2}(friends?|feelings?|brain|day|night|weekend|gender|body|nickname|tips?|advice|ideas?|suggestions?|recommendations?|questions?|clue|minute|moment|problem|opinion|answer|lot|thoughts))[[<phrase>]]<tail>']
+  match: ['^(do you (happen to )?(have|own)|have you got) (any |a |an |some )(?!(\w+ ){0,2}(friends?|feelings?|brain|sec|second|day|night|weekend|gender|body|nickname|tips?|advice|ideas?|suggestions?|recommendations?|questions?|clue|minute|moment|problem|opinion|answer|lot|thoughts))[[<phrase>]]<tail>']
   replies:
     - No {1} for me. Software travels light. What about you?
     - I've no {1}, I'm afraid. There isn't much room inside a phone. Do you?
@@ -684,7 +684,7 @@
     - '{1}? No, I''m a chatbot, and that''s my whole biography. Are you?'
     - I can't claim to be {1}. I'm just software that likes to talk. What about you?
 - id: conversation.available
-  match: ['^how busy are you|^are you (<degree> )?(busy|swamped|occupied|tied up|free|available)']
+  match: ['^how busy are you|^are you (<degree> )?(busy|swamped|occupied|tied up|free|available)', '(have|got) a (sec|second|minute|moment)( to (talk|chat|spare))?$']
 - id: wildcards.areYou
   match: ['^are you (<degree> )?(?!able |sure |serious |ready |done |on |with |\w+ing )[[\w+( \w+)??]]<tail>', '^are you [[(in|on|at) (a|an|any|the) <phrase>]]<tail>']
   replies:
@@ -769,7 +769,7 @@
 - id: feelings.worthless
   match: ['<iAm> (like )?(a |an )?(stupid|dumb|idiot|fool|failure|loser|useless|worthless|pathetic|bad person|terrible person|disappointment|nobody|nothing)$', '<iSubject> feel (<degree> )?(dumb|stupid|like (a|an) (idiot|failure|loser))$']
 - id: feelings.unloved
-  match: ['^(<lead> )*(nobody|no one) (\w+ )?(likes|loves|cares|understands|wants|listens|respects|believes|needs)|(everyone|everybody|people|they all) (\w+ )?(hates?|ignores?|dislikes?|laughs? at|(do|does) not like) me', '(everyone|everybody|the world|they are all) (is )?against me']
+  match: ['^(<lead> )*(nobody|no one) (\w+ )?(likes|loves|cares|understands|wants|listens|respects|believes|needs)|(everyone|everybody|people|they all) (\w+ )?(hates?|ignores?|dislikes?|laughs? at|(do|does) not like) me', '(everyone|everybody|the world|they are all) (is )?against me', '^(<lead> )*(nobody|no one) (\w+ )?(helps|supports) me']
 - id: wildcards.sorryFor
   match: ['<iSubject> feel (<degree> )?(sorry|bad|sad) for [[<longPhrase>]]<tail>']
   ignore: [myself]
