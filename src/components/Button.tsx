@@ -16,6 +16,10 @@ const VARIANT_COLORS = {
   secondary: { foreground: 'text', background: 'softFill' },
   danger: { foreground: 'danger', background: 'dangerTint' },
 } as const;
+const DISABLED_COLORS = {
+  foreground: 'textMuted',
+  background: 'softFill',
+} as const;
 
 export interface ButtonProps {
   label: string;
@@ -41,7 +45,9 @@ export function Button({
   isBusy = false,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
-  const { foreground, background } = VARIANT_COLORS[variant];
+  const { foreground, background } = isDisabled
+    ? DISABLED_COLORS
+    : VARIANT_COLORS[variant];
   return (
     <Touchable
       aria-label={label}
@@ -79,6 +85,8 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     paddingHorizontal: 18,
     borderRadius: RADIUS.pill,
+    // Stays opaque when disabled, because content scrolls under a footer's buttons.
+    opacity: 1,
   },
   regular: { minHeight: FLOATING_CONTROL_SIZE },
   small: { minHeight: MIN_TARGET_SIZE },

@@ -13,9 +13,9 @@ export function Touchable({ style, ...props }: TouchableProps): ReactNode {
     <Pressable
       role="button"
       style={({ pressed }) => [
+        props.disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        props.disabled && styles.disabled,
       ]}
       {...props}
     />
