@@ -5,7 +5,10 @@ const REQUIRED_GROUP_END = /^\)(\+|\{[1-9].*)?$/;
 
 /** Estimates how often a text contains one of `literals`. */
 function estimateFrequency(literals: string[]): number {
-  return literals.reduce((sum, literal) => sum + 2 ** -literal.length, 0);
+  return literals.reduce(
+    (sum, literal) => sum + 6 ** -literal.trim().length,
+    0,
+  );
 }
 
 function selectRarest(candidates: string[][]): string[] {
