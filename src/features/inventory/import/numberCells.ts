@@ -22,6 +22,8 @@ const CURRENCY_SUFFIX_PATTERN = new RegExp(
   `(?:(?!¢)\\p{Sc}|/[-=]|${CURRENCY_ABBREVIATIONS})\\.?$`,
   'iu',
 );
+/** How a spreadsheet's accounting format writes zero. */
+const ZERO_DASH_PATTERN = /^\s*[-–—]\s*$/;
 
 export function isNumberField(field: ItemField): boolean {
   return field === 'unitCost' || field === 'qty' || field === 'reorderLevel';
@@ -33,6 +35,9 @@ export function parseNumberCell(
   separator: DecimalSeparator,
 ): number {
   const text = removeCurrency(cell);
+  if (ZERO_DASH_PATTERN.test(text)) {
+    return 0;
+  }
   return (
     parseDecimalWithSeparator(text, separator) ?? parseDecimal(text) ?? NaN
   );
