@@ -30,9 +30,7 @@ export function ImportSummaryCard({
   const remarks = [
     plan.unchangedCount > 0 &&
       t('import.unchanged', { rowCount: plan.unchangedCount }),
-    joinDetails(
-      renamedColumns.map(column => t('import.renamedColumn', column)),
-    ),
+    ...renamedColumns.map(column => t('import.renamedColumn', column)),
     ignoredNames.length > 0 &&
       t('import.ignoredColumns', { names: joinDetails(ignoredNames) }),
   ].filter(Boolean);
