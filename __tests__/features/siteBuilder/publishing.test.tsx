@@ -83,6 +83,14 @@ describe('a first upload whose response is lost', () => {
     expect(await screen.findByText('Not confirmed')).toBeOnTheScreen();
   });
 
+  test('cannot be retried once it is unpublished', async () => {
+    await loseFirstUpload();
+
+    await unpublishSite();
+
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
   test('is unpublished when its project is deleted', async () => {
     const { api } = await loseFirstUpload();
     await pressButton('Back');

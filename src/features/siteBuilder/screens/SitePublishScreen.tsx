@@ -55,6 +55,8 @@ function PublishOptions({ site }: { site: SiteProject }): ReactNode {
   // A first upload that is still running has not lost its response.
   const publication =
     isPublished || !publishAction.isPending ? storedPublication : undefined;
+  // Once the site is unpublished, there is no upload to retry.
+  const canRetry = isConnectionError(error) && publication !== undefined;
 
   return (
     <ScrollScreen
@@ -71,8 +73,10 @@ function PublishOptions({ site }: { site: SiteProject }): ReactNode {
         />
       }
     >
-      {(!isOnline || isConnectionError(error)) && (
-        <NoConnectionNotice onRetry={error ? publishAction.run : undefined} />
+      {(!isOnline || canRetry) && (
+        <NoConnectionNotice
+          onRetry={canRetry ? publishAction.run : undefined}
+        />
       )}
       {error !== null && !isConnectionError(error) && (
         <Notice tone="danger" message={describeError(error)} />
