@@ -37,8 +37,12 @@ function startChatbot(root: HTMLElement): void {
   const log = getElement(root, '.chatbot-log');
   const suggestionList = getElement(root, '.chatbot-suggestions');
   const input = getElement<HTMLInputElement>(root, 'input');
-  const { greeting = '', fallback = '' } = root.dataset;
-  const getReply = createResponder(readPairs(pairList), { greeting, fallback });
+  const { greeting = '', closing = '', fallback = '' } = root.dataset;
+  const getReply = createResponder(readPairs(pairList), {
+    greeting,
+    closing,
+    fallback,
+  });
 
   function showReply({ text, matchedQuestion, suggestions }: Reply): void {
     if (matchedQuestion) {

@@ -5,7 +5,7 @@ import {
   tokenizeText,
   type TokenWeights,
 } from './tokenize';
-import { GREETINGS } from './vocabulary';
+import { CLOSINGS, FUNCTION_WORDS, GREETINGS } from './vocabulary';
 
 const MESSAGE_COVERAGE_SHARE = 0.6;
 /** Above the score of "How much is rice?" against "How much is delivery?". */
@@ -21,6 +21,7 @@ export interface QuestionPair {
 
 export interface StandardReplies {
   greeting: string;
+  closing: string;
   fallback: string;
 }
 
@@ -40,7 +41,7 @@ interface IndexedPair extends QuestionPair {
 /** Returns a function that replies to a visitor's message. An empty message gets the greeting. */
 export function createResponder(
   pairs: QuestionPair[],
-  { greeting, fallback }: StandardReplies,
+  standardReplies: StandardReplies,
 ): (message: string) => Reply {
   const indexedPairs = pairs.map(pair => ({
     ...pair,
@@ -56,37 +57,48 @@ export function createResponder(
   );
 
   return message => {
+    const exactPair = pairs.find(({ q }) => q === message);
+    if (exactPair) {
+      return { text: exactPair.a, suggestions: [] };
+    }
+    if (isClosing(message)) {
+      return { text: standardReplies.closing, suggestions: [] };
+    }
     const messageTokens = alignTokens(tokenizeText(message), knownTokens);
     const matches = indexedPairs
-      .map(pair => ({
-        pair,
-        score: pair.q === message ? Infinity : scorePair(pair, messageTokens),
-      }))
+      .map(pair => ({ pair, score: scorePair(pair, messageTokens) }))
       .sort((first, second) => second.score - first.score);
     const [best, runnerUp] = matches;
-    const isAmbiguous =
-      best?.pair.q !== message && best?.score === runnerUp?.score;
+    const isAmbiguous = best?.score === runnerUp?.score;
     const minScore = hasUnknownSubject(messageTokens, knownTokens)
       ? MIN_UNKNOWN_SUBJECT_SCORE
       : MIN_ANSWER_SCORE;
     if (best && best.score >= minScore && !isAmbiguous) {
-      const { q, a } = best.pair;
       return {
-        text: a,
-        matchedQuestion: q === message ? undefined : q,
+        text: best.pair.a,
+        matchedQuestion: best.pair.q,
         suggestions: [],
       };
     }
-    const isGreeting = splitWords(message).every(word =>
-      GREETINGS.includes(word),
-    );
     return {
-      text: isGreeting ? greeting : fallback,
+      text: standardReplies[isGreeting(message) ? 'greeting' : 'fallback'],
       suggestions: matches
         .slice(0, MAX_SUGGESTION_COUNT)
         .map(({ pair }) => pair.q),
     };
   };
+}
+
+function isGreeting(message: string): boolean {
+  return splitWords(message).every(word => GREETINGS.includes(word));
+}
+
+function isClosing(message: string): boolean {
+  // Elsewhere, "much" asks for a price.
+  const words = splitWords(message.replace(/(so|very) much/i, '')).filter(
+    word => !FUNCTION_WORDS.includes(word),
+  );
+  return words.length > 0 && words.every(word => CLOSINGS.includes(word));
 }
 
 /** Blends how much of the message the pair contains with how much of its question the message contains. */

@@ -1,4 +1,5 @@
 import {
+  CLOSINGS,
   FUNCTION_WORDS,
   GENERIC_WORDS,
   GREETINGS,
@@ -17,7 +18,7 @@ const UNSPACED_CHARACTER = /[\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff]/g;
 /** Wi-Fi and e-mail are also written as one word. */
 const HYPHENATED_PREFIX = /\b(wi|e)-(?=fi|mail)/g;
 
-const functionWords = new Set([...FUNCTION_WORDS, ...GREETINGS]);
+const functionWords = new Set([...FUNCTION_WORDS, ...GREETINGS, ...CLOSINGS]);
 const synonymTokens = new Map<string, string>();
 SYNONYM_GROUPS.forEach((words, groupIndex) =>
   words.forEach(word => synonymTokens.set(stemWord(word), `#${groupIndex}`)),

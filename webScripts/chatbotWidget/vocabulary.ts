@@ -17,6 +17,12 @@ export const GREETINGS = (
   'مرحبا اهلا السلام عليكم'
 ).split(' ');
 
+/** Words that thank or say goodbye. */
+export const CLOSINGS =
+  'thanks thank thx ok okay alright bye goodbye merci beaucoup revoir gracias muchas vale adios شكرا جزيلا السلامة'.split(
+    ' ',
+  );
+
 /** The words of a group count as the same word. */
 export const SYNONYM_GROUPS = [
   'price cost much fee charge rate tuition expensive prix combien coute tarif frais precio cuanto cuesta سعر اسعار ثمن تكلفة رسوم',

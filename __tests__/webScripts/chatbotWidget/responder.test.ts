@@ -1,7 +1,11 @@
 import { BAKERY_PAIRS } from '../../../test/siteBuilderRecords';
 import { createResponder } from '../../../webScripts/chatbotWidget/responder';
 
-const STANDARD_REPLIES = { greeting: 'Hello!', fallback: 'Not sure.' };
+const STANDARD_REPLIES = {
+  greeting: 'Hello!',
+  closing: 'Glad to help.',
+  fallback: 'Not sure.',
+};
 const getReply = createResponder(BAKERY_PAIRS, STANDARD_REPLIES);
 
 /** Returns the question that `message` matches, or the fallback text. */
@@ -15,6 +19,7 @@ test.each([
   ['ARE YOU OPEN ON SUNDAYS??', 'Monday to Saturday'],
   ['is delivery available', 'anywhere in town'],
   ['good morning, can you bring it to my house', 'anywhere in town'],
+  ['ok thanks, do you deliver', 'anywhere in town'],
   ['price of cakes', '₦12,000'],
   ["what's your address", '14 Market Road'],
   ['payment methods', 'cash or transfer'],
@@ -65,6 +70,16 @@ test('names the question that a rewording matched', () => {
 
 test('returns a greeting', () => {
   expect(getReply('Good morning!').text).toBe('Hello!');
+});
+
+test.each([
+  'ok thank you',
+  'Thank you so much!',
+  'bye',
+  'merci beaucoup',
+  'شكرًا',
+])('closes the conversation after "%s"', message => {
+  expect(getReply(message).text).toBe('Glad to help.');
 });
 
 test('does not choose between equally close questions', () => {

@@ -78,7 +78,10 @@ export function renderPage(
 /** Returns the chatbot's own wording, in the language of `site`. */
 export function getWidgetText(
   site: SiteProject,
-): Record<'title' | 'greeting' | 'fallback' | 'input' | 'send', string> {
+): Record<
+  'title' | 'greeting' | 'closing' | 'fallback' | 'input' | 'send',
+  string
+> {
   return i18n.getResource(site.language, 'siteBuilder', 'widget');
 }
 
