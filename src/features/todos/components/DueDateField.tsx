@@ -1,9 +1,10 @@
 import { addDays } from 'date-fns/addDays';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '../../../components/Chip';
+import { StyleSheet } from 'react-native';
+import { Chip } from '../../../components/Chip';
 import { DateField } from '../../../components/DateField';
-import { Column } from '../../../components/Stack';
+import { Column, Row } from '../../../components/Stack';
 import { getCalendarDate } from '../../../utils/calendarDate';
 
 const SHORTCUTS = [
@@ -25,7 +26,7 @@ export function DueDateField({
   return (
     <Column gap={4}>
       <DateField label={t('fields.due')} value={value} onChange={onChange} />
-      <ChipRow>
+      <Row isWrapping role="radiogroup" style={styles.shortcuts}>
         {SHORTCUTS.map(({ labelKey, dayCount }) => {
           const date = getCalendarDate(addDays(new Date(), dayCount));
           return (
@@ -37,7 +38,9 @@ export function DueDateField({
             />
           );
         })}
-      </ChipRow>
+      </Row>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ shortcuts: { columnGap: 8 } });

@@ -6,7 +6,7 @@ import { MIN_TARGET_SIZE, RADIUS } from '../../../theme/layout';
 import { useTheme } from '../../../theme/ThemeProvider';
 import type { Todo } from '../schemas';
 
-const PRIORITY_COLORS = { 1: 'danger', 2: 'web', 3: 'textMuted' } as const;
+const PRIORITY_COLORS = { 1: 'danger', 2: 'work', 3: 'textMuted' } as const;
 
 interface TodoCheckboxProps {
   todo: Todo;
