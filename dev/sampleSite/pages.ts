@@ -68,6 +68,9 @@ const WIDE_TABLE = `<div style="overflow-x: auto"><table>${repeatMarkup(
 export const PAGES: Record<string, string> = {
   '/article': createPage(createSections(3, createImage)),
   '/long-article': createPage(createSections(25, createImage)),
+  '/cleared-timer': createPage(createSections(3, createImage), {
+    suffix: '<script>clearTimeout(setTimeout(() => {}, 3000))</script>',
+  }),
   '/script-built': createPage('Loading…', { suffix: CONTENT_SCRIPT }),
   '/fragment': `${createSections(4, createImage)}<canvas></canvas>`,
   '/lazy-images': createPage(createSections(12, createLazyImage), {
