@@ -82,6 +82,12 @@ describe('layout', () => {
   });
 });
 
+test('joins a name that has a line break', () => {
+  expect(planCsvImport('Name\n"Rice\n50 kg"').added[0].draft.name).toBe(
+    'Rice 50 kg',
+  );
+});
+
 describe('numbers', () => {
   test.each([
     ['₦1,500.50', 1500.5],

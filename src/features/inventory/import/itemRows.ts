@@ -11,6 +11,8 @@ import {
 } from './numberCells';
 
 const MAX_QUOTED_LENGTH = 30;
+/** A cell can hold line breaks, and an item's fields have one line. */
+const CONTROL_CHARACTER_PATTERN = /\p{Cc}+/gu;
 
 export interface ParsedItemRow {
   rowNumber: number;
@@ -61,7 +63,9 @@ function parseCell(
   if (isNumber && separator === null && isAmbiguousNumber(cell)) {
     return { error: i18n.t('inventory:import.errors.ambiguousNumber') };
   }
-  const input = isNumber ? parseNumberCell(cell, separator ?? '.') : cell;
+  const input = isNumber
+    ? parseNumberCell(cell, separator ?? '.')
+    : cell.replace(CONTROL_CHARACTER_PATTERN, ' ');
   const result = itemInputSchema.shape[field].safeParse(input, {
     error: describeIssue,
   });
