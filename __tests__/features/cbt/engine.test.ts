@@ -4,6 +4,7 @@ import {
   serializeFile,
   TEST_FILE_FORMAT,
 } from '../../../src/features/cbt/fileFormats';
+import { createImportPlan } from '../../../src/features/cbt/importQuestions';
 import { getQuestionStoreFactory } from '../../../src/features/cbt/questionStore';
 import {
   getScoreHistogram,
@@ -170,6 +171,7 @@ describe('a test file', () => {
   });
 
   test.each([
+    ['follows other text', `Our exam:\n${text}`, 'damaged'],
     ['is truncated', text.slice(0, -20), 'damaged'],
     [
       'has no such correct option',
@@ -187,8 +189,6 @@ describe('a test file', () => {
       'candidate’s result',
     ],
   ])('is refused when it %s', (_name, changedText, expectedMessage) => {
-    expect(() => parseFile(TEST_FILE_FORMAT, changedText)).toThrow(
-      expectedMessage,
-    );
+    expect(() => createImportPlan(changedText)).toThrow(expectedMessage);
   });
 });

@@ -14,7 +14,8 @@ import {
 import type { Question, TestSettings } from './schemas';
 import { createTestStore } from './testStore';
 
-const JSON_OBJECT_PATTERN = /^\s*\{\s*"/;
+/** Also matches a test file with text around it, whose answers must not be shown as Aiken. */
+const MYNAH_FILE_PATTERN = /^\s*\{\s*"|"mynah-test"/;
 
 export interface ImportPlan {
   source: 'aiken' | 'testFile';
@@ -29,7 +30,7 @@ export function createImportPlan(text: string, fileName = ''): ImportPlan {
   if (text.trim() === '') {
     throw new UserFacingError(i18n.t('cbt:errors.emptyFile'));
   }
-  if (JSON_OBJECT_PATTERN.test(text)) {
+  if (MYNAH_FILE_PATTERN.test(text)) {
     const { questions, ...settings } = parseFile(TEST_FILE_FORMAT, text);
     return { source: 'testFile', settings, questions, problems: [] };
   }
