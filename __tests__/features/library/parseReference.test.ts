@@ -17,6 +17,7 @@ test.each([
   ['II Kings 2.11', '2 Kings 2:11'],
   ['Psalm 23', 'Psalm 23'],
   ['Phil. 4:13', 'Philippians 4:13'],
+  ['Phillipians 4:13', 'Philippians 4:13'],
   ['song of songs 2:1', 'Song of Solomon 2:1'],
   ['Jude 5', 'Jude 1:5'],
   ['quran 2:255', 'Al-Baqara 2:255'],

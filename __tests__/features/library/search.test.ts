@@ -7,6 +7,7 @@ import { formatLocation } from '../../../src/features/library/content/locations'
 import { compileQuery } from '../../../src/features/library/search/compileQuery';
 import { findSearchResults } from '../../../src/features/library/search/homeSearch';
 import { searchCollection } from '../../../src/features/library/search/searchCollection';
+import { searchWithFallback } from '../../../src/features/library/search/searchWithFallback';
 import { createSnippet } from '../../../src/features/library/search/snippet';
 import { SUBJECTS } from '../../../src/features/library/search/subjects';
 import { createStores } from '../../../src/storage/stores';
@@ -20,6 +21,23 @@ async function findReferences(collection, query, bibleEdition = 'web') {
   });
   return matches.map(formatLocation);
 }
+
+test.each([
+  ['Yahweh is my shepherd', 'web'],
+  ['the Lord is my shepherd', 'kjv'],
+])(
+  'with the WEB selected, finds "%s" in the %s',
+  async (query, expectedEdition) => {
+    const { edition, matches } = await searchWithFallback({
+      collection: 'bible',
+      query,
+      bibleEdition: 'web',
+    });
+
+    expect(edition).toBe(expectedEdition);
+    expect(matches.map(formatLocation)).toContain('Psalm 23:1');
+  },
+);
 
 describe('English search', () => {
   test.each([

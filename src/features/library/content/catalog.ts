@@ -49,6 +49,10 @@ export function getEnglishEdition(
   return collection === 'quran' ? 'pickthall' : 'prose';
 }
 
+export function getOtherBibleEdition(edition: BibleEditionId): BibleEditionId {
+  return edition === 'web' ? 'kjv' : 'web';
+}
+
 /** Evaluates the book's module on first use. */
 export function loadChapters(
   edition: EditionId,

@@ -1,5 +1,10 @@
 import type { BibleEditionId, TextLocation } from '../schemas';
-import { getBook, getEnglishEdition, loadVerses } from './catalog';
+import {
+  getBook,
+  getEnglishEdition,
+  getOtherBibleEdition,
+  loadVerses,
+} from './catalog';
 import type { EditionId } from './contentTypes';
 import { formatLocation } from './locations';
 import { convertToPlainText } from './markup';
@@ -42,7 +47,7 @@ export function quotePassage(
   const { collection } = getBook(location.bookId);
   let edition = getEnglishEdition(collection, bibleEdition);
   if (collection === 'bible' && readPlainText(edition, location) === '') {
-    edition = bibleEdition === 'web' ? 'kjv' : 'web';
+    edition = getOtherBibleEdition(bibleEdition);
   }
   return {
     location,

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { searchCollection } from '../search/searchCollection';
 import type { SearchOutcome, SearchRequest } from '../search/searchCollection';
+import { searchWithFallback } from '../search/searchWithFallback';
 
 const DEBOUNCE_MS = 200;
 
@@ -20,7 +20,7 @@ export function useSearch({
     const request = { collection, query, bibleEdition };
     const controller = new AbortController();
     const timer = setTimeout(async () => {
-      const outcome = await searchCollection(request, controller.signal);
+      const outcome = await searchWithFallback(request, controller.signal);
       if (!controller.signal.aborted) {
         setSearch(query === '' ? null : { ...outcome, request });
       }

@@ -16,6 +16,9 @@ const ALTERNATIVE_NAMES = new Map(
     songofsongs: 'songofsolomon',
     songsofsolomon: 'songofsolomon',
     canticles: 'songofsolomon',
+    philipians: 'philippians',
+    phillipians: 'philippians',
+    phillippians: 'philippians',
     revelations: 'revelation',
   }),
 );
