@@ -35,6 +35,26 @@ export function TestEndButtons({ test }: { test: Test }): ReactNode {
   );
 }
 
+/** The teacher has no result until the candidate shares it. */
+export function ImportedExamEndButtons({
+  onShare,
+}: {
+  onShare(): void;
+}): ReactNode {
+  const { t } = useTranslation(['cbt', 'common']);
+  const navigation = useAppNavigation();
+  return (
+    <>
+      <Button
+        variant="secondary"
+        label={t('common:done')}
+        onPress={navigation.goBack}
+      />
+      <Button isExpanded label={t('score.share')} onPress={onShare} />
+    </>
+  );
+}
+
 export function QuizEndButtons({ attempt }: { attempt: Attempt }): ReactNode {
   const { t } = useTranslation('cbt');
   const navigation = useAppNavigation();

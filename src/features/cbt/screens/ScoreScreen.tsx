@@ -12,6 +12,7 @@ import { CardList } from '../components/CardList';
 import { ReviewCard } from '../components/ReviewCard';
 import { ScoreCard } from '../components/ScoreCard';
 import {
+  ImportedExamEndButtons,
   QuizEndButtons,
   TestEndButtons,
 } from '../components/SessionEndButtons';
@@ -48,6 +49,7 @@ export function ScoreScreen({ route }: RouteProps<'CbtScore'>): ReactNode {
     ({ question, answer }) => answer !== question.correctIndex,
   );
   const filteredReviews = filter === 'all' ? reviews : missedReviews;
+  const shareAttempt = () => shareAction.run(stores, attempt);
   const endButtons = test ? (
     <TestEndButtons test={test} />
   ) : (
@@ -58,15 +60,23 @@ export function ScoreScreen({ route }: RouteProps<'CbtScore'>): ReactNode {
     <Screen
       title={attempt.title}
       actions={
-        test && [
-          {
-            icon: 'share-outline',
-            label: t('score.share'),
-            onPress: () => shareAction.run(stores, attempt),
-          },
-        ]
+        test && !test.isImportedExam
+          ? [
+              {
+                icon: 'share-outline',
+                label: t('score.share'),
+                onPress: shareAttempt,
+              },
+            ]
+          : undefined
       }
-      footer={origin !== 'results' && endButtons}
+      footer={
+        test?.isImportedExam ? (
+          <ImportedExamEndButtons onShare={shareAttempt} />
+        ) : (
+          origin !== 'results' && endButtons
+        )
+      }
     >
       <CardList
         data={isReviewHidden ? [] : filteredReviews}
