@@ -1,6 +1,5 @@
 import { getAttemptStoreFactory } from '../../../src/features/cbt/attemptStore';
 import {
-  parseFile,
   serializeFile,
   TEST_FILE_FORMAT,
 } from '../../../src/features/cbt/fileFormats';

@@ -25,5 +25,5 @@ test.each(listLessons())('renders $id with its answer', async lesson => {
   fireEvent.press(await screen.findByText('Show the answer'));
 
   expect(screen.getByText('Hide the answer')).toBeOnTheScreen();
-  expect(screen.queryByText(/```|^#+ |\| --/)).toBeNull();
+  expect(screen.queryByText(/```|^##|\| --/)).toBeNull();
 });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineCollection } from '../../storage/collection';
 
 export const MAX_TITLE_LENGTH = 200;
-export const MAX_CANDIDATE_NAME_LENGTH = 100;
+const MAX_CANDIDATE_NAME_LENGTH = 100;
 export const MAX_TIME_LIMIT_MIN = 180;
 /** A test and all of its questions must fit one atomic write of MAX_BATCH_SIZE keys. */
 export const MAX_QUESTION_COUNT = 400;
