@@ -4,6 +4,8 @@ import { parseCalendarDate } from '../../utils/calendarDate';
 import type { Answer, Form, FormField, FormResponse } from './schemas';
 
 const HEADLINE_ANSWER_COUNT = 4;
+const FIRST_STRONG_ISOLATE = '\u2068';
+const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
 export function formatAnswer({ type }: FormField, answer: Answer): string {
   if (typeof answer === 'boolean') {
@@ -26,4 +28,11 @@ export function listHeadlineAnswers(
     .map(field =>
       formatAnswer(field, values[field.id] ?? '').replace(/\s+/g, ' '),
     );
+}
+
+/** Isolates each answer's direction: next to Arabic text, the digit groups of a phone number would be reversed. */
+export function joinAnswers(answers: Answer[]): string {
+  return answers
+    .map(answer => FIRST_STRONG_ISOLATE + answer + POP_DIRECTIONAL_ISOLATE)
+    .join(' · ');
 }

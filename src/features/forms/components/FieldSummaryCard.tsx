@@ -7,7 +7,7 @@ import { ProgressRing } from '../../../components/ProgressRing';
 import { Column, Row } from '../../../components/Stack';
 import { StatisticRow } from '../../../components/StatisticRow';
 import { formatNumber } from '../../../i18n/formatters';
-import { formatAnswer } from '../formatters';
+import { formatAnswer, joinAnswers } from '../formatters';
 import type { Answer, FieldType, FormField, FormResponse } from '../schemas';
 import { countChoices, listAnswers, summarizeNumbers } from '../summary';
 
@@ -64,7 +64,7 @@ function TextSummary({ answers }: SummaryProps): ReactNode {
   return (
     <AppText variant="supporting" color="textSecondary" numberOfLines={4}>
       {t('summary.latestAnswers', {
-        answers: answers.slice(0, LATEST_ANSWER_COUNT).join(' · '),
+        answers: joinAnswers(answers.slice(0, LATEST_ANSWER_COUNT)),
       })}
     </AppText>
   );

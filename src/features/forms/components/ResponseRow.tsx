@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { ListRow } from '../../../components/ListRow';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { formatRelativeDay } from '../../../i18n/formatters';
-import { listHeadlineAnswers } from '../formatters';
+import { joinAnswers, listHeadlineAnswers } from '../formatters';
 import { useDeleteResponse } from '../hooks/useDeleteResponse';
 import type { Form, FormResponse } from '../schemas';
 
@@ -23,7 +23,7 @@ export function ResponseRow({ form, response }: ResponseRowProps): ReactNode {
       key={response.id}
       hasChevron
       title={firstAnswer ?? t('responses.response')}
-      subtitle={otherAnswers.join(' · ')}
+      subtitle={joinAnswers(otherAnswers)}
       endContent={
         <AppText variant="metadata" color="textMuted">
           {formatRelativeDay(new Date(response.createdAt))}
