@@ -1,52 +1,35 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/EmptyState';
 import { Notice } from '../../../components/Notice';
 import { PendingScreen } from '../../../components/PendingScreen';
-import { Screen } from '../../../components/Screen';
 import { useConfirmDiscard } from '../../../components/useConfirmDiscard';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useAutosave } from '../../../hooks/useAutosave';
 import type { RouteProps } from '../../../navigation/routes';
 import { useLoadState, useStores } from '../../../storage/StoresContext';
 import { ResponseForm } from '../components/ResponseForm';
+import { SavedConfirmation } from '../components/SavedConfirmation';
 import { getDraftStoreFactory } from '../draftStore';
-import { useResponseCount, useStoredForm } from '../hooks/useRecords';
+import { useStoredForm } from '../hooks/useRecords';
 import type { Answers, Form } from '../schemas';
 
-export function FillScreen({
-  route,
-  navigation,
-}: RouteProps<'FormFill'>): ReactNode {
+export function FillScreen({ route }: RouteProps<'FormFill'>): ReactNode {
   const { t } = useTranslation('forms');
   const { formId } = route.params;
   const loadState = useLoadState(getDraftStoreFactory(formId));
   const form = useStoredForm(formId);
-  const responseCount = useResponseCount(formId);
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   if (!form || loadState.status !== 'ready') {
     return <PendingScreen title={form?.title} loadState={loadState} />;
   }
-  if (!isSubmitted) {
-    return <DraftForm form={form} onSubmitted={() => setIsSubmitted(true)} />;
-  }
-  return (
-    <Screen title={form.title}>
-      <EmptyState
-        icon="checkmark"
-        title={t('fill.saved')}
-        description={t('fill.total', { total: responseCount })}
-        action={{
-          label: t('fill.fillAnother'),
-          onPress: () => setIsSubmitted(false),
-        }}
-        secondaryAction={{
-          label: t('responses.title'),
-          onPress: () => navigation.popTo('FormResponses', { formId }),
-        }}
-      />
-    </Screen>
+  return isSubmitted ? (
+    <SavedConfirmation
+      form={form}
+      onFillAnother={() => setIsSubmitted(false)}
+    />
+  ) : (
+    <DraftForm form={form} onSubmitted={() => setIsSubmitted(true)} />
   );
 }
 
