@@ -1,8 +1,7 @@
-import { formatNumber } from '../../i18n/formatters';
+import { getDecimalSeparator } from '../../i18n/decimalSeparator';
 import {
   parseDecimal,
   parseDecimalWithSeparator,
-  type DecimalSeparator,
 } from '../../utils/parseDecimal';
 
 /** A double, and a spreadsheet cell, keeps 15 significant digits. */
@@ -24,8 +23,4 @@ export function parseNumberInput(text: string): number | null {
 /** Returns text that `parseNumberInput` reads back as `value`. */
 export function formatNumberInput(value: number): string {
   return PLAIN_NUMBER_FORMAT.format(value).replace('.', getDecimalSeparator());
-}
-
-function getDecimalSeparator(): DecimalSeparator {
-  return formatNumber(0.5).includes(',') ? ',' : '.';
 }
