@@ -14,7 +14,6 @@ import { useStoredForm } from '../hooks/useRecords';
 import type { Answers, Form } from '../schemas';
 
 export function FillScreen({ route }: RouteProps<'FormFill'>): ReactNode {
-  const { t } = useTranslation('forms');
   const { formId } = route.params;
   const loadState = useLoadState(getDraftStoreFactory(formId));
   const form = useStoredForm(formId);
