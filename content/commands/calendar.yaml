@@ -10,8 +10,12 @@ patterns:
     <whatIs> (today|the day( of the week)?( today)?|the (current )?month)|today is (what|which) (day|date)
   year: |
     (what|which) year (is it|it is|is this|are we( in)?|be this)( now)?|<whatIs> (the|this)( current)? year( now)?
+  pastDate: |
+    ((what|which) (day|date)( of the week)? was( it)?|what was the (date|day))( on| of)?( last)? {day=namedDay}
+  countPastDays: |
+    how (many days|long)( is it| has it been| have passed)? since( last)? {day=namedDay}
   otherDate: |
-    (what|which) (day|date)( of the week)? (is|was|will|does)( it)?( be)?( on)? {day=namedDay}( be| fall on| on)?
+    (what|which) (day|date)( of the week)? (is|will|does)( it)?( be)?( on)? {day=namedDay}( be| fall on| on)?
     ((<whatIs>|what was|what will( be)?) )?(the (date|day)( is| be)?( on| of| for)? {day=namedDay}|{day=possessiveDay} date)
     {day=namedDay} (is (what|which) (day|date)|(what|which) (day|date) (is it|will it be))
   countDays: |
@@ -32,8 +36,12 @@ replies:
   otherDate:
     - That's {date}.
     - My calendar says {date}.
+  pastDate:
+    - That was {date}.
   countDays:
     - '{count} to go. That’s {date}.'
     - It's {count} away, on {date}.
+  countPastDays:
+    - That was {count} ago, on {date}.
   isToday:
     - That's today!

@@ -27,7 +27,7 @@ patterns:
   deleteIfListed: |
     (remove|delete) {title}
   reschedule: |
-    (move|change|postpone|push|shift|reschedule) {title} (<to>|till|until|for) {when=when}
+    (move|change|postpone|push|shift|reschedule) {title}( from <date>)? (<to>|till|until|for) {when=when}
     (no )?(make (it|that)|i meant?) {when=when}( instead)?
 replies:
   completed:

@@ -94,13 +94,19 @@ weekday:
 month:
   - january|february|march|april|may|june|july|august|september|october|november|december
   - jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec
+ordinalDay:
+  - '\d\d?(st|nd|rd|th)'
 date:
-  - (the )?day after tomorrow|next tomorrow|tomorrow|(later )?today|tonight|this (morning|afternoon|evening)
-  - next week <weekday>|(this coming |this |next |coming )?<weekday>( next week| this week)?
-  - (the )?end of (the |this )?(month|week)|month end|(this|next|the) weekend|this (week|month)|next (week|month|year)
-  - in <number> (day|week|month|year)s?( time)?|<number> (day|week|month|year)s? from (now|today)
+  - '((<number> |the )?(day|week)s? (before|after|from) )?<plainDate>'
+plainDate:
+  - next tomorrow|tomorrow|(later )?today|tonight|this (morning|afternoon|evening)
+  - next week( on)? <weekday>|(this coming |this |next |coming )?<weekday>(( of)? (next|this) week)?
+  - next month( on)?( the)? <ordinalDay>|(the )?<ordinalDay>( of)? (next|this) month
+  - (the )?end of (the |this |next )?(month|week)|month end|(this|next|the) weekend|this (week|month)|next (week|month|year)
+  - (in|after) <number> (day|week|month|year)s?( time)?|<number> (day|week|month|year)s? from (now|today)
   - '(<weekday> )?((the )?\d\d?(st|nd|rd|th)?( of)? <month>|<month>( the)? \d\d?(st|nd|rd|th)?)( (19|20)\d\d)?'
-  - 'the \d\d?(st|nd|rd|th)(?= at | to |$)|\d{4}-\d\d-\d\d|\d\d?/\d\d?/\d{2,4}|(?<=(on|by|before|due) )\d\d?/\d\d?'
+  - (<weekday>( the)? |the |(?<=^|\b(on|by|before|till|until) |^(move|shift|postpone) .* to ))<ordinalDay>(?= at | by | to |$)
+  - '\d{4}-\d\d-\d\d|\d\d?-\d\d?-\d{4}|\d\d?/\d\d?/\d{2,4}|(?<=(on|by|before|due) )\d\d?/\d\d?'
 time:
   - '(at|by|around|before|for) (\d\d?([:.]\d\d)? ?(am|pm|a\.m|p\.m|oclock)?|noon|night|midnight)'
   - (in the )?(morning|afternoon|evening)|night|later|in (<number>|an|half an) (minute|min|hour|hr)s?

@@ -28,6 +28,9 @@ test.each([
   [["what's the date"], 'Tuesday 5 January 2027'],
   [["what's tomorrow's date"], 'Wednesday 6 January 2027'],
   [['how many days until christmas'], '354 days'],
+  [['what day was christmas'], 'Friday 25 December 2026'],
+  [['what was the date last tuesday'], '29 December 2026'],
+  [['how many days since 1 january'], '4 days ago'],
   [['capital of ghana', 'and kenya?'], 'Nairobi'],
   [['capital of niger'], 'Niamey'],
   [['capital of korea', 'south'], 'Seoul'],
@@ -102,6 +105,8 @@ test.each([
   ['1 october 1960', '1960-10-01'],
   ['3/4/27', '2027-04-03'],
   ['2027-02-03', '2027-02-03'],
+  ['15-01-2027', '2027-01-15'],
+  ['the 31st of next month', null],
   ['12/25', null],
   ['in 99999999999 days', null],
 ])('on Tuesday 5 January 2027, "%s" is %s', (phrase, expectedDate) => {

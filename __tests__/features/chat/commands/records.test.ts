@@ -22,6 +22,7 @@ describe('to-dos', () => {
     ],
     ['remind me about the meeting on 03/04', 'The meeting', '2027-04-03'],
     ['remind me to pay dues on tuesday', 'Pay dues', '2027-01-12'],
+    ['remind me to pay for last friday', 'Pay for last friday', null],
     ['remind me to sit in the sun', 'Sit in the sun', null],
     ['add 2 bags of rice to my shopping list', '2 bags of rice', null],
   ])('"%s" adds "%s", due %s', async (text, title, due) => {
@@ -30,6 +31,25 @@ describe('to-dos', () => {
     await chat.sendMessages(text);
 
     expect(await chat.findTodo(title)).toMatchObject({ due, done: false });
+  });
+
+  test.each([
+    ['on 15th', '2027-01-15'],
+    ['on monday 18th', '2027-01-18'],
+    ['next week on friday', '2027-01-15'],
+    ['on friday of next week', '2027-01-15'],
+    ['next month on the 20th', '2027-02-20'],
+    ['on the 9th of next month', '2027-02-09'],
+    ['by the end of next month', '2027-02-28'],
+    ['2 days before 20 jan', '2027-01-18'],
+    ['a week from friday', '2027-01-15'],
+    ['after 3 days', '2027-01-08'],
+  ])('a to-do "%s" is due %s', async (phrase, due) => {
+    const chat = await startCommandChat();
+
+    await chat.sendMessages(`remind me to pay dues ${phrase}`);
+
+    expect(await chat.findTodo('Pay dues')).toMatchObject({ due });
   });
 
   test('says that a to-do has no alarm', async () => {

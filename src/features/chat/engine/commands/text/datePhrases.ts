@@ -1,5 +1,6 @@
 import { add } from 'date-fns/add';
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { endOfWeek } from 'date-fns/endOfWeek';
 import { startOfDay } from 'date-fns/startOfDay';
@@ -8,6 +9,9 @@ import { replaceNumberWords } from './numberWords';
 const WEEKDAYS = 'sun mon tue wed thu fri sat'.split(' ');
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const DURATION = /(\d+|\ba|next) (day|week|month|year)/;
+const DAY_OFFSET =
+  /^(?:(\d+) |a |the )?(day|week)s? (before|after|from) (?!now)(.+)/;
+const MAX_YEAR = 9999;
 /** Enough to reach the next 29 February. */
 const OFFSETS = [0, 1, 2, 3, 4];
 
@@ -52,8 +56,15 @@ function parseCalendarPhrase(phrase: string, today: Date): Date | null {
   if (monthIndex >= 0) {
     return findCalendarDate([numbers[0], monthIndex + 1, numbers[1]], today);
   }
+  if (phrase.includes('month')) {
+    const date = addMonths(today, phrase.includes('next') ? 1 : 0);
+    return findCalendarDate(
+      [numbers[0], date.getMonth() + 1, date.getFullYear()],
+      today,
+    );
+  }
   return findCalendarDate(
-    phrase.includes('-') ? numbers.reverse() : numbers,
+    /^\d{4}-/.test(phrase) ? numbers.reverse() : numbers,
     today,
   );
 }
@@ -67,39 +78,49 @@ function findWeekday(weekdayIndex: number, phrase: string, today: Date): Date {
 }
 
 function parseNearbyDay(phrase: string, today: Date): Date {
+  const offset = phrase.includes('next') ? 1 : 0;
   if (phrase.includes('month')) {
-    return endOfMonth(today);
+    return endOfMonth(addMonths(today, offset));
   }
   if (phrase.includes('week')) {
-    return getEndOfWeek(today);
+    return getEndOfWeek(addDays(today, 7 * offset));
   }
   if (phrase.includes('tomorrow')) {
-    return addDays(today, phrase === 'tomorrow' ? 1 : 2);
+    return addDays(today, 1 + offset);
   }
   return addDays(today, phrase === 'yesterday' ? -1 : 0);
 }
 
-/** Returns the date of a phrase of the list `<date>`, or null if there is none. "03/04" is 3 April. */
-export function parseDatePhrase(datePhrase: string, now: Date): Date | null {
-  const today = startOfDay(now);
-  const phrase = replaceNumberWords(datePhrase)
+function parsePlainDate(plainPhrase: string, today: Date): Date | null {
+  const phrase = plainPhrase
     .replace(/(.+) next week$/, 'next week $1')
     .replace('next weekend', 'next week weekend')
     .replace('weekend', 'saturday');
   const [, count, unit] = DURATION.exec(phrase) ?? [];
-  if (!unit && /\d/.test(phrase)) {
+  if ((!unit || count === 'next') && /\d/.test(phrase)) {
     return parseCalendarPhrase(phrase, today);
   }
   const weekdayIndex = findNameIndex(WEEKDAYS, phrase);
   if (weekdayIndex >= 0) {
     return findWeekday(weekdayIndex, phrase, today);
   }
-  if (!unit) {
+  if (!unit || phrase.includes('end of')) {
     return parseNearbyDay(phrase, today);
   }
   const amount = count === 'a' || count === 'next' ? 1 : Number(count);
-  const date = add(today, {
+  return add(today, {
     [`${unit}s`]: phrase.endsWith('ago') ? -amount : amount,
   });
-  return date.getFullYear() <= 9999 ? date : null;
+}
+
+/** Returns the date of a phrase of the list `<date>`, or null if there is none. "03/04" is 3 April. */
+export function parseDatePhrase(datePhrase: string, now: Date): Date | null {
+  const phrase = replaceNumberWords(datePhrase);
+  const [, count = 1, unit, direction, plainPhrase = phrase] =
+    DAY_OFFSET.exec(phrase) ?? [];
+  const plainDate = parsePlainDate(plainPhrase, startOfDay(now));
+  const amount = direction === 'before' ? -Number(count) : Number(count);
+  const date =
+    plainDate && unit ? add(plainDate, { [`${unit}s`]: amount }) : plainDate;
+  return date && date.getFullYear() <= MAX_YEAR ? date : null;
 }

@@ -5,13 +5,15 @@ import { getTypedText, parseCommandText, removePhrase } from './commandText';
 import { parseDatePhrase } from './datePhrases';
 import { REPLY_LOCALE } from './formatting';
 
-const PREPOSITION = '(?:due on|due by|due|on|by|before|for|at|until|till)';
+const PREPOSITION = '(?:due on|due by|due|on|by|before|for|from|at|until|till)';
 /** In order of preference. A bare weekday inside a title, as in "buy Sunday paper", is not its date. */
 const DATE_POSITIONS = [
-  `(?:^|(?<!every) )((?:${PREPOSITION} )?(<date>)(?: (?:morning|afternoon|evening|night))?)(?: <time>| \\d\\S* ?[ap]m)?$`,
+  `(?:^| )((?:${PREPOSITION} )?(<date>)(?: (?:morning|afternoon|evening|night))?)(?: <time>| \\d\\S* ?[ap]m)?$`,
   `(?:^| )((?:due|on|by|before) (<date>))(?: |$)`,
   '(?:^| )((today|tonight|tomorrow|(?=next |this |in )<date>)) ',
 ];
+/** After one of these, as in "last Friday", a phrase does not mean its usual date. */
+const DATE_QUALIFIER = /\b(every|every other|each|last|past|of|after|since)$/;
 
 export interface DatedText {
   phrase: string;
@@ -27,9 +29,10 @@ export function extractDate(
 ): DatedText | undefined {
   const text = parseCommandText(typedText, content.lexicon);
   for (const template of DATE_POSITIONS) {
-    const [, wholePhrase, phrase] =
-      getPhraseExpression(template).exec(text.normalizedText) ?? [];
-    if (wholePhrase && phrase) {
+    const match = getPhraseExpression(template).exec(text.normalizedText);
+    const [, wholePhrase, phrase] = match ?? [];
+    const precedingText = text.normalizedText.slice(0, match?.index);
+    if (wholePhrase && phrase && !DATE_QUALIFIER.test(precedingText)) {
       return {
         phrase,
         date: parseDatePhrase(phrase, now),
