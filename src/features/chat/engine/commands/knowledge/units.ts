@@ -46,6 +46,8 @@ function findUnit(text: string): MeasurementUnit | undefined {
 function parseMeasurements(typedText: string): Measurement[] {
   const text = replaceNumberWords(typedText)
     .replace(/^(?:a )?half (?:of )?/, '0.5 ')
+    .replace(/(\d) (?:and (?:a )?half|1\/2)/, '$1.5')
+    .replace(/^(\d)['’] ?(\d\d?)$/, '$1 ft $2 in')
     .replace(/^minus /, '-')
     .replace(/^(?=[a-z])/, '1 ');
   const matches = [...text.matchAll(MEASUREMENT)];
