@@ -9,10 +9,12 @@ patterns:
     (record |log )?(stock in|add( to)? <stock>|new stock)( of| for)? {goods}
     (<trader> )?(restock|restocked)( with)? {goods}
   sell: |
-    (today |yesterday |this morning )?((record|note|log)( that)? )?(<trader> )?(sold|(?<=(don|just) )sell)( out of| out| off)? {goods}
+    (today |yesterday |this morning )?((record|note|log)( that)? (<trader> )?)?sold( out of| out| off)? {goods}
     (i |we )?(sell|sale|sales)( of)? (?=<number> )(?!.* (for|at) ){goods}
     (a |one |the )?(customer|somebody|someone|person)( just| don)? (bought|buy|took) {goods}
     (?=<number> ){goods}( (was|were|got|has been|have been))? sold( today)?
+  reportSale: |
+    (today |yesterday |this morning )?<trader> (sold|(?<=(don|just) )sell)( out of| out| off)? {goods}
   # The rest are ordinary talk unless they name an item and a quantity.
   receive: |
     (<trader> )?(received|receive|stocked) {goods}
@@ -22,6 +24,7 @@ patterns:
     {goods}( just| has| have| don)? (arrived?|came in|delivered|land)( today)?
   mentionPurchase: |
     (today |yesterday )?(<trader> )?(bought|buy|purchased|(?<!have )got|added) (?!.* (to|on) ){goods}
+    (a |one |the )?(customer|somebody|someone)( just| don)? (returned|return|brought back) {goods}
   mentionLoss: |
     (<trader> )?(used|gave out|gave away|threw away|removed?|deduct) {goods}
     {goods}( (is|are|was|were|got|has|have|don))? (spoilt|spoiled|spoil|expired|damaged|broke|broken)
@@ -48,6 +51,8 @@ replies:
   recordedSeveral:
     - Recorded each of those. Here's where they stand.
     - All in your stock record now.
+  mixed:
+    - That sounds like stock going both out and in, so I've changed nothing. Tell me each in its own message.
   askWhich:
     - Which one was it, {items}?
     - Was that {items}?

@@ -59,6 +59,13 @@ trader:
 packaging:
   - bag|sack|carton|box|crate|pack|packet|sachet|bottle|tin|can|keg|jar|tube|bar|roll|bundle|bunch|tuber|loaf
   - basket|bucket|bowl|cup|plate|tray|pair|set|ream|yard|gallon|litre|liter|metre|meter|kilo|gram|mudu|derica
+# One of these usually holds several of an item.
+multipack:
+  - carton|crate|box|pack|bundle|roll|tray
+stockInWord:
+  - .*\b(bought|received|restocked|returned|added)\b.*
+stockOutWord:
+  - .*\b(sold|used|returned|removed)\b.*
 measure:
   - kg|g|l|ml|cl|ctn|pkt
 piece:

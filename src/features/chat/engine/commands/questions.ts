@@ -12,6 +12,11 @@ const LETTER_ANSWER = /^\(?([a-f])(?:[.):].*)?$/i;
 const NUMBER_ANSWER =
   '^(?:(?:it was|it is|na|only|about|i sold|sold|i bought|make it) )*(\\d+(?:\\.\\d+)?)(?: (?:(?:<packaging>|<measure>|<piece>)(?:e?s)?|of them|only))*$';
 
+/** "Sold 3 rice?" is a question, but "can you add 3 rice?" is a request. */
+export function isQuestion(typedText: string): boolean {
+  return /^(?!.*\b(can|could|would|will) (you|u)\b).*\?\s*$/i.test(typedText);
+}
+
 export function createConfirmation(slotName: string, value = 'yes'): Question {
   return { slotName, answers: [{ value, phraseName: 'yes' }] };
 }

@@ -12,7 +12,10 @@ const WHOLE_STOCK = /^all (?:of )?(.+)/;
 const CIRCUMSTANCE =
   /,? (?:(?:to|for|at|from|worth) |[@₦$]|\d+ (?:naira|cedi|rupee|shilling|dollar|each)|on credit|today|yesterday|this (?:morning|afternoon|evening)|just now|now$|already$|so far).*/;
 const LINE_SEPARATOR =
-  /(?:,? (?:and|&|plus) |, ?(?!\d+ ?(?:kg|g|l|ml|cl)$))(?=\d|an? )/;
+  /(?:,? (?:(?:and|&|plus|then|also) )+|, ?(?!\d+ ?(?:kg|g|l|ml|cl)$))(?=\d|an? )/;
+/** The middle of "2 soap and I sold 3 rice". */
+const REPEATED_VERB =
+  /[,.;]?(?: (?:and|then|also|i|we))* (?:sold|bought|received|restocked) (?=\d|an? )/g;
 /** The space in "2 soap 3 rice". */
 const UNMARKED_LINE_BREAK =
   /(?<=^\d.* [a-z]{4,}) (?=\d+ (?!lit|kilo|gram)[a-z]{3})/;
@@ -67,6 +70,7 @@ export function splitUnit(text: string): { name: string; unit?: string } {
 export function parseGoods(typedText: string): GoodsLine[] {
   return replaceNumberWords(typedText)
     .replace(/(\d) and (?:a )?half/g, '$1.5')
+    .replace(REPEATED_VERB, ' and ')
     .split(LINE_SEPARATOR)
     .flatMap(entry =>
       entry.replace(CIRCUMSTANCE, '').split(UNMARKED_LINE_BREAK),
@@ -89,9 +93,17 @@ function normalizeUnit(unit: string): string {
 /** Returns whether a count in `spokenUnit` is also a count in `itemUnit`, which may be empty. */
 export function isSameUnit(spokenUnit: string, itemUnit: string): boolean {
   const unit = normalizeUnit(spokenUnit);
-  return (
-    !itemUnit || unit === normalizeUnit(itemUnit) || isPhrase('piece', unit)
-  );
+  return itemUnit
+    ? unit === normalizeUnit(itemUnit) || isPhrase('piece', unit)
+    : !isPhrase('multipack', unit);
+}
+
+/** "Bar soap" names the unit "bars". "Rice, 50 kg" names only a size. */
+export function isUnitInName(spokenUnit: string, itemName: string): boolean {
+  return itemName
+    .replace(/\d ?[a-z]+/gi, '')
+    .split(/\W+/)
+    .some(word => normalizeUnit(word) === normalizeUnit(spokenUnit));
 }
 
 /** Leaves a unit as it is unless it is a known English noun. */

@@ -7,6 +7,7 @@ import type { NameMatches } from '../text/nameMatching';
 import {
   formatQuantity,
   isSameUnit,
+  isUnitInName,
   pluralizeUnit,
   type GoodsLine,
 } from './goods';
@@ -85,9 +86,7 @@ function findQuantity(
   if (quantity === 'all') {
     return item.qty;
   }
-  return !unit ||
-    isSameUnit(unit, item.unit) ||
-    item.name.toLowerCase().startsWith(unit.replace(/e?s$/, ''))
+  return !unit || isSameUnit(unit, item.unit) || isUnitInName(unit, item.name)
     ? quantity
     : undefined;
 }

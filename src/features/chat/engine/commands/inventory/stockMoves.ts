@@ -4,19 +4,23 @@ import type { StockItem } from '../chatTools';
 import type { Command, CommandResult, CommandTurn, Handler } from '../command';
 import { isPhrase, type ReplyId } from '../commandContent';
 import type { Slots } from '../commandState';
+import { isQuestion } from '../questions';
 import { followsChange, listUndoableChanges } from '../recentCommand';
 import { formatQuantity, parseGoods } from './goods';
 import { createItemCard } from './items';
+import {
+  isBulkItem,
+  isDelivery,
+  isGoods,
+  isReportedSale,
+  isSale,
+} from './lineFilters';
 import {
   matchLine,
   planMove,
   type MatchedLine,
   type MoveRequest,
 } from './movePlanning';
-
-const POSSESSION = /^(my|his|her|their|your) /;
-/** "Sold 3 rice?" is not a statement, but "can you add 3 rice?" is a request. */
-const DOUBT = /^(?!.*\b(can|could|would|will) (you|u)\b).*\?\s*$/i;
 
 function selectReplyId(
   kind: MoveRequest['kind'],
@@ -95,11 +99,14 @@ function createMoveHandler(
 ): Handler {
   return async (slots, turn) => {
     const items = await turn.tools.inventory.listItems();
-    const lines = parseGoods(slots.goods ?? '').map(line =>
-      matchLine(line, items, turn),
-    );
+    const { goods = '' } = slots;
+    const lines = parseGoods(goods).map(line => matchLine(line, items, turn));
     if (!lines.some(isAboutStock)) {
       return undefined;
+    }
+    const oppositePhraseName = kind === 'in' ? 'stockOutWord' : 'stockInWord';
+    if (isPhrase(oppositePhraseName, goods.toLowerCase())) {
+      return { replyId: 'stockMoves.mixed', isTentative: true };
     }
     return recordLines(
       lines,
@@ -107,7 +114,7 @@ function createMoveHandler(
         kind,
         slots,
         needsConfirmation:
-          needsConfirmation || DOUBT.test(turn.message.typedText),
+          needsConfirmation || isQuestion(turn.message.typedText),
       },
       turn,
     );
@@ -143,43 +150,6 @@ async function correctQuantity(
     : result;
 }
 
-function isGoods({ name, isCertain }: MatchedLine): boolean {
-  return (
-    isCertain || !(isPhrase('notStock', name) || isPhrase('pronoun', name))
-  );
-}
-
-function isCountedItem({ quantity, isCertain }: MatchedLine): boolean {
-  return isCertain && typeof quantity === 'number';
-}
-
-/** "I got a book" is ordinary talk, even for a bookseller. */
-function isBulkItem(line: MatchedLine): boolean {
-  return (
-    isCountedItem(line) && (line.quantity !== 1 || line.unit !== undefined)
-  );
-}
-
-function isDelivery(line: MatchedLine): boolean {
-  return (
-    isCountedItem(line) ||
-    (line.quantity !== undefined && line.unit !== undefined && isGoods(line))
-  );
-}
-
-/** "Sold 3 goats" and "sold rice" are sales. "Sold my soul" and "sold a car" are not, unless cars are in stock. */
-function isSale(line: MatchedLine): boolean {
-  const { quantity, unit, isCertain, name } = line;
-  if (quantity === undefined) {
-    return isCertain && !POSSESSION.test(name);
-  }
-  return (
-    isCertain ||
-    (isGoods(line) &&
-      (unit !== undefined || (quantity !== 1 && quantity !== 'all')))
-  );
-}
-
 export const stockMoves: Command = {
   kind: 'command',
   handlers: {
@@ -187,6 +157,7 @@ export const stockMoves: Command = {
     add: createMoveHandler('in', isGoods),
     remove: createMoveHandler('out', isGoods),
     sell: createMoveHandler('out', isSale),
+    reportSale: createMoveHandler('out', isReportedSale),
     receive: createMoveHandler('in', isDelivery),
     mentionPurchase: createMoveHandler('in', isBulkItem, {
       needsConfirmation: true,
