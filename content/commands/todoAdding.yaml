@@ -16,6 +16,7 @@ patterns:
   # Added at once if it has a date. Otherwise Mynah asks first.
   addIfDated: |
     (add|note down|write down|jot down|make a note to|reminder|to do) (?!(me|you|us|up|it|that|this|more|list|or|is|to|onto)\b|\d+$|.*\b((to|on) (my|the|your)|playlist|alarms?|calendar)\b){title}
+    (note|write|jot)( down)? that i (must|should|need to|have to) {title}
     i (must|should|need to|have to) (remember|not forget) to {title}
     remember to (?!.*\b(you|your|yourself)\b){title}
 replies:

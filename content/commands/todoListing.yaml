@@ -8,7 +8,7 @@ patterns:
     ((<show>|<whatIs>) )?{when=possessiveDay} <task>( list)?
     (what|which|how many) <task> (do i have|have i got|i get|are( there)?|did i set)( left| open| remaining)?( {when=when})?
     (do i have|have i got|are there|i get)( any)? <task>( {when=when})?
-    (what( else)? (do i|i) (still )?(have|need) to do|what have i got to do|what is left to do|wetin i (get|suppose|need)( to)? do|do i have anything to do)( {when=when})?
+    (what( else)? (do i|i) (still )?(have|need) to do|what (am i supposed|have i got) to do|what is left to do|wetin i (get|suppose|need)( to)? do|do i have anything to do)( {when=when})?
     (what do i have|wetin i get|do i have anything)( on| planned)? {when=when}
     (<show>|<whatIs>)( on)? my (schedule|agenda|plans?)( {when=when})?
     (what did i (ask|tell) you to remind me( of| about| to do)?|remind me what i (have|need) to do)( {when=when})?
@@ -18,6 +18,7 @@ patterns:
     (do i have|is there|did i (set|add|create)) a <task>( set)? (for|to|about) {title}
   findIfListed: |
     when (is|are) {title} due
+    is {title} <done>
     when (do i (have|need) to|should i|am i supposed to) {title}
   listOverdue: |
     (<whatIs>|(is there |is |do i have )?anything|(what|which|any) <task>( are| is)?) overdue

@@ -40,8 +40,8 @@ async function applyTodoChange(
   } else if (change.type === 'deleteTodo') {
     await deleteRecord(change.todo.id);
   } else if (!records.some(({ id }) => id === change.todo.id)) {
-    const { id, done } = change.todo;
-    await saveRecord({ ...createTodo(change.todo), id, done });
+    const todo = createTodo(change.todo);
+    await saveRecord({ ...todo, ...change.todo, priority: todo.priority });
   }
 }
 

@@ -7,6 +7,10 @@ const todoSchema = z.object({
   due: calendarDateSchema.nullable(),
   priority: z.literal([1, 2, 3]).optional(),
   done: z.boolean(),
+  // Undo of a deletion restores these too.
+  createdAt: z.iso.datetime().optional(),
+  lastCompletedAt: z.iso.datetime().optional(),
+  sourceId: z.uuid().optional(),
 });
 const todoUpdateSchema = todoSchema.pick({ due: true, done: true }).partial();
 

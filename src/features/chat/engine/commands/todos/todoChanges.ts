@@ -3,7 +3,7 @@ import { createId } from '../../../../../utils/createId';
 import type { ReplyCard, TodoSummary, TodoUpdate } from '../cards';
 import type { Command, CommandResult, CommandTurn, Handler } from '../command';
 import type { Slots } from '../commandState';
-import { createConfirmation } from '../questions';
+import { createConfirmation, isQuestion } from '../questions';
 import { extractDate, formatDay } from '../text/dates';
 import type { NameMatches } from '../text/nameMatching';
 import { TODOS_CARD } from './todoListing';
@@ -130,12 +130,16 @@ function createRequestHandler(action: TodoAction, isDone = false): Handler {
   };
 }
 
-/** For wording that is ordinary talk unless it names an open to-do. */
+/** For wording that is ordinary talk unless it is a statement that names an open to-do. */
 function createMentionHandler(action: TodoAction): Handler {
   return async (slots, turn) => {
     const { candidates, isCertain } = await matchByStatus(false, slots, turn);
     const [todo] = candidates;
-    if (!todo || !isCertain) {
+    if (
+      !todo ||
+      !isCertain ||
+      (!slots.todoId && isQuestion(turn.message.typedText))
+    ) {
       return undefined;
     }
     return candidates.length === 1
