@@ -15,12 +15,13 @@ const TUESDAY_AFTERNOON = new Date(2027, 0, 5, 15);
 export async function startCommandChat({
   items = SHOP_ITEMS,
   todos = OPEN_TODOS,
+  now = TUESDAY_AFTERNOON,
 } = {}) {
   const { stores, listItems } = await seedInventory(items);
   await (await loadTodos(stores)).addTodos(todos.map(createTodo));
   const tools = createChatTools(stores);
   const engine = createChatEngine({
-    getNow: () => TUESDAY_AFTERNOON,
+    getNow: () => now,
     getRandom: () => 0,
     tools,
   });

@@ -1,4 +1,6 @@
 patterns:
+  listSoldOut: |
+    (<whatIs>|wetin don|(is )?anything|(what|which|any) (items?|products?|goods)( is| are)?) (out of stock|finish|finished|sold out)
   listLow: |
     (<whatIs>|wetin( dey| don)?|(is |is there )?anything|(what|which|any|are any) (items?|products?|goods|stock|things|ones?)( is| are| dey| don)?|<show> what is) ((running|getting) (low|out|short)|low|out of stock|almost (finished|out|gone)|about to (finish|run out)|finishing|finish|finished|sold out)( (in|on) <stock>)?
     ((<show>|<whatIs>|any|do i have)( any| my| the| on)? )?(low|out of) (stock|inventory)( items?| list| products| report| alerts?)?
@@ -48,6 +50,8 @@ replies:
   low:
     - '{count} running low: {items}.'
     - 'You have {count} to restock: {items}.'
+  soldOut:
+    - '{count} out of stock: {items}.'
   noneLow:
     - Nothing's running low. Your shelves are in good shape.
     - All good. Everything's above its reorder level.

@@ -146,5 +146,7 @@ operator:
   - plus|minus|times|multiply|multiplied|divide|divided|subtract|percent|percentage|square|squared|root|average
 possessiveDay:
   - todays?|tomorrows?|yesterdays?
+recentDay:
+  - todays?|yesterdays?
 namedDay:
   - <date>|yesterday|<number> (day|week)s? ago|(christmas|xmas|(the )?new years?|valentines?)( day)?

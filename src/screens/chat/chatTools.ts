@@ -13,11 +13,14 @@ function createInventoryTools(stores: Stores): ChatTools['inventory'] {
     listItems: async () =>
       inventory.listItems(await inventory.loadInventory(stores)),
     isLowStock: inventory.isLowStock,
-    async formatTotalValue() {
+    async getTotalValue() {
       const { summary } = await inventory.loadInventory(stores);
+      return inventory.unscaleAmount(summary.totalValue);
+    },
+    async formatMoney(amount) {
       const { settings } = await getLoadedState(stores, createSettingsStore);
       return inventory.formatMoney(
-        inventory.unscaleAmount(summary.totalValue),
+        amount,
         settings.currencyCode ?? stores.services.locale.getCurrencyCode(),
       );
     },

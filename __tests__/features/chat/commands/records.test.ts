@@ -186,10 +186,27 @@ describe('inventory', () => {
     ['how much rice is left', '20 bags'],
     ['rice remain how many', '20 bags'],
     ["what's running low", 'Matches (0 boxes) and Groundnut oil (4 bottles)'],
+    ['which items are out of stock', '1 item out of stock: Matches'],
+    ['what is the price of rice', '78,000'],
+    ['set rice to 15', 'to correct its count'],
     ['what is my stock worth', '1,903,150'],
     ['how much beans is left', "can't find “beans”"],
   ])('"%s" is answered with "%s"', async (text, expectedText) => {
     expect((await getCommandReply(text)).text).toContain(expectedText);
+  });
+
+  test("totals the day's sales without an undone one", async () => {
+    const chat = await startCommandChat({ now: new Date() });
+    await chat.sendMessages(
+      'sold 3 rice',
+      'sold 2 rice',
+      'sold 4 soap',
+      'undo',
+    );
+
+    const reply = await chat.sendMessages('what did i sell today');
+
+    expect(reply.text).toBe('Recorded out today: Rice, 50 kg (5 bags).');
   });
 });
 

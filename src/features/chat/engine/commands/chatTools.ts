@@ -6,7 +6,9 @@ import type {
 } from './cards';
 
 export interface StockItem extends ItemSummary {
+  unitCost: number;
   moveCount: number;
+  recentMovement: { date: string; out: number }[];
 }
 
 export interface Passage {
@@ -53,7 +55,8 @@ export interface ChatTools {
     /** In name order. */
     listItems(): Promise<StockItem[]>;
     isLowStock(item: ItemSummary): boolean;
-    formatTotalValue(): Promise<string>;
+    getTotalValue(): Promise<number>;
+    formatMoney(amount: number): Promise<string>;
   };
   library: {
     parseReference(text: string): TextLocation | null;

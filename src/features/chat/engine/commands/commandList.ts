@@ -1,5 +1,6 @@
 import type { Command } from './command';
 import { quiz } from './courses/quiz';
+import { stockDetails } from './inventory/stockDetails';
 import { stockLevels } from './inventory/stockLevels';
 import { stockMoves } from './inventory/stockMoves';
 import { arithmetic } from './knowledge/arithmetic';
@@ -28,6 +29,7 @@ export const COMMANDS: Record<string, Command> = {
   readings,
   quiz,
   countries,
+  stockDetails,
   stockLevels,
   definitions,
 };

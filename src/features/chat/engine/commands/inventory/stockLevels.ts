@@ -119,6 +119,17 @@ async function listLowItems(
     : EMPTY_INVENTORY;
 }
 
+async function listSoldOutItems(
+  slots: Slots,
+  turn: CommandTurn,
+): Promise<CommandResult> {
+  const items = await turn.tools.inventory.listItems();
+  const soldOutItems = items.filter(({ qty }) => qty === 0);
+  return soldOutItems.length > 0
+    ? presentItems('stockLevels.soldOut', soldOutItems, turn)
+    : listLowItems(slots, turn);
+}
+
 async function summarizeStock(
   _: Slots,
   { tools: { inventory } }: CommandTurn,
@@ -132,7 +143,7 @@ async function summarizeStock(
     replyId: 'stockLevels.summary',
     values: {
       count: formatCount(items.length, 'item'),
-      value: await inventory.formatTotalValue(),
+      value: await inventory.formatMoney(await inventory.getTotalValue()),
       lowCount: lowCount > 0 ? formatNumber(lowCount) : 'none',
     },
     cards: [INVENTORY_CARD],
@@ -144,6 +155,7 @@ export const stockLevels: Command = {
   handlers: {
     count: countItems,
     countIfListed: countListedItems,
+    listSoldOut: listSoldOutItems,
     listLow: listLowItems,
     summarize: summarizeStock,
   },
