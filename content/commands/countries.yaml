@@ -1,6 +1,6 @@
 patterns:
   capital: |
-    ((<whatIs>|(which|where|what city|which city) is|name|tell me|give me) )?(the )?(name of the )?capital( city)? (of|for) {country}( is| called)?
+    ((<whatIs>|(which|where|what city|which city) is|name|tell me|give me) )?(the )?(name of the )?(capital|capitol)( city)? (of|for) {country}( is| called)?
   currency: |
     ((<whatIs>|which is|name|tell me) )?(the )?(name of the )?(official |national )?currency( used)? (of|in|for) {country}( is| called)?
     (what|which) (currency|money) (do (they|people|you|i|we) (use|spend|need)|is (used|spent)|(dem|they) (dey )?(use|spend)) (in|for) {country}

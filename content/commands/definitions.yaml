@@ -18,13 +18,14 @@ patterns:
     how (does|do) {term} work
   compare: |
     (<whatIs> |explain )?(the )?(difference|differentiate|distinguish) between {first} and {second}
+  compareIfTaught: |
     {first} (vs|versus) {second}
 replies:
   keyTerm:
     - “{term}” means {definition} There's more in {course}.
     - '“{term}” comes up in {course}. It means {definition}'
   comparison:
-    - "Here's how the lessons put it.\n\n{first}\n\n{second}"
+    - "Here's what each means.\n\n{first}\n\n{second}"
     - "Side by side:\n\n{first}\n\n{second}"
   word:
     - The word “{word}” means {definition}.

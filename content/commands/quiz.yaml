@@ -3,7 +3,7 @@ patterns:
     (quiz|test|drill|examine) (me|my knowledge)( again| small)?( (on|in|about|of|with|for) {subject})?
     (<give>|ask me|start|begin|set me|(let us|can we|can i|i want to|i wan) (do|have|take|play|start|try)) (<some> )?(quick |short |little )?<quiz>( (on|in|about|from) {subject})?
     (give me|ask me|start|(let us|can we) (do|have|play)) (<some> )?(quick |short )?{subject} quiz
-    (ask|give) me (<some> )?questions? (on|in|from) {subject}
+    ((ask|give|set) me|set) (<some> |<number> )?questions?( for me)? (on|in|from) {subject}
     (a )?quiz( time)?( (on|about) {subject})?
   # These are ordinary talk unless a course teaches the subject.
   startIfTaught: |

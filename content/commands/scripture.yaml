@@ -20,6 +20,8 @@ replies:
     - "Here's one, from {title}:\n“{text}”"
     - "{title} comes to mind:\n“{text}”"
     - "You might like {title}:\n“{text}”"
+  confirmReference:
+    - Do you mean {title} in the Bible?
   askScripture:
     - Gladly. From the Bible or the Qur'an?
     - Of course. Would you like it from the Bible or the Qur'an?

@@ -151,6 +151,27 @@ function compareKeyTerms(
     : undefined;
 }
 
+function compareWords({
+  first = '',
+  second = '',
+}: Slots): CommandResult | undefined {
+  const [firstText, secondText] = [first, second]
+    .map(getHeadword)
+    .filter(word => !isPhrase('notTerm', word))
+    .flatMap(word => findEntry(word) ?? [])
+    .map(
+      ({ word, senses }) =>
+        `${capitalizeText(word)}: ${senses.map(sense => sense.definition).join('; ')}.`,
+    );
+  return secondText
+    ? {
+        replyId: 'definitions.comparison',
+        values: { first: firstText, second: secondText },
+        isTentative: true,
+      }
+    : undefined;
+}
+
 export const definitions: Command = {
   kind: 'knowledge',
   isReplaceable: true,
@@ -158,6 +179,8 @@ export const definitions: Command = {
     define: defineTerm,
     explain: explainTerm,
     explainIfTaught: explainTaughtTerm,
-    compare: compareKeyTerms,
+    compare: (slots, turn) =>
+      compareKeyTerms(slots, turn) ?? compareWords(slots),
+    compareIfTaught: compareKeyTerms,
   },
 };

@@ -1,12 +1,17 @@
-import type { Passage } from '../chatTools';
+import { capitalizeText } from '../../text/templates';
+import type { TextLocation } from '../cards';
+import type { ChatTools, Passage } from '../chatTools';
 import type { Command, CommandResult, CommandTurn } from '../command';
 import { isPhrase, type ReplyId } from '../commandContent';
 import type { CommandState, Slots } from '../commandState';
+import { createConfirmation } from '../questions';
 import { parseCommandText } from '../text/commandText';
 import { replaceNumberWords } from '../text/numberWords';
 import { repairSubject } from '../text/repairSubject';
 
 const MAX_QUOTED_VERSE_COUNT = 6;
+/** These books are also everyday words. */
+const AMBIGUOUS_REFERENCE = /^(job|mark|numbers|acts|judges) \d+$/i;
 const DEFAULT_SUBJECTS = [
   'hope',
   'peace',
@@ -44,8 +49,8 @@ function presentPassage(
 }
 
 async function quoteReference(
-  { reference = '' }: Slots,
-  { tools: { library }, content }: CommandTurn,
+  { reference = '', confirmation }: Slots,
+  { tools: { library }, content, message }: CommandTurn,
 ): Promise<CommandResult | undefined> {
   const text = replaceNumberWords(reference).replace(/ ?[:;] ?/, ':');
   const location =
@@ -61,6 +66,21 @@ async function quoteReference(
       library.parseReference(text.replace(/\d+:\d.*/, '1:1'));
     return isKnownBook ? { replyId: 'scripture.noSuchVerse' } : undefined;
   }
+  if (!confirmation && AMBIGUOUS_REFERENCE.test(message.typedText)) {
+    return {
+      replyId: 'scripture.confirmReference',
+      values: { title: capitalizeText(text) },
+      question: createConfirmation('confirmation'),
+      isTentative: true,
+    };
+  }
+  return quoteLocation(location, library);
+}
+
+async function quoteLocation(
+  location: TextLocation,
+  library: ChatTools['library'],
+): Promise<CommandResult> {
   const passage = await library.quotePassage(location);
   const { verse, endVerse = verse ?? 0 } = location;
   if (verse !== undefined && endVerse - verse < MAX_QUOTED_VERSE_COUNT) {
