@@ -2,7 +2,8 @@ import type { ApiClient } from '../../api/apiClient';
 import { callApi } from '../../api/callApi';
 import type { ChatMessage } from './schemas';
 
-const TIMEOUT_MS = 8000;
+/** Leaves time to store and draw the local reply within 8 s of sending. */
+const TIMEOUT_MS = 7600;
 const MAX_HISTORY_LENGTH = 10;
 
 /**
@@ -27,7 +28,7 @@ function selectHistory(
     });
 }
 
-/** Returns undefined on any failure, or when 8 s have passed since `message` was sent. `threadMessages` is newest first. */
+/** Returns undefined on any failure, or when `TIMEOUT_MS` has passed since `message` was sent. `threadMessages` is newest first. */
 export async function fetchEnhancedReply(
   api: ApiClient,
   message: ChatMessage,
