@@ -1,5 +1,6 @@
 # Definitions written for Mynah, where WordNet lacks the word or leads with a dated or narrow sense.
 abeg: please, in Nigerian Pidgin
+abiotic: not living, as with the water, soil and light of a habitat
 adjective: a word that describes a noun, such as tall or blue
 adverb: a word that says how, when or where something happens, such as slowly
 app: a program for a phone or computer
@@ -12,14 +13,17 @@ chat: a friendly, informal talk
 china: a large country in East Asia, when it has a capital letter|fine porcelain
 democracy: government by the people, usually through leaders whom they elect
 energy: the capacity to do work, as in heat, light or motion|the strength to be active
+entrepreneurship: starting a business and taking on its risk in the hope of profit
 gay: attracted to people of the same sex|cheerful, in older English
 hashtag: a word after a hash sign that labels a post on social media
 matter: anything that has mass and takes up space|a subject or problem
 meme: a picture, video or joke that people copy and share online
 mouse: a small rodent with a long tail|a hand-held device that moves a computer's pointer
 noun: a word that names a person, place, thing or idea
+osmoregulation: the way a living thing keeps its water and salts in balance
 photosynthesis: the process by which green plants use sunlight to make food from water and carbon dioxide
 plant: a living thing that grows in soil and makes its food from sunlight|a factory
+plasmolysis: the shrinking of a plant cell's contents away from its wall as it loses water
 podcast: a series of recorded talks that you can listen to online
 resilience: the ability to recover from difficulty, or to spring back into shape
 science: the study of the natural world through observation and experiment

@@ -23,6 +23,8 @@ export interface Sense {
   senseNumber: number;
   /** How often the sense occurs in WordNet's tagged corpus. */
   tagCount: number;
+  /** The number of the lexicographer file, which is a broad category such as animals. */
+  category: number;
   gloss: string;
 }
 
@@ -51,6 +53,17 @@ function readSynsets(): Map<string, Synset> {
     }
   }
   return synsets;
+}
+
+/** Returns how often each word occurs in WordNet's definitions. */
+export function countDefinitionWords(): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const { gloss } of readSynsets().values()) {
+    for (const word of gloss.replace(/".*/, '').match(/[a-z]+/g) ?? []) {
+      counts.set(word, (counts.get(word) ?? 0) + 1);
+    }
+  }
+  return counts;
 }
 
 function isOffensive(
@@ -91,6 +104,7 @@ export function readSenses(words: Set<string>): Map<string, Sense[]> {
         partOfSpeech,
         senseNumber: Number(senseNumber),
         tagCount: Number(tagCount),
+        category: Number(lexicalKey.split(':')[1]),
         gloss: synset.gloss,
       };
       sensesByWord.set(word, [...(sensesByWord.get(word) ?? []), sense]);

@@ -6,6 +6,7 @@ export interface DictionaryData {
   vocabulary: string;
   /** Lines of `word|sense|sense` by `getSectionKey`, which load faster than a map. Each word omits the key. */
   sections: Record<string, string>;
+  irregularPlurals: [plural: string, singular: string][];
 }
 
 export interface DictionarySense {
@@ -69,8 +70,11 @@ export function findEntry(word: string): DictionaryEntry | undefined {
   // Only a plural comes from a noun: "catfishing" is not "catfish".
   const isBaseOfWord = (entry?: DictionaryEntry) =>
     entry?.senses.some(({ isNoun }) => !isNoun || word.endsWith('s'));
+  const singular = loadDictionary().irregularPlurals.find(
+    ([plural]) => plural === word,
+  )?.[1];
   return (
-    findExactEntry(word) ??
+    findExactEntry(singular ?? word) ??
     listBaseForms(word).map(findExactEntry).find(isBaseOfWord)
   );
 }
