@@ -19,7 +19,7 @@ patterns:
     ((<whatIs>|what was|what will( be)?) )?(the (date|day)( is| be)?( on| of| for)? {day=namedDay}|{day=possessiveDay} date)
     {day=namedDay} (is (what|which) (day|date)|(what|which) (day|date) (is it|will it be))
   countDays: |
-    how (many (more )?days|long)( is it| are there| are left| left| remain| remaining| to go)? (until|till|til|to|before|for) {day=namedDay}
+    how (many (more )?(days|weeks)|long)( is it| are there| are left| left| remain| remaining| to go)? (until|till|til|to|before|for) {day=namedDay}
 replies:
   time:
     - It's {time}.

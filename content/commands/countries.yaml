@@ -10,6 +10,7 @@ patterns:
     (<whatIs> )?{country} capital( city)?( is( what)?)?
   currencyIfKnown: |
     (<whatIs> |what about )?{country} currency( is( what)?)?
+    what do (they|people) spend in {country}
   countryOfCapital: |
     {city} is the capital( city)? of( (what|which|where)( country)?)?
     (what|which) country( is| has) {city} (the capital of|as (its|it is|the) capital|in)

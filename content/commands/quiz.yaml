@@ -9,6 +9,7 @@ patterns:
   startIfTaught: |
     (ask|give) me (<some> )?questions? about {subject}
     (ask|give) me (<some> )?(?!<some> |more ){subject} questions?
+    (i want to|let us|can (i|we)) (practice|practise) {subject}
     (?=\w+ quiz$){subject} quiz
 replies:
   askSubject:

@@ -2,7 +2,7 @@ patterns:
   story: |
     (<give> )(<some> )?(short |good |nice |little |quick |new |sweet |interesting )*(story|stories|tori|(folk |fairy )?tales?|folktales?|fable)( (about|on|of|with|from) (?!you|your){subject})?
     <give> (a|an|another|one|some) (short |good |nice )?{subject} (story|stories|tale|folktale)
-    (a |another |one )?(short )?(story|folktale)( time| about {subject})?
+    (a |any |another |one )?(short )?(story|folktale)( time| about {subject})?
     (a )?{subject=storyKind} story
   continue: |
     continue( the story| it)?|go on|keep going|what (happened|happens)( next| then)?|(what )?next(?<=what next)|how (does|did) it end|(finish|(tell|read)( me)? the rest( of)?)( it| the story)?

@@ -28,6 +28,7 @@ patterns:
   mentionLoss: |
     (<trader> )?(used|gave out|gave away|threw away|removed?|deduct) {goods}
     {goods}( (is|are|was|were|got|has|have|don))? (spoilt|spoiled|spoil|expired|damaged|broke|broken)
+    (rats?|mice|thieves|someone|somebody)( don)? (ate|chop|stole|spoilt|damaged) {goods}
   correctQuantity: |
     (no )?(i meant?|(it was|it is|na|make (it|that)|change (it|that) to)( actually)?) {goods=count}( not <number>| instead| actually)?
     no {goods=count}

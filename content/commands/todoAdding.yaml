@@ -10,6 +10,7 @@ patterns:
     (add|put|write|save|include|note|place)( down)? (<to>|on|in|into) <taskList>( to| that)? {title}
     (i (want|need) to )?(add|put|write|save|include|note|place|stick|throw)( down)? {title}( down)? (<to>|on|in|into|onto|for) (<taskList>|<myTasks>|my (calendar|diary|schedule|agenda))( {when=when})?
     (i (need|have|want) to|i must) {title}( so| please| abeg| can you)* remind me( {when=when})?
+    (?=(i|we) (have|get) .*<date>){title}( so| please| abeg| can you)* remind me
     i (want|need|would like) to (be|get) reminded( (<to>|about) {title})?
     (do not let me forget|make sure i( do not forget| remember)|make i no forget|no let me forget)( <to>| about)? {title}
     (todo|note to self|reminder <to>)( -)? (?!list\b){title}

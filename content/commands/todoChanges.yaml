@@ -25,7 +25,7 @@ patterns:
     (remove|delete|cancel)( the| my| a)? <task>( <to>| for| about| called)? (?!list$){title}
     (remove|delete|cancel) (?!(all|my|all my|the|a) <task>){title} <task>
   deleteIfListed: |
-    (remove|delete) {title}
+    (remove|delete|get rid of) {title}
   reschedule: |
     (move|change|postpone|push|shift|reschedule) {title}( from <date>)? (<to>|till|until|for) {when=when}
     (no )?(make (it|that)|i meant?) {when=when}( instead)?

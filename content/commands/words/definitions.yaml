@@ -15,6 +15,7 @@ democracy: government by the people, usually through leaders whom they elect
 energy: the capacity to do work, as in heat, light or motion|the strength to be active
 entrepreneurship: starting a business and taking on its risk in the hope of profit
 gay: attracted to people of the same sex|cheerful, in older English
+gregarious: fond of company|living in groups, as some animals do
 hashtag: a word after a hash sign that labels a post on social media
 matter: anything that has mass and takes up space|a subject or problem
 meme: a picture, video or joke that people copy and share online

@@ -109,7 +109,7 @@ plainDate:
   - next tomorrow|tomorrow|(later )?today|tonight|this (morning|afternoon|evening)
   - next week( on)? <weekday>|(this coming |this |next |coming )?<weekday>(( of)? (next|this) week)?
   - next month( on)?( the)? <ordinalDay>|(the )?<ordinalDay>( of)? (next|this) month
-  - (the )?end of (the |this |next )?(month|week)|month end|(this|next|the) weekend|this (week|month)|next (week|month|year)
+  - (the )?end of (the |this |next )?(month|week)|month end|((this|next|the) |(?<=(by|on|before) ))weekend|in a fortnight|this (week|month)|next (week|month|year)
   - (in|after) <number> (day|week|month|year)s?( time)?|<number> (day|week|month|year)s? from (now|today)
   - '(<weekday> )?((the )?\d\d?(st|nd|rd|th)?( of)? <month>|<month>( the)? \d\d?(st|nd|rd|th)?)( (19|20)\d\d)?'
   - (<weekday>( the)? |the |(?<=^|\b(on|by|before|till|until) |^(move|shift|postpone) .* to ))<ordinalDay>(?= at | by | to |$)
@@ -118,7 +118,7 @@ time:
   - '(at|by|around|before|for) (\d\d?([:.]\d\d)? ?(am|pm|a\.m|p\.m|oclock)?|noon|night|midnight)'
   - (in the )?(morning|afternoon|evening)|night|later|in (<number>|an|half an) (minute|min|hour|hr)s?
 when:
-  - '((on|by|for|at|before) )?<date>( <time>)?|<time>( (on )?<date>)?'
+  - '((on|by|for|at|before|first thing|early) )?<date>( <time>)?|<time>( (on )?<date>)?'
 
 # What follows one of these in a message is not the user's own request.
 hypothetical:

@@ -23,6 +23,7 @@ describe('to-dos', () => {
     ['remind me about the meeting on 03/04', 'The meeting', '2027-04-03'],
     ['remind me to pay dues on tuesday', 'Pay dues', '2027-01-12'],
     ['remind me to pay for last friday', 'Pay for last friday', null],
+    ['i have a test on thursday pls remind me', 'I have a test', '2027-01-07'],
     ['remind me to sit in the sun', 'Sit in the sun', null],
     ['add 2 bags of rice to my shopping list', '2 bags of rice', null],
   ])('"%s" adds "%s", due %s', async (text, title, due) => {
@@ -43,6 +44,8 @@ describe('to-dos', () => {
     ['by the end of next month', '2027-02-28'],
     ['2 days before 20 jan', '2027-01-18'],
     ['a week from friday', '2027-01-15'],
+    ['by weekend', '2027-01-09'],
+    ['in a fortnight', '2027-01-19'],
     ['after 3 days', '2027-01-08'],
   ])('a to-do "%s" is due %s', async (phrase, due) => {
     const chat = await startCommandChat();

@@ -94,6 +94,7 @@ function parseNearbyDay(phrase: string, today: Date): Date {
 function parsePlainDate(plainPhrase: string, today: Date): Date | null {
   const phrase = plainPhrase
     .replace(/(.+) next week$/, 'next week $1')
+    .replace('a fortnight', '2 weeks')
     .replace('next weekend', 'next week weekend')
     .replace('weekend', 'saturday');
   const [, count, unit] = DURATION.exec(phrase) ?? [];
