@@ -104,7 +104,7 @@ month:
 ordinalDay:
   - '\d\d?(st|nd|rd|th)'
 date:
-  - '((<number> |the )?(day|week)s? (before|after|from) )?<plainDate>'
+  - day after tomorrow|((<number>|the) (day|week)s? (before|after|from) )?<plainDate>
 plainDate:
   - next tomorrow|tomorrow|(later )?today|tonight|this (morning|afternoon|evening)
   - next week( on)? <weekday>|(this coming |this |next |coming )?<weekday>(( of)? (next|this) week)?

@@ -24,6 +24,7 @@ describe('to-dos', () => {
     ['remind me to pay dues on tuesday', 'Pay dues', '2027-01-12'],
     ['remind me to pay for last friday', 'Pay for last friday', null],
     ['i have a test on thursday pls remind me', 'I have a test', '2027-01-07'],
+    ['remind me to plan my week before friday', 'Plan my week', '2027-01-08'],
     ['remind me to sit in the sun', 'Sit in the sun', null],
     ['add 2 bags of rice to my shopping list', '2 bags of rice', null],
   ])('"%s" adds "%s", due %s', async (text, title, due) => {
