@@ -1,5 +1,4 @@
 import { itemCollection } from '../../src/features/inventory/schemas';
-import { consentsCollection, SETTINGS_KEY } from '../../src/settings/schemas';
 import { SHOP_ITEMS } from '../../test/chatRecords';
 import { seedInventory } from '../../test/inventory';
 import { captureScreenshot } from '../support/captureScreenshot';
@@ -71,17 +70,29 @@ test('lesson card and quiz', async ({ page }) => {
 test('enhanced replies', async ({ page }) => {
   const reply =
     'Long days take it out of you. Was it one big thing, or a lot of small ones?';
-  await seedRecords(
+  await getButton(page, 'Settings').click();
+  const settingSwitch = page.getByRole('switch', { name: 'Enhanced replies' });
+  await settingSwitch.scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'chat-enhanced-setting');
+
+  await settingSwitch.click();
+  await getVisibleText(
     page,
-    consentsCollection,
-    [{ areEnhancedRepliesEnabled: true }],
-    () => SETTINGS_KEY,
-  );
+    'This server has no enhanced replies',
+  ).scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'chat-enhanced-unavailable');
+
   await openApp(page);
   await page.route('**/chat', route => route.fulfill({ json: { reply } }));
   await startChat(page, 'I had a long day');
   await captureScreenshot(page, 'chat-enhanced');
 
+  await page.context().setOffline(true);
+  await getVisibleText(page, 'Replying from this phone').waitFor();
+  await captureScreenshot(page, 'chat-enhanced-offline');
+
+  await page.context().setOffline(false);
+  await getVisibleText(page, 'Replying from the server').waitFor();
   await page.route('**/chat', () => undefined);
   await getTextbox(page, 'Message').fill('a lot of small ones');
   await getButton(page, 'Send').click();
