@@ -1,7 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 import { getCalendarDate } from '../../../../../utils/calendarDate';
 import type { StockItem } from '../chatTools';
-import type { Command, CommandResult, CommandTurn } from '../command';
+import type { Command, CommandResult, CommandTurn, Handler } from '../command';
+import type { ReplyId } from '../commandContent';
 import type { Slots } from '../commandState';
 import { formatList } from '../text/formatting';
 import { formatQuantity, splitUnit } from './goods';
@@ -51,36 +52,20 @@ async function countOutgoing(
   return items.length > 0 ? presentOutgoing(items, slots, turn) : undefined;
 }
 
-async function tellCost(
-  slots: Slots,
-  turn: CommandTurn,
-): Promise<CommandResult | undefined> {
-  const [item] = await findNamedItems(slots, turn);
-  return (
-    item && {
-      replyId: 'stockDetails.cost',
-      values: {
-        item: item.name,
-        cost: await turn.tools.inventory.formatMoney(item.unitCost),
-      },
+function createItemHandler(replyId: ReplyId): Handler {
+  return async (slots, turn) => {
+    const [item] = await findNamedItems(slots, turn);
+    if (!item) {
+      return undefined;
+    }
+    const cost = await turn.tools.inventory.formatMoney(item.unitCost);
+    return {
+      replyId,
+      values: { item: item.name, cost },
       cards: [createItemCard(item, turn)],
       subjectSlotName: 'goods',
-    }
-  );
-}
-
-async function referToItem(
-  slots: Slots,
-  turn: CommandTurn,
-): Promise<CommandResult | undefined> {
-  const [item] = await findNamedItems(slots, turn);
-  return (
-    item && {
-      replyId: 'stockDetails.setCount',
-      values: { item: item.name },
-      cards: [createItemCard(item, turn)],
-    }
-  );
+    };
+  };
 }
 
 export const stockDetails: Command = {
@@ -89,7 +74,7 @@ export const stockDetails: Command = {
     listOutgoing: async (slots, turn) =>
       presentOutgoing(await turn.tools.inventory.listItems(), slots, turn),
     countOutgoing,
-    tellCost,
-    setCount: referToItem,
+    tellCost: createItemHandler('stockDetails.cost'),
+    setCount: createItemHandler('stockDetails.setCount'),
   },
 };
