@@ -1,10 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createTestStore } from '../src/features/cbt/testStore';
 import { getLoadedState } from '../src/storage/loadingSlice';
 import { createStores } from '../src/storage/stores';
 import { buildQuestions, buildTestSettings } from './cbtRecords';
 import { createFakeServices } from './fakes/fakeServices';
-import { advanceTime, fillField, pressButton, renderTool } from './renderApp';
+import { fillField, pressButton, renderTool } from './renderApp';
 
 export const CBT_TOOL = 'CBT Builder';
 
@@ -36,11 +36,6 @@ export async function startTest(candidateName = '', buttonName = 'Take test') {
   await pressButton(buttonName);
   await fillField('Candidate’s name (optional)', candidateName);
   await pressButton('Start');
-}
-
-export async function pressRadio(name: string | RegExp) {
-  await userEvent.press(screen.getByRole('radio', { name }));
-  await advanceTime(0);
 }
 
 export async function submitTest() {

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createField } from '../src/features/forms/fields';
 import {
   formCollection,
@@ -50,10 +50,6 @@ async function openForm(services) {
   const app = await renderTool(FORMS_TOOL, services);
   await pressButton('Survey');
   return app;
-}
-
-export function pressControl(role: string, name: string) {
-  return userEvent.press(screen.getByRole(role, { name }));
 }
 
 /** Returns the answers of each stored response. */

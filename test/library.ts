@@ -6,11 +6,6 @@ export async function selectTab(name: string) {
   await advanceTime(0);
 }
 
-export async function selectOption(name: string) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-  await advanceTime(0);
-}
-
 export async function pressText(text: RegExp) {
   await userEvent.press(await screen.findByText(text));
   await advanceTime(0);

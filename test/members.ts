@@ -64,10 +64,6 @@ export async function confirmDialog(title: string, buttonName: string) {
   await advanceTime(0);
 }
 
-export async function selectOption(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-}
-
 export function listRequestBodies(api, operationId: string) {
   return api.getRequests(operationId).map(request => request.body);
 }

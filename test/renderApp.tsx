@@ -37,9 +37,17 @@ export async function renderTool(
   return app;
 }
 
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
+export async function pressControl(role: string, name: string | RegExp) {
+  await userEvent.press(await screen.findByRole(role, { name }));
   await advanceTime(0);
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+export function selectRadio(name: string | RegExp) {
+  return pressControl('radio', name);
 }
 
 /** Replaces the text of the input labelled `label`. */

@@ -1,4 +1,3 @@
-import { screen, userEvent } from '@testing-library/react-native';
 import { strFromU8, unzipSync } from 'fflate';
 import {
   publicationCollection,
@@ -6,7 +5,7 @@ import {
 } from '../src/features/siteBuilder/schemas';
 import { createFakeServices } from './fakes/fakeServices';
 import { readRecords, seedRecords } from './records';
-import { advanceTime, pressButton, renderTool } from './renderApp';
+import { pressButton, renderTool } from './renderApp';
 import { buildSite } from './siteBuilderRecords';
 
 export async function renderSiteEditor(site = buildSite(), publications = []) {
@@ -26,11 +25,6 @@ export async function addBlock(typeLabel: string) {
 export async function chooseMenuOption(name: string | RegExp) {
   await pressButton('More options');
   await pressButton(name);
-}
-
-export async function selectRadio(name: string) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-  await advanceTime(0);
 }
 
 export async function readSite(services) {

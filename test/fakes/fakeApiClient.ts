@@ -22,8 +22,6 @@ type RequestHandler<Result = unknown> = (
   request: RecordedRequest,
 ) => Result | Promise<Result>;
 
-export type FakeApiClient = ReturnType<typeof createFakeApiClient>;
-
 /** An `ApiClient` on which each operation is unreachable until a test configures it. */
 export function createFakeApiClient() {
   const handlers = new Map<OperationId, RequestHandler>();

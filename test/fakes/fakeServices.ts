@@ -50,5 +50,3 @@ export function createFakeServices() {
     WebView: FakeWebView,
   } satisfies Services;
 }
-
-export type FakeServices = ReturnType<typeof createFakeServices>;

@@ -10,8 +10,9 @@ import {
   pressButton,
   renderTool,
   restartApp,
+  selectRadio,
 } from '../../../test/renderApp';
-import { readSharedZip, selectRadio } from '../../../test/siteBuilder';
+import { readSharedZip } from '../../../test/siteBuilder';
 import { buildPage, buildSite } from '../../../test/siteBuilderRecords';
 
 async function renderAppList(apps = [], sites = []) {

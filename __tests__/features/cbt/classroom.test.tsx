@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import {
   CBT_TOOL,
   listPrompts,
-  pressRadio,
   previewFile,
   renderTest,
   reopenTest,
@@ -11,7 +10,12 @@ import {
   submitTest,
 } from '../../../test/cbt';
 import { buildQuestions } from '../../../test/cbtRecords';
-import { fillField, pressButton, renderTool } from '../../../test/renderApp';
+import {
+  fillField,
+  pressButton,
+  renderTool,
+  selectRadio,
+} from '../../../test/renderApp';
 
 /** Shares a two-question test from the teacher's phone, and imports it on the candidate's. */
 async function sendTest(settings = {}) {
@@ -30,7 +34,7 @@ async function sendTest(settings = {}) {
 /** Answers the first question correctly as Ada, and returns the shared result. */
 async function createResultFile(services) {
   await startTest('Ada');
-  await pressRadio('2');
+  await selectRadio('2');
   await submitTest();
   await pressButton('Share result');
   return services.sharing.sharedFiles.at(-1);
@@ -150,7 +154,7 @@ describe('the results of two candidates', () => {
   test('list the most missed question first', async () => {
     await renderResults();
 
-    await pressRadio('Most missed');
+    await selectRadio('Most missed');
 
     expect(listPrompts()).toEqual(['What is 2 + 2?', 'What is 1 + 1?']);
   });

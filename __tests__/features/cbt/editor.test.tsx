@@ -6,7 +6,6 @@ import {
 import {
   CBT_TOOL,
   listPrompts,
-  pressRadio,
   previewFile,
   renderTest,
   reopenTest,
@@ -21,6 +20,7 @@ import {
   pressButton,
   renderTool,
   runAccessibilityAction,
+  selectRadio,
 } from '../../../test/renderApp';
 
 const AIKEN_QUESTION = 'What is 9 + 9?\r\na) 18\r\nb) 19\r\nAnswer: a\r\n';
@@ -166,7 +166,7 @@ test('renders 20 cards of a 200-question test', async () => {
 
 test('reorders the questions of a later page', async () => {
   await renderTest(buildQuestions(22));
-  await pressRadio('21–22');
+  await selectRadio('21–22');
 
   await runAccessibilityAction(
     screen.getByRole('button', { name: /What is 22/ }),

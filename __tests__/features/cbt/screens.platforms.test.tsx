@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { CBT_TOOL, pressRadio, startTest, submitTest } from '../../../test/cbt';
-import { fillField, pressButton, renderTool } from '../../../test/renderApp';
+import { CBT_TOOL, startTest, submitTest } from '../../../test/cbt';
+import {
+  fillField,
+  pressButton,
+  renderTool,
+  selectRadio,
+} from '../../../test/renderApp';
 
 test('goes from no test to its results through every screen', async () => {
   await renderTool(CBT_TOOL);
@@ -11,7 +16,7 @@ test('goes from no test to its results through every screen', async () => {
   await fillField('Question', 'Capital of Ghana?');
   await fillField('Option A', 'Lagos');
   await fillField('Option B', 'Accra');
-  await pressRadio('B is the correct answer');
+  await selectRadio('B is the correct answer');
   await pressButton('Done');
   await pressButton('Import');
   await fillField(
@@ -22,7 +27,7 @@ test('goes from no test to its results through every screen', async () => {
   await pressButton('Import 1 question');
 
   await startTest('Ada');
-  await pressRadio('Accra');
+  await selectRadio('Accra');
   await submitTest();
   await pressButton('Done');
   await pressButton(/^Results/);

@@ -5,7 +5,6 @@ import { cbtFeature } from '../../../src/features/cbt/feature';
 import {
   CBT_TOOL,
   listPrompts,
-  pressRadio,
   renderTest,
   reopenTest,
   startTest,
@@ -18,6 +17,7 @@ import {
   pressButton,
   renderTool,
   restartApp,
+  selectRadio,
 } from '../../../test/renderApp';
 
 const HOUR_MS = 3_600_000;
@@ -29,9 +29,9 @@ function getScoreRing() {
 test('submits at the deadline and scores two correct answers of four as 50', async () => {
   await renderTest(buildQuestions(4), { timeLimitMin: 1 });
   await startTest();
-  await pressRadio('2');
+  await selectRadio('2');
   await pressButton('Next');
-  await pressRadio('4');
+  await selectRadio('4');
 
   await advanceTime(60_000);
   await advanceTime(0);
@@ -51,7 +51,7 @@ test('has 30 seconds left when a two-minute test is reopened after 90', async ()
 test('submits a test that is reopened after its deadline', async () => {
   const { services } = await renderTest();
   await startTest();
-  await pressRadio('2');
+  await selectRadio('2');
 
   await reopenTest(services, HOUR_MS);
 
@@ -83,7 +83,7 @@ test('restores the current question and its answer after a restart', async () =>
   const { services } = await renderTest();
   await startTest();
   await pressButton('Next');
-  await pressRadio('5');
+  await selectRadio('5');
 
   await reopenTest(services);
 
@@ -95,7 +95,7 @@ test('does not show an answer that could not be stored', async () => {
   await startTest();
   services.storage.failNextWrite();
 
-  await pressRadio('2');
+  await selectRadio('2');
 
   expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: '2' })).not.toBeChecked();
@@ -115,7 +115,7 @@ test('offers Submit when the automatic submission fails', async () => {
 test('shows answers and flags in the question grid', async () => {
   await renderTest();
   await startTest();
-  await pressRadio('2');
+  await selectRadio('2');
   await pressButton('Flag question');
 
   await pressButton('All questions');
@@ -128,7 +128,7 @@ test('shows answers and flags in the question grid', async () => {
 test('counts the unanswered questions before submitting', async () => {
   await renderTest();
   await startTest();
-  await pressRadio('2');
+  await selectRadio('2');
   await pressButton('All questions');
   await pressButton('Question 4, Unanswered');
 
@@ -160,7 +160,7 @@ test('marks shuffled options by their content', async () => {
   randomSpy.mockRestore();
   expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName('2');
 
-  await pressRadio('2');
+  await selectRadio('2');
   await submitTest();
 
   expect(getScoreRing()).toHaveTextContent('100%');
@@ -169,10 +169,10 @@ test('marks shuffled options by their content', async () => {
 test('reviews the missed questions with their explanations', async () => {
   await renderTest(buildQuestions(2));
   await startTest();
-  await pressRadio('2');
+  await selectRadio('2');
   await submitTest();
 
-  await pressRadio('Missed · 1');
+  await selectRadio('Missed · 1');
 
   expect(listPrompts()).toEqual(['What is 2 + 2?']);
   expect(screen.getByText('Double 2.')).toBeOnTheScreen();
@@ -197,7 +197,7 @@ test('keeps the questions of an attempt when the test is edited', async () => {
 test('gives the next candidate a blank answer sheet and the full time', async () => {
   await renderTest();
   await startTest('Ada');
-  await pressRadio('2');
+  await selectRadio('2');
   await advanceTime(10_000);
   await submitTest();
 
@@ -234,7 +234,7 @@ describe('a bundled quiz', () => {
 
   test('returns to its caller, which reads the best score', async () => {
     await renderTool('Best score: null');
-    await pressRadio('2');
+    await selectRadio('2');
     await submitTest();
     await pressButton('Try again');
     await submitTest();
@@ -246,7 +246,7 @@ describe('a bundled quiz', () => {
 
   test('resumes after a restart', async () => {
     const { services } = await renderTool('Best score: null');
-    await pressRadio('3');
+    await selectRadio('3');
 
     await restartApp(services);
     await pressButton('Best score: null');

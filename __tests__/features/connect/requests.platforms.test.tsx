@@ -4,10 +4,14 @@ import { createConnectServices } from '../../../test/connect';
 import {
   confirmDialog,
   listRequestBodies,
-  selectOption,
   sendText,
 } from '../../../test/members';
-import { fillField, pressButton, renderTool } from '../../../test/renderApp';
+import {
+  fillField,
+  pressButton,
+  renderTool,
+  selectRadio,
+} from '../../../test/renderApp';
 
 describe('the role picker', () => {
   test('takes a student to the instructors', async () => {
@@ -62,7 +66,7 @@ describe('a student', () => {
     await screen.findByText('Samuel');
     api.setSuccess('listInstructors', buildPage([]));
 
-    await selectOption('Physics');
+    await selectRadio('Physics');
     await screen.findByText('No instructors here yet');
 
     expect(api.getRequests('listInstructors').at(-1).query.subject).toBe(
@@ -84,7 +88,7 @@ describe('a student', () => {
   test('withdraws a request after a warning that it is final', async () => {
     const { services } = await createConnectServices('student', 'pending');
     await renderTool('Connect', services);
-    await selectOption('My requests');
+    await selectRadio('My requests');
     await pressButton(/Grace/);
 
     await pressButton('Withdraw request');

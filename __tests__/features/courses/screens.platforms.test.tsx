@@ -5,7 +5,7 @@ import {
 } from '../../../src/features/courses/content/catalog';
 import { lessonProgressCollection } from '../../../src/features/courses/schemas';
 import contentLoaders from '../../../src/generated/courses/contents';
-import { CBT_TOOL, pressRadio, submitTest } from '../../../test/cbt';
+import { CBT_TOOL, submitTest } from '../../../test/cbt';
 import { buildProgress, getProgressKey } from '../../../test/coursesRecords';
 import { createFakeServices } from '../../../test/fakes/fakeServices';
 import { seedRecords } from '../../../test/records';
@@ -15,6 +15,7 @@ import {
   renderApp,
   renderTool,
   restartApp,
+  selectRadio,
 } from '../../../test/renderApp';
 
 const COURSE_ID = 'bookkeeping-basics';
@@ -45,7 +46,7 @@ async function answerCorrectly(questionCount: number) {
   const { questions } = getLessonContent(getCourse(COURSE_ID).lessons[3]);
   await pressButton('Take the quiz');
   for (const { options, correctIndex } of questions.slice(0, questionCount)) {
-    await pressRadio(options[correctIndex]);
+    await selectRadio(options[correctIndex]);
     await pressButton('Next');
   }
 }

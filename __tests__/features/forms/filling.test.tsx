@@ -3,12 +3,17 @@ import { createField } from '../../../src/features/forms/fields';
 import { lightColors } from '../../../src/theme/colors';
 import {
   buildFields,
-  pressControl,
   readAnswers,
   renderForm,
   reopenForm,
 } from '../../../test/forms';
-import { advanceTime, fillField, pressButton } from '../../../test/renderApp';
+import {
+  advanceTime,
+  fillField,
+  pressButton,
+  pressControl,
+  selectRadio,
+} from '../../../test/renderApp';
 
 async function startResponse() {
   const app = await renderForm();
@@ -44,7 +49,7 @@ test('stores an answer of each type', async () => {
   await pressButton('Harvest, Choose a date');
   fireEvent.changeText(screen.getByTestId('date-picker-input'), '2027-03-04');
   await pressButton('Done');
-  await pressControl('radio', 'Rice');
+  await selectRadio('Rice');
   await pressControl('checkbox', 'Consent');
 
   await pressButton('Save');
@@ -62,7 +67,7 @@ test('offers a long list of choices in a sheet', async () => {
   await pressButton('Fill');
 
   await pressButton('Ward, Choose');
-  await pressControl('radio', 'Ward 3');
+  await selectRadio('Ward 3');
   await pressButton('Save');
 
   expect(await readAnswers(services)).toEqual([['Ward 3']]);

@@ -5,7 +5,6 @@ import { createStores } from '../../../src/storage/stores';
 import {
   buildFields,
   FORMS_TOOL,
-  pressControl,
   readAnswers,
   renderForm,
   reopenForm,
@@ -15,6 +14,7 @@ import {
   pressButton,
   renderTool,
   runAccessibilityAction,
+  selectRadio,
 } from '../../../test/renderApp';
 
 const ROWS = [
@@ -184,7 +184,7 @@ test.each([
   await renderAnsweredForm();
   await pressButton('Responses');
 
-  await pressControl('radio', 'Summary');
+  await selectRadio('Summary');
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

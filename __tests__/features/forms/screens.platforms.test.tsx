@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { FORMS_TOOL, pressControl } from '../../../test/forms';
-import { fillField, pressButton, renderTool } from '../../../test/renderApp';
+import { FORMS_TOOL } from '../../../test/forms';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  renderTool,
+  selectRadio,
+} from '../../../test/renderApp';
 
 test('goes from no form to an edited response through every screen', async () => {
   await renderTool(FORMS_TOOL);
@@ -18,12 +24,12 @@ test('goes from no form to an edited response through every screen', async () =>
   await pressButton('Back');
 
   await pressButton('Fill');
-  await pressControl('radio', 'Maize');
+  await selectRadio('Maize');
   await pressButton('Save');
   await pressButton('Responses');
   await pressButton('Maize');
   await pressButton('Edit');
-  await pressControl('radio', 'Rice');
+  await selectRadio('Rice');
   await pressButton('Save');
   await pressButton('Back');
 

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../test/fakes/fakeServices';
-import { renderSearch, selectOption, selectTab } from '../../../test/library';
-import { pressButton, renderTool, restartApp } from '../../../test/renderApp';
+import { renderSearch, selectTab } from '../../../test/library';
+import {
+  pressButton,
+  renderTool,
+  restartApp,
+  selectRadio,
+} from '../../../test/renderApp';
 
 test('offline, surah 1 and John 3 both render and can be bookmarked', async () => {
   const services = createFakeServices();
@@ -15,7 +20,7 @@ test('offline, surah 1 and John 3 both render and can be bookmarked', async () =
   await pressButton('Back');
 
   await selectTab('Bible');
-  await selectOption('New Testament');
+  await selectRadio('New Testament');
   await pressButton(/^John/);
   await pressButton('Chapter 3');
   expect(screen.getByText(/named Nicodemus/)).toBeOnTheScreen();

@@ -5,7 +5,6 @@ import {
   pressText,
   renderReader,
   renderSearch,
-  selectOption,
   selectTab,
 } from '../../../test/library';
 import { buildBookmark } from '../../../test/libraryRecords';
@@ -16,6 +15,7 @@ import {
   pressButton,
   renderTool,
   restartApp,
+  selectRadio,
 } from '../../../test/renderApp';
 
 test('a search result opens the reader at its verse', async () => {
@@ -37,7 +37,7 @@ test('a search without matches says so', async () => {
 test('a juz opens at its first ayah', async () => {
   await renderTool('Library');
   await selectTab('Qur’an');
-  await selectOption('Juz');
+  await selectRadio('Juz');
 
   await pressButton(/Al-Baqara 2:142/);
 
@@ -77,7 +77,7 @@ describe('reading options', () => {
     await renderReader('Psalm 119:105');
 
     await pressButton('Reading options');
-    await selectOption('King James');
+    await selectRadio('King James');
     await pressButton('Close');
 
     expect(screen.getByText(/a lamp unto my feet/)).toBeOnTheScreen();

@@ -9,7 +9,6 @@ import {
   createMemberServices,
   listRequestBodies,
   NO_CONNECTION_TEXT,
-  selectOption,
 } from '../../../test/members';
 import {
   advanceTime,
@@ -18,6 +17,7 @@ import {
   renderApp,
   renderTool,
   restartApp,
+  selectRadio,
 } from '../../../test/renderApp';
 
 async function submitNickname(nickname: string) {
@@ -172,7 +172,7 @@ describe('the member’s own profile', () => {
     });
     await pressButton('Edit profile');
 
-    await selectOption('Student');
+    await selectRadio('Student');
     await pressButton('Save');
 
     expect(

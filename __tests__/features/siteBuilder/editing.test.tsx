@@ -5,6 +5,7 @@ import {
   pressButton,
   restartApp,
   runAccessibilityAction,
+  selectRadio,
 } from '../../../test/renderApp';
 import {
   addBlock,
@@ -12,7 +13,6 @@ import {
   readSharedZip,
   readSite,
   renderSiteEditor,
-  selectRadio,
 } from '../../../test/siteBuilder';
 import {
   BAKERY_PAIRS,

@@ -1,13 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
 import { findSearchResults } from '../../../src/features/siteBuilder/search';
 import { createStores } from '../../../src/storage/stores';
-import { fillField, pressButton, renderTool } from '../../../test/renderApp';
+import {
+  fillField,
+  pressButton,
+  renderTool,
+  selectRadio,
+} from '../../../test/renderApp';
 import {
   chooseMenuOption,
   readSharedZip,
   readSite,
   renderSiteEditor,
-  selectRadio,
 } from '../../../test/siteBuilder';
 import { buildBakerySite } from '../../../test/siteBuilderRecords';
 

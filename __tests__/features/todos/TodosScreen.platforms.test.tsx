@@ -9,6 +9,7 @@ import {
   renderTool,
   restartApp,
   runAccessibilityAction,
+  selectRadio,
 } from '../../../test/renderApp';
 import { buildTodo } from '../../../test/todos';
 
@@ -16,11 +17,6 @@ async function renderTodos(todos = []) {
   const services = createFakeServices();
   await seedRecords(services, todoCollection, todos);
   return renderTool('To-Do', services);
-}
-
-async function selectRadio(name) {
-  await userEvent.press(screen.getByRole('radio', { name }));
-  await advanceTime(0);
 }
 
 async function toggleTodo(title) {

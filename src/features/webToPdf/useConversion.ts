@@ -21,8 +21,11 @@ interface Conversion {
   /** Why the last conversion failed, or null. */
   error: unknown;
   /** Resolves to null when the conversion fails or is cancelled. */
-  start(url: string, layout: PdfLayout): Promise<ConversionResult | null>;
-  cancel(): void;
+  startConversion(
+    url: string,
+    layout: PdfLayout,
+  ): Promise<ConversionResult | null>;
+  cancelConversion(): void;
 }
 
 /** Holds the state of one conversion at a time, and cancels it when the caller unmounts. */
@@ -34,17 +37,17 @@ export function useConversion(): Conversion {
   const [error, setError] = useState<unknown>(null);
   const controller = useRef<AbortController>(null);
 
-  function cancel(): void {
+  function cancelConversion(): void {
     controller.current?.abort();
   }
-  useEffect(() => cancel, []);
+  useEffect(() => cancelConversion, []);
 
   function openPage(props: PageLoaderProps): () => void {
     setPageLoaderProps(props);
     return () => setPageLoaderProps(null);
   }
 
-  async function start(
+  async function startConversion(
     url: string,
     layout: PdfLayout,
   ): Promise<ConversionResult | null> {
@@ -66,5 +69,11 @@ export function useConversion(): Conversion {
     }
   }
 
-  return { progress, pageLoaderProps, error, start, cancel };
+  return {
+    progress,
+    pageLoaderProps,
+    error,
+    startConversion,
+    cancelConversion,
+  };
 }

@@ -45,7 +45,7 @@ export function WebToPdfScreen({
   }: AddressFormValues): Promise<void> {
     Keyboard.dismiss();
     setIsAddressFocused(false);
-    const result = await conversion.start(address, layout);
+    const result = await conversion.startConversion(address, layout);
     if (result === null) {
       return;
     }
@@ -69,7 +69,7 @@ export function WebToPdfScreen({
         )}
         <ConversionProgressView
           {...conversion.progress}
-          onCancel={conversion.cancel}
+          onCancel={conversion.cancelConversion}
         />
       </>
     );
