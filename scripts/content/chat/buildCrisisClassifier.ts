@@ -5,6 +5,7 @@ import {
   type TokenizerData,
 } from '../../../src/features/chat/engine/matching/tokenizer';
 import { normalizeText } from '../../../src/features/chat/engine/text/normalization';
+import { packMap } from '../../../src/features/chat/engine/text/packedMap';
 import { expandTemplate } from './expandPhrasings';
 import type { ChatSources } from './readSources';
 import { trainCrisisWeights } from './trainCrisisWeights';
@@ -43,16 +44,17 @@ export function buildCrisisClassifier(
   const longSentences = intents.map(intent =>
     intent.patterns.slice(-3).join(' and '),
   );
+  const weights = trainCrisisWeights([
+    ...createExamples(crisisExamples.crisis, true, EXAMPLE_IMPORTANCE),
+    ...createExamples(crisisExamples.ordinary, false, EXAMPLE_IMPORTANCE),
+    ...createExamples(
+      [...patterns, ...longSentences],
+      false,
+      PATTERN_IMPORTANCE,
+    ),
+  ]);
   return {
-    crisisConcepts: [...conceptsByStem],
-    crisisWeights: trainCrisisWeights([
-      ...createExamples(crisisExamples.crisis, true, EXAMPLE_IMPORTANCE),
-      ...createExamples(crisisExamples.ordinary, false, EXAMPLE_IMPORTANCE),
-      ...createExamples(
-        [...patterns, ...longSentences],
-        false,
-        PATTERN_IMPORTANCE,
-      ),
-    ]),
+    crisisConcepts: packMap(conceptsByStem),
+    crisisWeights: packMap(weights),
   };
 }

@@ -2,6 +2,7 @@ import {
   DICTIONARY_PREFIX_LENGTH,
   type LexiconData,
 } from '../../../src/features/chat/engine/text/lexicon';
+import { packMap } from '../../../src/features/chat/engine/text/packedMap';
 import type { WordLists } from './sourceSchemas';
 
 const DIALECTS = ['english', 'american', 'british'];
@@ -19,7 +20,7 @@ function buildDictionary(names: string[]): LexiconData['dictionary'] {
     const prefix = word.slice(0, DICTIONARY_PREFIX_LENGTH);
     wordsByPrefix.set(prefix, `${wordsByPrefix.get(prefix) ?? ' '}${word} `);
   }
-  return [...wordsByPrefix];
+  return packMap(wordsByPrefix);
 }
 
 export function buildLexicon(
@@ -38,7 +39,7 @@ export function buildLexicon(
   }
   return {
     spellings: [...spellings],
-    wordCounts: [...wordCounts],
+    wordCounts: packMap(wordCounts),
     dictionary: buildDictionary(firstName),
     functionWords: functionWord,
     unsafeWords: [...clauseWord, ...rudeWord],

@@ -16,7 +16,7 @@ export interface TrainingExample {
 /** Fits token weights by stochastic gradient descent, reproducibly. */
 export function trainCrisisWeights(
   examples: TrainingExample[],
-): [string, number][] {
+): Map<string, number> {
   const shuffledExamples = examples
     .map(example => ({ ...example, hash: hashText(example.tokens.join()) }))
     .sort((first, second) => first.hash - second.hash);
@@ -36,7 +36,9 @@ export function trainCrisisWeights(
       }
     }
   }
-  return [...weights]
-    .filter(([, weight]) => Math.abs(weight) >= MIN_STORED_WEIGHT)
-    .map(([token, weight]) => [token, Number(weight.toFixed(2))]);
+  return new Map(
+    [...weights]
+      .filter(([, weight]) => Math.abs(weight) >= MIN_STORED_WEIGHT)
+      .map(([token, weight]) => [token, Number(weight.toFixed(2))]),
+  );
 }

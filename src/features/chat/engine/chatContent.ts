@@ -2,6 +2,7 @@ import type { ChatContentData, Reminder, ReplySet } from './contentTypes';
 import { loadIntentIndex, type IntentIndex } from './matching/intentIndex';
 import type { RuleGroups } from './matching/rules';
 import { loadLexicon, type Lexicon } from './text/lexicon';
+import { unpackMap } from './text/packedMap';
 
 export interface ChatContent {
   lexicon: Lexicon;
@@ -21,7 +22,7 @@ export function loadChatContent(data: ChatContentData): ChatContent {
     replySets: new Map(data.replySets.map(set => [set.id, set])),
     rules: data.rules,
     reminders: data.reminders,
-    crisisConcepts: new Map(data.crisisConcepts),
-    crisisWeights: new Map(data.crisisWeights),
+    crisisConcepts: unpackMap(data.crisisConcepts),
+    crisisWeights: unpackMap(data.crisisWeights),
   };
 }

@@ -1,6 +1,7 @@
 /** The data that scripts/content/chat builds from content/. */
 import type { IntentIndexData } from './matching/intentIndex';
 import type { LexiconData } from './text/lexicon';
+import type { PackedMap } from './text/packedMap';
 
 export type TimeOfDay = 'morning' | 'afternoon' | 'evening' | 'night';
 
@@ -100,6 +101,6 @@ export interface ChatContentData {
   replySets: ReplySet[];
   rules: Record<RuleGroupName, RuleData[]>;
   reminders: Reminder[];
-  crisisConcepts: [string, string][];
-  crisisWeights: [string, number][];
+  crisisConcepts: PackedMap<string>;
+  crisisWeights: PackedMap<number>;
 }

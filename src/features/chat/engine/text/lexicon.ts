@@ -1,9 +1,11 @@
+import { unpackMap, type PackedMap } from './packedMap';
+
 export const DICTIONARY_PREFIX_LENGTH = 3;
 
 export interface LexiconData {
   spellings: [string, string][];
-  wordCounts: [string, number][];
-  dictionary: [string, string][];
+  wordCounts: PackedMap<number>;
+  dictionary: PackedMap<string>;
   functionWords: string[];
   unsafeWords: string[];
 }
@@ -24,8 +26,8 @@ export interface Lexicon {
 export function loadLexicon(data: LexiconData): Lexicon {
   return {
     spellings: new Map(data.spellings),
-    wordCounts: new Map(data.wordCounts),
-    dictionary: new Map(data.dictionary),
+    wordCounts: unpackMap(data.wordCounts),
+    dictionary: unpackMap(data.dictionary),
     functionWords: new Set(data.functionWords),
     unsafeWords: new Set(data.unsafeWords),
   };
