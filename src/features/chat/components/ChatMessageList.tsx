@@ -1,6 +1,7 @@
 import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type FlatList } from 'react-native';
+import { DirectionView } from '../../../components/DirectionView';
 import { MessageBubble } from '../../../components/MessageBubble';
 import { MessageList } from '../../../components/MessageList';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -47,10 +48,12 @@ const ChatMessageRow = memo(function ChatMessageRow({
     message.source === 'ai' ? t('enhanced.senderName') : t('common:appName');
   return (
     <View>
-      <MessageBubble
-        text={message.text}
-        senderName={message.role === 'bot' ? botName : undefined}
-      />
+      <DirectionView>
+        <MessageBubble
+          text={message.text}
+          senderName={message.role === 'bot' ? botName : undefined}
+        />
+      </DirectionView>
       {message.cards?.map((card, index) => (
         <RecordCard key={index} card={card} />
       ))}

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { DirectionView } from '../../../components/DirectionView';
 import { Notice } from '../../../components/Notice';
 import { PulsingView } from '../../../components/PulsingView';
 import { useAppStore } from '../../../storage/StoresContext';
@@ -22,7 +23,7 @@ export function ReplyStatus(): ReactNode {
   );
   if (pendingReplyCount > 0) {
     return (
-      <View
+      <DirectionView
         accessible
         role="progressbar"
         aria-label={t('typing')}
@@ -32,7 +33,7 @@ export function ReplyStatus(): ReactNode {
           {t('common:appName')}
         </AppText>
         <PulsingView style={styles.dot} />
-      </View>
+      </DirectionView>
     );
   }
   return (

@@ -102,7 +102,7 @@ function continueRound(round: Round, feedback?: string): CommandResult {
       feedback,
       total: String(questions.length),
       question: [
-        `Question ${answeredCount + 1}: ${question.prompt}`,
+        `Question ${answeredCount + 1}: ${question.prompt}\n`,
         ...optionLines,
       ].join('\n'),
     },
