@@ -132,3 +132,44 @@ test('uploads neither a crisis message nor the turn after it', async () => {
 
   expect(api.requests).toEqual([]);
 });
+
+describe('the setting', () => {
+  function getSwitch() {
+    return screen.getByRole('switch', { name: 'Enhanced replies' });
+  }
+
+  async function enableWithoutModel() {
+    const { services, user } = await renderTool('Settings');
+    services.api.setSuccess('getChatStatus', { isAvailable: false });
+    await user.press(getSwitch());
+    await advanceTime(0);
+    return services;
+  }
+
+  test('is off by default and sends no request', async () => {
+    const { services } = await renderTool('Settings');
+
+    expect(getSwitch()).not.toBeChecked();
+    expect(services.api.requests).toEqual([]);
+  });
+
+  test('says when the server has no enhanced replies', async () => {
+    await enableWithoutModel();
+
+    expect(
+      await screen.findByText('This server has no enhanced replies'),
+    ).toBeOnTheScreen();
+  });
+
+  test('uploads no message after saying that the server has no model', async () => {
+    const { api } = await enableWithoutModel();
+    await screen.findByText('This server has no enhanced replies');
+    await pressButton('Back');
+    await pressButton(CHAT_SHORTCUT);
+
+    await sendChatMessage('hello');
+
+    expect(api.getRequests('createChatReply')).toEqual([]);
+    expect(screen.getByText('Replying from this phone')).toBeOnTheScreen();
+  });
+});

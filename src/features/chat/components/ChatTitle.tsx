@@ -4,10 +4,10 @@ import { AppText } from '../../../components/AppText';
 import { HEADER_MAX_FONT_SCALE } from '../../../components/Header';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Stack';
-import { useIsOnline } from '../../../services/ConnectivityProvider';
 import { useSetting } from '../../../settings/useSetting';
 import { useAppStore } from '../../../storage/StoresContext';
 import { createReplyStore } from '../replyStore';
+import { useIsUploadAllowed } from '../useEnhancedReplies';
 
 const ORIGIN_ICONS = {
   phoneOnly: 'lock-closed-outline',
@@ -17,7 +17,7 @@ const ORIGIN_ICONS = {
 
 function useReplyOrigin(): keyof typeof ORIGIN_ICONS {
   const isEnhanced = useSetting('areEnhancedRepliesEnabled');
-  const isOnline = useIsOnline();
+  const isUploadAllowed = useIsUploadAllowed();
   const hasFailed = useAppStore(
     createReplyStore,
     state => state.hasEnhancedReplyFailed,
@@ -25,7 +25,7 @@ function useReplyOrigin(): keyof typeof ORIGIN_ICONS {
   if (!isEnhanced) {
     return 'phoneOnly';
   }
-  return isOnline && !hasFailed ? 'server' : 'phone';
+  return isUploadAllowed && !hasFailed ? 'server' : 'phone';
 }
 
 export function ChatTitle(): ReactNode {

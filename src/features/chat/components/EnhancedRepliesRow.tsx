@@ -1,22 +1,15 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { callApi } from '../../../api/callApi';
 import { SettingsRow, SwitchRow } from '../../../components/SettingsRow';
-import { useServices } from '../../../services/ServicesContext';
 import { useSetting, useUpdateSettings } from '../../../settings/useSetting';
+import { useIsModelMissing } from '../useEnhancedReplies';
 
 export function EnhancedRepliesRow(): ReactNode {
   const { t } = useTranslation('chat');
-  const { api } = useServices();
   const isEnabled = useSetting('areEnhancedRepliesEnabled');
   const updateSettings = useUpdateSettings();
   // While the setting is off, opening Settings sends no request.
-  const { data: status } = useQuery({
-    queryKey: ['chatStatus'],
-    queryFn: ({ signal }) => callApi(api, 'getChatStatus', { signal }),
-    enabled: isEnabled,
-  });
+  const isModelMissing = useIsModelMissing({ shouldFetch: isEnabled });
   return (
     <>
       <SwitchRow
@@ -28,7 +21,7 @@ export function EnhancedRepliesRow(): ReactNode {
           updateSettings({ areEnhancedRepliesEnabled })
         }
       />
-      {isEnabled && status?.isAvailable === false && (
+      {isEnabled && isModelMissing && (
         <SettingsRow
           icon="cloud-offline-outline"
           label={t('enhanced.unavailable')}

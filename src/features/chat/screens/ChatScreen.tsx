@@ -4,8 +4,6 @@ import { Composer } from '../../../components/Composer';
 import { Screen } from '../../../components/Screen';
 import { useToast } from '../../../components/ToastProvider';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useIsOnline } from '../../../services/ConnectivityProvider';
-import { useSetting } from '../../../settings/useSetting';
 import { useAppStore, useLoadState } from '../../../storage/StoresContext';
 import { useChatHost } from '../ChatHostContext';
 import { ChatGreeting } from '../components/ChatGreeting';
@@ -15,6 +13,7 @@ import { ReplySuggestions } from '../components/ReplySuggestions';
 import { createReplyStore } from '../replyStore';
 import { MAX_MESSAGE_LENGTH } from '../schemas';
 import { createThreadStore } from '../threadStore';
+import { useIsUploadAllowed } from '../useEnhancedReplies';
 import { useReplyAnnouncements } from '../useReplyAnnouncements';
 
 /** Lets the screen draw before the engine's content is loaded. */
@@ -24,8 +23,7 @@ export function ChatScreen(): ReactNode {
   const { t } = useTranslation('chat');
   const { showToast, hideToast } = useToast();
   const { tools } = useChatHost();
-  const isOnline = useIsOnline();
-  const isUploadAllowed = useSetting('areEnhancedRepliesEnabled') && isOnline;
+  const isUploadAllowed = useIsUploadAllowed();
   const loadState = useLoadState(createThreadStore);
   const { messages, startNewThread, restoreThread } = useAppStore(
     createThreadStore,
