@@ -3,7 +3,7 @@ patterns:
     (define|definition( of| for)?)( (the )?(word|term))? {term}
     ((<whatIs>|<give>|look up|explain|describe) )?(the |a )?(dictionary )?(meaning(?! of (life|the universe|existence)$)|definition) (of|for)( (the )?(word|term))? {term}( in english)?
     what (is meant|(does|is)( it)? mean|do we mean) by {term}
-    (find (out )?)?(what|wetin)( exactly)?( does| do| is)?( the (word|term))? (?!lifes ){term} (means?|meaning)( in english)?
+    (find (out )?)?(what|wetin)( exactly)?( does| do| is)?( the (word|term))? (?!(is )?lifes ){term} (means?|meaning)( in english)?
     look up the word {term}
   # These are ordinary talk unless the term is known.
   explain: |

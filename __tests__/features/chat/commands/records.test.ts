@@ -236,6 +236,7 @@ test.each([
   'what is love',
   'what is up',
   'what is the meaning of life',
+  "what's life's meaning",
   'what do you mean',
   'tell me your story',
   '24/7',
