@@ -6,7 +6,7 @@ from http import HTTPStatus
 import sqlalchemy.exc
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
-from fastapi.responses import JSONResponse
+from fastapi.responses import HTMLResponse, JSONResponse, Response
 from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
 from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
@@ -26,13 +26,28 @@ from mynah.errors import (
 
 logger = logging.getLogger(__name__)
 
+MISSING_STATUSES = (HTTPStatus.NOT_FOUND, HTTPStatus.GONE)
+MISSING_PAGE = """<!doctype html>
+<html lang="en">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta name="color-scheme" content="light dark">
+<title>Page not available</title>
+<main style="margin: 30vh 1.5rem; text-align: center; font-family: system-ui, sans-serif">
+<h1>This page is not available</h1>
+<p>It may have been removed. Check the address with the person who sent it.</p>
+</main>
+"""
+
 
 def create_error_response(error: ApiError) -> JSONResponse:
     body = ErrorResponse(code=error.code, message=error.message)
     return JSONResponse(body.model_dump(), error.status, error.headers)
 
 
-async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+async def handle_api_error(request: Request, error: ApiError) -> Response:
+    # Browsers reach short links and published sites directly.
+    if error.status in MISSING_STATUSES and "text/html" in request.headers.get("Accept", ""):
+        return HTMLResponse(MISSING_PAGE, error.status)
     return create_error_response(error)
 
 
@@ -44,7 +59,7 @@ async def handle_validation_error(_request: Request, error: RequestValidationErr
     return create_error_response(InvalidRequestError(f"Check {field_name!r}: {issue['msg']}."))
 
 
-async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+async def handle_http_error(request: Request, error: HTTPException) -> Response:
     """Convert the errors that the framework raises while routing and reading the body."""
     api_error: ApiError
     match error.status_code:
@@ -56,7 +71,7 @@ async def handle_http_error(request: Request, error: HTTPException) -> JSONRespo
             api_error = RequestTooLargeError(request.scope[MAX_BODY_SIZE_SCOPE_KEY])
         case _:
             api_error = InvalidRequestError()
-    return create_error_response(api_error)
+    return await handle_api_error(request, api_error)
 
 
 async def handle_database_error(_request: Request, error: Exception) -> JSONResponse:

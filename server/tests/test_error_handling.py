@@ -101,3 +101,11 @@ def test_unexpected_error_reveals_no_detail(failure_response):
 
 def test_unexpected_error_announces_connection_close(failure_response):
     assert failure_response.headers["Connection"] == "close"
+
+
+@pytest.mark.parametrize("path", ["/s/missing", "/sites/missing/"])
+async def test_browser_gets_a_page_for_a_missing_link_or_site(client, path):
+    response = await client.get(path, headers={"Accept": "text/html,*/*"})
+
+    assert response.status_code == 404
+    assert "<h1>This page is not available</h1>" in response.text
