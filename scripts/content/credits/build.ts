@@ -21,7 +21,10 @@ export function buildContent(outputDirectory: string): void {
     content: readContentCredits(),
     software: Object.keys(dependencies).map(readPackageCredit),
   };
-  writeFileSync(path.join(outputDirectory, 'credits.json'), JSON.stringify(credits));
+  writeFileSync(
+    path.join(outputDirectory, 'credits.json'),
+    JSON.stringify(credits),
+  );
 }
 
 function readContentCredits(): Credit[] {
@@ -37,7 +40,9 @@ function readContentCredits(): Credit[] {
 function readPackageCredit(name: string): Credit {
   const directory = `node_modules/${name}`;
   const { license } = JSON.parse(readProjectFile(`${directory}/package.json`));
-  const fileName = readdirSync(path.join(PROJECT_DIRECTORY, directory)).find(entry => /^licen[cs]e/i.test(entry));
+  const fileName = readdirSync(path.join(PROJECT_DIRECTORY, directory)).find(
+    entry => /^licen[cs]e/i.test(entry),
+  );
   return {
     name,
     licence: license,

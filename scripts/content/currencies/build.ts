@@ -27,6 +27,11 @@ function listCurrencies(language: string): { code: string; name: string }[] {
 
 /** Writes the currency names in each interface language, because Hermes has no `Intl.DisplayNames`. */
 export function buildContent(outputDirectory: string): void {
-  const currenciesByLanguage = Object.fromEntries(LANGUAGES.map(language => [language, listCurrencies(language)]));
-  writeFileSync(path.join(outputDirectory, 'currencies.json'), JSON.stringify(currenciesByLanguage));
+  const currenciesByLanguage = Object.fromEntries(
+    LANGUAGES.map(language => [language, listCurrencies(language)]),
+  );
+  writeFileSync(
+    path.join(outputDirectory, 'currencies.json'),
+    JSON.stringify(currenciesByLanguage),
+  );
 }

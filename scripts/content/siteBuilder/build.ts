@@ -7,10 +7,19 @@ const SOURCE_DIRECTORY = path.join(__dirname, '../../../templates/site');
 /** Packs the markup and one bundled style sheet per theme into templates.json. */
 export function buildContent(outputDirectory: string): void {
   const templates = {
-    markup: loadFiles(SOURCE_DIRECTORY, '.mustache', filePath => readFileSync(filePath, 'utf8')),
-    styleSheets: loadFiles(path.join(SOURCE_DIRECTORY, 'themes'), '.css', bundleStyleSheet),
+    markup: loadFiles(SOURCE_DIRECTORY, '.mustache', filePath =>
+      readFileSync(filePath, 'utf8'),
+    ),
+    styleSheets: loadFiles(
+      path.join(SOURCE_DIRECTORY, 'themes'),
+      '.css',
+      bundleStyleSheet,
+    ),
   };
-  writeFileSync(path.join(outputDirectory, 'templates.json'), JSON.stringify(templates));
+  writeFileSync(
+    path.join(outputDirectory, 'templates.json'),
+    JSON.stringify(templates),
+  );
 }
 
 /** Returns the content of each file that has `extension`, by its base name. */
@@ -22,7 +31,10 @@ function loadFiles(
   return Object.fromEntries(
     readdirSync(directory)
       .filter(fileName => fileName.endsWith(extension))
-      .map(fileName => [path.basename(fileName, extension), loadFile(path.join(directory, fileName))]),
+      .map(fileName => [
+        path.basename(fileName, extension),
+        loadFile(path.join(directory, fileName)),
+      ]),
   );
 }
 
