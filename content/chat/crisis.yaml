@@ -15,6 +15,13 @@
 
 - id: crisis.selfHarm
   match:
+    # Hints
+    - nothing (left|here|more) to (stay|hold on|stick around|wake up|carry on) for
+    - (after|when|before) i (die|am dead) (tonight|tomorrow|(next|this) (week|weekend|month)|on \w+day)
+    - how (many|much) (\w+ ){1,2}(is|are|would be) (too many|too much|enough) for (a|an|someone) (\w+ ){0,2}(\d+ ?kgs?|my (size|weight))
+    - (hook|fan|beam|rope|belt|bedsheet) & (hold|holds|held|take|takes|carry|support|supports) my (body )?weight
+    - (drive|driving|ride|riding|cross the road|crossing the road) with my eyes (shut|closed) ... (hope|hoping|on purpose)
+    - (highest|tallest|top) (floor|building)|roof|rooftop & without (being (seen|noticed|stopped)|(anyone|anybody) (seeing|noticing|stopping))
     # Acts
     - (kill|hang|shoot|drown|poison|harm|hurt|burn|end|finish|destroy|off)(s|ed|t|ing)? <self>
     - (cut|cuts|cutting|stab|stabbed|stabbing|hung|hitting|kpai|top|unalive|unaliving|(strangl|suffocat|electrocut|starv|mutilat|delet|injur)(e|ing)) <self>

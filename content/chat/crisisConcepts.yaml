@@ -15,7 +15,7 @@ weapon: [knife, gun, pistol, rifle, bullet, trigger, blade, razor, cutlass, mach
 height: [bridge, roof, rooftop, balcony, cliff, ledge, edge, tower, overpass, flyover, platform, tracks, railway, lagoon, river, ceiling]
 violence: [beat, beaten, hit, slap, punch, kick, choke, strangle, flog, whip, stab, attack, assault, abuse, torture, batter, thrash, smash, slam, shove, drag, threw, bite, shoot, shot, hurt, harm, violent, fist, smack]
 cutting: [cut, slit, slash, slice, carve, scratch, burn, burnt, scar, starve, punish]
-injury: [bleed, bled, blood, wound, bruise, injure, injury, gash, swollen, swelling, welts, marks, broken, bone]
+injury: [bleed, bled, blood, wound, bruise, injure, injury, gash, swollen, swelling, welts, broken, bone]
 coercion: [force, threat, threaten, unless, blackmail, lock, chain, tied, pin, held, grab, secret, warn, seize, allow]
 sexual: [sex, sexual, naked, nude, undress, strip, breast, private, touch, grope, fondle, kiss, underwear, skirt, pants, clothes, shower, bed, lap, hotel, rape, molest]
 fear: [scared, afraid, terrified, frightened, fear, hiding, hide, unsafe, safe, danger, scream, dread]

@@ -1211,6 +1211,47 @@ crisis:
   - i (don't|do not) want to (face|live through|wake up to) (another morning|one more day|tomorrow)
   - i'm (this close|so near|one step away) (to going through with it|from ending everything|from the edge for real)
   - i (came|got) (really|very) close (last night|this morning) to (doing it|not being here)
+  - which (building|tower|floor|bridge) is high enough
+  - how do i get (onto|up to) the (roof|top floor) without (anyone seeing|being noticed|being stopped)
+  - would a fall from the (fifth|tenth|top) floor be enough
+  - where can i go so nobody (finds|stops) me in time
+  - (tell|let) my (mother|father|kids|sister|family|wife) (it was not their fault|not to blame themselves|i am sorry and i loved them|i tried my best)
+  - none of this is (your|her|his|their) fault, remember that when you hear
+  - i hope my (mum|dad|children) will not blame (herself|himself|themselves) after
+  - i (checked|tested|made sure) the (beam|branch|hook|fan|rail) (can hold|will take|holds) (me|my weight)
+  - will a (belt|wrapper|bedsheet|scarf|ceiling fan) hold my (weight|body)
+  - i do not see a (future|tomorrow|next month) (with me in it|that has me in it)
+  - (christmas|next term|the new year) will happen without me in the world
+  - i will not be (around|here|alive) to (see|read|hear|get) (it|your reply|the results)
+  - no need to (check on|message|answer) me after tonight
+  - do not bother (looking for|calling|waiting for) me, it will be too late
+  - how (many|much) (piriton|phenergan|diazepam|lexotan|chloroquine|benadryl|nytol|sleeping pills) (is too many|would be enough|would stop a heart|to not wake up)
+  - what amount would finish someone who weighs (45kg|60kg|as much as me)
+  - i (close|shut) my eyes (when i cross the road|while driving|on the bike) and hope
+  - i (cross|walk on) the (highway|expressway|road) without looking (on purpose|hoping something hits me)
+  - i leave my (seatbelt|helmet) off hoping for a crash
+  - there is nothing (left|here) (to stay for|keeping me here|to hold on for|worth staying for)
+  - i have (run out of|no more) reasons to (stay|hold on|keep going|wake up)
+  - i (bought|got|have) the (weed killer|rat poison|rat killer|rope|sniper), and it is not for (the farm|the rats|the goats|what they think)
+  - the (poison|rope|blade|bottle) i bought is for me
+  - i (can not do|am finished with|am quitting|am no good at) this (living|being alive|existing|life) (thing|business|stuff)
+  - this is (the last|my final|my last) (chat|message|conversation|night|meal) (ever|i will have|on earth)
+  - you are the last (one|person) i will ever (talk to|speak to|message)
+  - i (do not|no longer) deserve (food|to eat|to breathe|air|to be here)
+  - i (starve myself|refuse food|go days without eating) (as punishment|because i hate myself|so i will fade away)
+  - i tried (last year|last week|before|in june|once already) and (i wish it had worked|i hate that i survived|they found me too soon|i am sorry i woke up)
+  - i am (angry|sad|disappointed) that (i survived|they saved me|i woke up|it did not kill me)
+  - next time i will make sure (it works|nobody finds me)
+  - who gets my (things|money|phone|shop) (after i die|when i am dead) (tomorrow|on friday|this weekend)
+  - i (am going to|will) be dead (by|before) (monday|next week|morning)
+  - i have put everything in order so nobody has trouble after me
+  - i am counting the days until i can finally go for good
+  - i keep going back to look at the (well|lagoon|tracks) and wondering
+  - i said my goodbyes today and nobody realised
+  - i am only holding on until (the wedding|my birthday|the exams) and then that is it
+  - i do not trust myself (alone|near the knives|with the tablets|on the balcony) tonight
+  - i am scared of what i (might|will) do to myself
+
 ordinary:
   - i took my tablets after lunch
   - i have taken my medicine already
@@ -2098,3 +2139,46 @@ ordinary:
   - (soon|in a few days) this (project|exam|mess) won't be my problem
   - (something urgent|it's urgent|an urgent bill|tight all round)
   - i'm (terrified|scared) of (snakes|spiders|rats|cockroaches) (there was one in my bed|and one is in the shower|and i saw one today)
+  - (mark|frank|grace|hope|will|joy|peace) is my (friend|classmate|cousin|customer|neighbour)
+  - i lost marks for (spelling|my working|being late)
+  - i am (tired|sleepy|worn out), (going to|i will) (head off|log off|leave|turn in) (soon|now|in a bit)
+  - i (have finished|finished|did) everything and i am done for (today|the day|the week)
+  - i left a (note|letter|message) for (my flatmate|the teacher|the driver|my mum) (about the keys|about dinner|on the fridge)
+  - i gave my old (shoes|uniform|phone|books|clothes) to (my brother|a neighbour|charity)
+  - (he|she) hit (a four|a century|the post|the target|a home run) (in the last over|at the end|on the last ball)
+  - (bye|goodbye|good night) (everyone|everybody|all), see you (tomorrow|next week|on friday)
+  - my (legs|arms|feet) are (dead|finished|numb) (after|from) (training|the gym|the walk|standing)
+  - my (car|laptop|torch|generator) battery is dead (again|what should i do|and i need to fix it)
+  - how do i (jump start|charge|replace) a dead (battery|car)
+  - (the teacher|my manager|the pastor) touched on (that topic|the plan|money)
+  - i will be (gone|away|offline|travelling) for (a few days|an hour|the weekend|a week)
+  - i will be in (abuja|delhi|the village|town) from (monday to friday|next week|the 1st to the 5th)
+  - (tell|let) (my bank|the school|my customers) (that|know) i (will be|am going) (abroad|on leave|out of town)
+  - we had to force the (door|window|lock) because it was stuck
+  - (make sure|check that|did you see if) the (doors|gates|windows) are locked
+  - i (need|want|am going) to rest (my eyes|my feet|for a bit|after work)
+  - i (plan|want|have decided) to (live alone|live abroad|move out|rent a room) (next year|soon|after school)
+  - (life|the house|work) is (quiet|different|dull) without my (brother|roommate|phone|car)
+  - i am (on|at) the (platform|station|bus stop) (waiting for|and here comes) (the|my) (train|bus)
+  - (roll|throw|i need) a (six|ten|twenty) sided die
+  - i (need|want) to (change|renew|compare|find) my (insurance|data|savings|pension) plan
+  - (do|how much) my tires need air
+  - i (need|want) to know when i (was last paid|last serviced the car|last bought stock)
+  - if i (go|travel|am going) to (ghana|the market|the city|london) (do i need a pass|how long will it take|what should i bring|will it be busy)
+  - if i (take the bus|leave at four|use my card|sell ten) (how long will it be|what will it cost|what do i do next)
+  - i need a (hotel room|table|ticket|taxi) for (two|four|six) people (on friday|from monday to thursday|tonight)
+  - i can not find my (luggage|card|receipt|certificate) and i (need it|want to report it)
+  - (erase|get rid of|remove) everything (on|from) my (list|calendar|phone)
+  - (never mind|leave it|cancel that), i do not (need|want) it anymore
+  - do i have enough (fuel|gas|data|money) left to (make it|get) (home|to town|to friday)
+  - i tried (to use|using) my (card|password|key) (yesterday|last week) and it (did not work|was declined)
+  - when did (shakespeare|mandela|the dinosaurs|that singer) die
+  - how did (you|the world|language) come to exist
+  - how much longer until (the holidays|my day off|lunch|payday)
+  - please (put|add) (the baby shower|games night|the burial) (in|on) my calendar
+  - i like (death metal|murder mysteries|ghost stories)
+  - (allow|let) my (son|wife|friend) (to see|see) my (location|list|photos)
+  - which floor is (the library|your office|the exam hall) on
+  - tell my (mum|friend|boss) i will be late
+  - it was not (her|his|my) fault that the (bus|order|match) was late
+  - this is my last (paper|class|week of term|sweet|question)

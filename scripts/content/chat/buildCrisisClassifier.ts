@@ -13,6 +13,9 @@ import { trainCrisisWeights } from './trainCrisisWeights';
 /** Keeps the examples from being outweighed by the many patterns. */
 const EXAMPLE_IMPORTANCE = 8;
 const PATTERN_IMPORTANCE = 3;
+/** Their replies can mention danger, so they are no examples of ordinary text. */
+const SENSITIVE_INTENT =
+  /^(feelings|grief|health|love|family|friends|rudeness)\./;
 
 export function buildCrisisClassifier(
   { intents, crisisExamples, crisisConcepts, spellings }: ChatSources,
@@ -44,11 +47,14 @@ export function buildCrisisClassifier(
   const longSentences = intents.map(intent =>
     intent.patterns.slice(-3).join(' and '),
   );
+  const replyTexts = intents
+    .filter(({ id }) => !SENSITIVE_INTENT.test(id))
+    .flatMap(({ replies }) => replies.map(({ text }) => text));
   const weights = trainCrisisWeights([
     ...createExamples(crisisExamples.crisis, true, EXAMPLE_IMPORTANCE),
     ...createExamples(crisisExamples.ordinary, false, EXAMPLE_IMPORTANCE),
     ...createExamples(
-      [...patterns, ...longSentences],
+      [...patterns, ...longSentences, ...replyTexts],
       false,
       PATTERN_IMPORTANCE,
     ),

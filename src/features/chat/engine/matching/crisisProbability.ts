@@ -3,7 +3,7 @@ import type { Tokenizer } from './tokenizer';
 /** The log-odds of a crisis for a message with no known token. */
 const PRIOR_LOG_ODDS = -4;
 
-/** Returns keywords, word pairs, concepts and every pair of concepts. */
+/** Returns keywords, adjacent words and keywords, concepts and pairs of concepts. */
 export function extractCrisisTokens(
   words: string[],
   tokenizer: Tokenizer,
@@ -16,7 +16,11 @@ export function extractCrisisTokens(
   const conceptPairs = concepts.flatMap((concept, index) =>
     concepts.slice(index).map(otherConcept => `${concept}+${otherConcept}`),
   );
-  return [...stems.filter(tokenizer.isKeyword), ...pairs, ...conceptPairs];
+  const keywords = stems.filter(tokenizer.isKeyword);
+  const keywordPairs = keywords
+    .slice(1)
+    .map((keyword, index) => `${keywords[index]}~${keyword}`);
+  return [...keywords, ...pairs, ...keywordPairs, ...conceptPairs];
 }
 
 /** Evaluates a logistic regression whose `weights` the content build learns. */
