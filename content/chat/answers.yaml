@@ -13,7 +13,7 @@
     - Fair enough. We can leave that one open.
 - id: answers.no
   match:
-    - ^(<no> )*(<no>|never|no way|not (now|today|much|quite|exactly|any ?more|right now)|(of course|definitely|absolutely|probably|maybe|sadly|i guess|i would rather) not|i do not (think so|want to)|(i|it|he|she|they|we) (<auxiliary>|am) not( yet)?|i never|at all|nothing( much| really)?|none|maybe later|later)( thanks| thank you| o| sir| please| yaar)?$
+    - ^(<no> )*(<no>|never|no way|not (now|today|much|quite|exactly|any ?more|right now)|(of course|definitely|absolutely|probably|maybe|sadly|i guess|i would rather) not|i do not (think so|want to)|(i|it|he|she|they|we) (<auxiliary>|am) not( yet)?|i never|(i have |i |have )?(never|not) (seen|heard of|tried|read|watched|played|been) (it|that|them|there)|at all|nothing( much| really)?|none|maybe later|later)( thanks| thank you| o| sir| please| yaar)?$
   replies:
     - Fair enough. What else is on your mind?
     - That's all right. We can talk about whatever you like.
@@ -32,6 +32,9 @@
     - Just curious. It helps me follow your side of things, but you don't have to say.
     - Because I'd rather ask than assume. Skip it if you like.
     - Only because I'm interested. No pressure to answer.
+- id: answers.advice
+  match:
+    - ^(so |but |and |then |now )?(what (should|can|do|shall|must|will) i do|what (do you think i should|would you) do|what do you (suggest|advise|recommend)|(i do not know )?what to do|any (advice|tips|ideas|suggestions)|(i need|give me) (some |your )?advice|advise me|wetin (i go|make i) do|how (do|can|should) i (fix|handle|deal with|get through|solve) (it|this|that)|what now|help me)( now| then| next| about (it|this|that|him|her|them)| please)?$
 - id: answers.andYou
   match:
     - ^((and |so )?(what|how) about (you|yours|yourself)|(and )?(you|yours|yourself)|you nko|(do|are|have|would|did|can) you|what is yours|you first|you tell me)$

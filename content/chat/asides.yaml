@@ -3,6 +3,8 @@
 - id: asides.greeting
   match: ['^(<filler> )?<greeting>( <greeting>)?( <addressee>| again)?$']
   replies: [Hi!, Hello!, Hey there.]
+- id: asides.thanksForAsking
+  match: ['^(thanks|thank you) for asking( though)?$']
 - id: asides.thanks
   match: ['^(<filler> )?<thanks>( <addressee>)?$']
   replies: [You're welcome., Any time., My pleasure.]

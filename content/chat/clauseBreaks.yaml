@@ -5,6 +5,7 @@
     - ^(and |so )?(what|how) about you(?= (<questionWord>|<auxiliary>|any) \w)
     - ^(i am|am) (doing )?(<degree> )?<wellbeing>( <thanks>)?(?= (i|just|how|what) \w)
     - ^i do not know(?= (that is|i|it is|maybe) \w)
+    - ^(yes|yeah|yep|yup|nope|nah)(?= (last|once|twice|but|a few|many|when|since|every) )
     - ^no( o)?(?= (i|it|my|you|we|he|she|they|that is|tell) \w)
 - id: clauseBreaks.beforeQuestion
   match:

@@ -10,7 +10,7 @@
     - That's a tender thing to carry. Take your time.
     - I'm glad you're saying it aloud. Is there someone who remembers them with you?
 - id: listening.heartache
-  match: ['love (breakup|ex|cheated|argument|stayorgo|controlling|rejected|divorce|fearoflosing)|friends (fight|betrayed|leftout|drifting)|family (conflict|pressure|strict|parentsfighting|siblingfight)|heartbroken|misssomeone|unkindperson|heartache']
+  match: ['love (breakup|ex|cheated|argument|stayorgo|controlling|rejected|divorce|fearoflosing|help|willreturn)|friends (fight|betrayed|leftout|drifting)|family (conflict|pressure|strict|parentsfighting|siblingfight)|heartbroken|misssomeone|unkindperson|heartache']
   replies:
     - No wonder it hurts. It's hard when it's someone who matters this much.
     - That's painful, and it makes sense that you keep turning it over.
@@ -20,7 +20,7 @@
 - id: listening.trouble
   match:
     - ^(crisis|aftercare(?! retraction))|trouble$|feelings (sad\w*|nothappy|depressed|crying|angry|annoyed|badday|lonely|unloved|anxious|panic|stressed|burnout|scared|overthinking|confused|lost|empty|guilty|mistake|embarrassed|jealous|disappointed|hurt|worthless|notbetter|givingup|lifeishard|homesick|future|vent|vulnerable|worried\w+|longday\w*)
-    - badnews|feelingbad|sadbecause|worried|upsetwith|fedup|hateown|bullied|cannotsleep|work (boss|hatejob|fired|overworked|colleagues|jobatrisk|rejected|unemployed)|health (relative\w+|diagnosis|chronic)|teaching (noisy|tired|marking|few|struggling)\w*
+    - badnews|feelingbad|sadbecause|worried|upsetwith|fedup|hateown|bullied|itwasbad|daily (stolen|housetrouble)|cannotsleep|work (boss|hatejob|fired|overworked|colleagues|jobatrisk|rejected|unemployed)|health (relative\w+|diagnosis|chronic)|teaching (noisy|tired|marking|few|struggling)\w*
   replies:
     - '{answer}. That''s a real weight to have on you.'
     - That sounds like a lot. I'm listening.

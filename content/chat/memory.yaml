@@ -10,7 +10,7 @@
     - All right, that name is forgotten.
 - id: memory.name
   match:
-    - (my (first |real |good )?name (is|na)|my names|^(the )?name is|i am called|i go by) (actually |really )?[[[a-z]+]]( [a-z]+){0,2}$
+    - (my (first |real |good )?name (is|na)|my names|^(the )?name is|i am called|i go by) (actually |really )?[[[a-z]+]]( [a-z]+){0,2}( by the way| if you (care|must know)| in case you (were wondering|want to know))?$
     - (^|can |just |please |people |friends |they )call me [[<firstName>]]
     - ^(i am|am|this is|it is|myself|na|i be) [[<firstName>]]( <firstName>| here| by name| by the way| from \w+( \w+)?)?$|^[[<firstName>]] (here|is my name)$
   ignore: ['name is (a|an|the|too|so|very|hard|long|short|secret|private|difficult|ugly|weird|funny|common|beautiful|on|in|missing|wrong|spelt|spelled)']
@@ -71,7 +71,7 @@
   remember: { type: favourite, subject: team, value: '{1}' }
 
 - id: memory.recallName
-  match: ['(what is|what was|(know|remember|recall|forgot|forgotten|say|tell me)( what)?|wetin be) my name( is| again| now| please)?$|^who am i$|(know|remember) who i am$|what am i called']
+  match: ['(what is|what was|(know|remember|recall|forgot|forgotten|say|tell me)( what)?|wetin be) my name( is| again| now| please)?$|^who am i$|(know|remember) who i am$|what am i called|what name (do you have|did i give|have you (saved|got))|what do you (call me|think my name is)']
   recall: { type: name }
   replies:
     - You're {value}. I wouldn't forget that.

@@ -45,11 +45,14 @@ reactions.laugh:
 reactions.dontKnow:
   - i (do not know why|can not explain it|do not know how|do not remember|am not sure why)
   - (there is no way of knowing|how would i know|i could not tell you|i have not the faintest|beats me)
+  - i have not the (faintest|foggiest|slightest) idea
+  - i have not (decided|thought about it|figured it out)
 reactions.whatever:
   - (who cares|so what|i do not care what you think|if you say so|suit yourself|makes no difference|big deal|oh well|meh whatever|it is not important|never mind that)
   - (that is how it goes|such is life|it is what it is|c'est la vie)
 reactions.wow:
   - who would have (thought it|guessed|known)
+  - that is (insane|wild|nuts|impressive|intense|unreal)
 
 identity.robot:
   - (am i talking|am i texting|is this chat) (to|with) (a machine|a computer|an automated system|software)
@@ -64,6 +67,10 @@ identity.name:
   - (what|how) (should i|do people|do you want me to) (call|address|refer to) you
   - what name (do you go by|did they give you|do you answer to)
   - do you have a nickname
+  - (what|who) are you known as
+  - what (name do you go by|do your friends call you|name should i use for you)
+  - how (should i|do you like to be) (refer to you|addressed|referred to)
+  - does (the|this) (ai|robot) have a name
 identity.whoAreYou:
   - (tell me|explain) what you are
   - what (even|on earth|the hell|the heck) are you
@@ -75,6 +82,10 @@ identity.maker:
   - (who|which company|what team) (programmed|designed|developed|coded|manufactured) you
   - who (is behind|made|created) this (ai|robot)
   - you were (made|designed|created) by (who|which company)
+  - who (formed|coded|wrote|developed|trained|thought of|came up with|engineered|manufactured) you
+  - how did you come (to be|about|into existence)
+  - what (brand|make|model) are you
+  - what is the name of (your creator|the person who made you)
 identity.age:
   - are you (an adult|a teenager|a baby|ancient|older than me|over eighteen|middle aged|new here)
   - (what age are you|state your age|how long ago were you born|how long have you been on this earth)
@@ -89,10 +100,14 @@ identity.origin:
   - are you from (america|england|canada|europe|africa|china|germany|around here|another country)
   - what is your (birthplace|hometown|place of origin|nationality)
   - where did you (grow up|live before|originate)
+  - (what|which) (town|city|area|place|country) (were you born in|were you made in|did you grow up in|do you come from)
+  - you were (born|made) where
+  - what is your (birthplace|nationality|place of birth|background|ethnicity)
 identity.home:
   - (where can i find you|where do you reside|where are you based|where do you hang out|what is your address|what city are you in|what state are you in|do you live in the cloud|do you live in my phone|where are you stored|what is your house like)
   - (what are|give me) your (whereabouts|gps coordinates)
   - where (do you reside|are you based|are you located|can i find you)
+  - do you live (in|inside) (a computer|my phone|the cloud|the internet)
 identity.job:
   - (tell me|i want to know) who your boss is
   - who (gives you orders|is in charge of you|manages you|supervises you|pays you|controls you|hired you|is your master|is your superior|signs your paycheck)
@@ -101,6 +116,10 @@ identity.job:
   - do you work for (someone|a company|an organisation|the government|another person|yourself|anyone else)
   - (what is the name of|tell me about) your (boss|employer)
   - do you (get paid|get days off|get time off|take breaks)
+  - what is your (career|line of work|role|trade|position)
+  - what (kind of job|career|work) would you (want|like|choose)
+  - (do you work for|are you employed by|are you working for) (me|someone|a company|the government)
+  - do you (take|get) (a day off|breaks|holidays)
 identity.school:
   - how (are|were) your (classes|exams|finals|tests|studies|grades)
   - (do you have|are you done with|are you ready for) (finals|exams|homework|classes)
@@ -108,6 +127,9 @@ identity.school:
 identity.pets:
   - (what|how many|which) (pets|animals|creatures|dogs|cats) do you (own|keep|have)
   - (tell me about|what are the names of) your pets
+  - are you a (pet|dog|cat) owner
+  - what (kind|type|breed|species) (of animal are|are) your pets
+  - what are your pets (called|like|names)
 identity.family:
   - (what is|tell me) your (mothers|fathers|brothers) name
   - how (is your mother|is your family|many siblings do you have|big is your family)
@@ -124,15 +146,19 @@ identity.body:
   - are you (tall|short|thin|heavy|skinny|muscular|blonde)
   - (can|do) you (sneeze|sweat|blink|smell|taste|bleed|burp|use the toilet|shower)
   - do you have (fingers|toes|teeth|lungs|a nose|ears|hair|a stomach)
+  - do you have (a brain|a chip|a head|a heart|a nose|fingers|feet|ears|hair|skin|blood|bones|a mouth|wires)
 identity.feelings:
   - (can|do) you (experience|understand|know|feel) (love|emotion|empathy|sadness|pain)
   - (do you ever cry|can your feelings be hurt|do you get emotional|are you able to love)
   - are you (capable of|able to feel) (love|emotion|pain|empathy)
+  - you (do not have|have no) (a heart|emotions|feelings|empathy)
 identity.purpose:
   - what is your (goal|objective|ambition|function|role) (in life|here)
 identity.whatIsAi:
   - what (do you think about|is your opinion of|do you know about|can you tell me about) (ai|artificial intelligence|machine learning|technology)
   - (define|explain|how do you define|i want information about|teach me about) (artificial intelligence|ai)
+  - (tell me|i want to learn|i want some information|teach me|what do you know) about (ai|artificial intelligence|robots|chatbots)
+  - what is (machine learning|the turing test|a neural network)
 identity.knowsAssistants:
   - have you (ever met|ever talked with|ever chatted with) (a chatbot|another robot|a computer|a machine|other ai)
   - (do you know|have you met|have you talked to) (other robots|another robot|any other ai|another machine)
@@ -140,6 +166,7 @@ identity.howItWorks:
   - how were you (programmed|trained|put together|designed to work)
 identity.lonely:
   - (have you been|were you|do you sit there) waiting (for me|long)
+  - (what|who) do you miss
 
 preferences.hobbies:
   - what do you do (for fun|to relax|to unwind) (after work|when you are not working|on weekends)
@@ -162,8 +189,14 @@ capabilities.overview:
   - what (kinds of|sorts of|types of) (things|questions) (can i ask|am i able to ask|can you answer|can you handle)
   - (what|which) (subjects|topics|areas) (do you know|are you good at|can you discuss|are you familiar with)
   - (list|describe) your (skills|abilities|features)
+  - (tell me|list|show me) (everything|all the things) you (can do|know)
+  - what (tasks|questions|topics|subjects) can you (handle|answer|discuss|do)
+  - what (subjects|topics|areas) are you (familiar with|good at|knowledgeable in|versed in|trained in)
+  - what (am i allowed to|can not i|may i) ask
+  - what are your (skills|features|functions|abilities)
 conversation.question:
   - i (need|want|am after) (some information|some answers|some info|an answer)
+  - i (am looking for|need|want) (answers|an answer|some information|some info)
 conversation.somethingToTell:
   - i (want|need|would like) to (say|share|confess|mention) something (to you|important)
 conversation.explain:
@@ -182,10 +215,14 @@ conversation.saySomething:
 conversation.misunderstood:
   - you (would not|will not) (get it|understand)
   - you (are not|have not been) (understanding|getting|following) (me|my point|my question)
+  - you (missed|are missing) (the|my) point
+  - you have no (idea|clue)
 conversation.nonsense:
   - (that is|that was) (irrelevant|off topic|random|illogical|gibberish|a weird answer|a strange thing to say|unrelated|a stupid question|a silly question)
   - (what does that have to do with anything|you lost me|i do not follow you|that is not even a sentence|speak proper english|this conversation is going nowhere)
   - i (do not know|can not tell|have no idea) what you (mean by that|are saying|are talking about)
+  - what does that have to do with (it|anything)
+  - that is (irrelevant|off topic|unrelated|gibberish|not a sentence)
 
 compliments.clever:
   - (that is a|what a) (smart|wise|thoughtful|profound) (answer|point|thing to say)
@@ -199,6 +236,8 @@ compliments.userLooks:
   - do you think i am (pretty|beautiful|cute|ugly|fat)
   - (do i look|do you find me|do you think i look) (cute|adorable|beautiful|nice|ugly|fat)
   - (do you like|how is) my (hair|outfit|smile|shirt)
+  - do i (seem|appear) (pretty|beautiful|cute|ugly|fat|old) to you
+  - do you like my (hair|outfit|dress|smile|face|shirt|shoes)
 compliments.looks:
   - who is (more beautiful|cuter|better looking) (you or me|than you are)
 friendship.likeMe:
@@ -224,11 +263,13 @@ flirting.marry:
   - (do you want|would you like) to (get married to me|elope|tie the knot)
 rudeness.boring:
   - you (are putting me to sleep|make me yawn|make my eyes glaze over|are no fun|bore me to tears|are so lame)
+  - you are (as|about as) (fun|exciting|interesting) as (a rock|a brick|mud|drying paint)
 
 jokes.tell:
   - (tell me|i want|know any|share|recite) (one liners|a wisecrack|a dad joke|a corny joke|something amusing)
   - (tell me a|know a|find me a|got a|i want to hear a) joke about (anything|something|that)
   - what is (the best|the top rated|the most popular|todays|your latest) joke
+  - i (could use|need|want) a (laugh|giggle|chuckle)
 facts.tell:
   - (tell me|give me|do you know|i want to hear|share) (a fact|a fun fact|some trivia|an interesting fact) about (anything|something)
   - what is (a cool|a neat|an unusual|a unique|a surprising) (fact|piece of trivia)
@@ -239,6 +280,7 @@ philosophy.meaningOfLife:
   - (does life have|is there) (any|a deeper|a real) (meaning|purpose)
   - (explain|what do you think is|help me understand) the (point|meaning) of life
   - what does life mean (to you|in the end)
+  - what (does life mean|is life for|is life about|is it all for)
 games.coin:
   - (flip|toss) a coin (i call|i pick|i choose) (heads|tails)
 
@@ -249,6 +291,8 @@ requests.trivia:
   - (when|what year) (was|did) the (war|first)
   - how many (people|miles|species|countries|planets) are (there|in the)
   - what is the (population|height|size|distance|history|origin) of
+  - who is the (president|prime minister|king|queen|governor|leader|vice president) of (kenya|ghana|france|nigeria|the country)
+  - who is the (current|new) president
 requests.howThingsWork:
   - how (do they make|do you make) (steel bars|glass|paper|plastic|cement|electricity)
   - what causes (earthquakes|thunder|tides|rainbows)
@@ -260,6 +304,8 @@ requests.nearby:
   - where is the (nearest|closest) (bathroom|toilet|bank|station|pharmacy)
 requests.findThings:
   - (where is|where are|help me find) my (cap|bag|shoes|glasses|wallet|charger)
+  - where (is|are|did i leave|did i put) my (hat|bag|shoes|glasses|wallet|charger|remote|pen|book|car)
+  - help me (find|locate) my (phone|keys|wallet|bag)
 
 feelings.sad:
   - (i am|i feel) (bummed out|in a funk|heavy hearted|out of sorts|in low spirits|blue today|crummy|like crap|like shit|morose|woeful|distraught|in despair|crestfallen|a bit off)
@@ -273,6 +319,7 @@ feelings.happy:
   - i (feel|am) (over the moon|on top of the world|in high spirits|walking on air|full of joy|tickled pink|content)
   - i am a (happy|cheerful) (person|girl|guy|soul)
   - (what a|such a) happy day
+  - i am a (happy|positive) (girl|guy|person|gal|camper|man)
 feelings.angry:
   - (i am|i feel) (cross|hopping mad|seeing red|steamed|boiling|raging|about to explode|so done with everyone|riled up|heated|up in arms|hacked off)
   - (my blood is boiling|i could scream|i have had it up to here|this makes me so mad|grr)
@@ -286,9 +333,11 @@ sleep.sleepy:
 feelings.lost:
   - (what should i do with my life|where is my life going|what is my purpose|who am i supposed to be|how do i find myself)
   - i (need to|have to|can not) (figure out|work out|decide) what to do with my life
+  - i have no idea what to do with my (future|life)
 feelings.overthinking:
   - (my head is full of thoughts|my mind will not stop|i think too much|my brain will not switch off|i have a lot on my mind|i can not stop thinking)
   - i need to (clear|sort out|straighten out|quiet) my (mind|head)
+  - i have (too many things|so much|a lot) (in my head|on my mind)
 boredom.bored:
   - (i am bored out of my mind|i am bored stiff|there is nothing to do|i am twiddling my thumbs|this day is dragging|ho hum|yawn|nothing interests me today|i am dying of boredom|so dull today)
   - i (am|was) bored (stiff|to tears|out of my mind|all day|silly)
@@ -300,10 +349,14 @@ daily.personality:
   - i am (funny|friendly|kind|curious|stubborn|creative|outgoing|honest|optimistic|a perfectionist|a nerd|a geek|a morning person|a night owl|easy going|competitive|adventurous|sarcastic|a dreamer|a nice person|a simple person|an extrovert|weird|clumsy|organised)
   - i am (a funny|a friendly|an honest|a private|a curious|a serious|an open|a positive|a creative|a stubborn) person
   - i am (a bit of a|such a|the family) (joker|clown|nerd|geek|perfectionist|dreamer)
+  - i am (a|not a) (private|secretive|quiet|social|simple|curious|creative|practical|patient|organised|serious|sensitive|competitive|people|talkative) person
+  - i am (honest|talkative|organised|creative|ambitious|easy going|laid back|adventurous|sarcastic|independent|open minded|an open book)
 daily.fromElsewhere:
   - i am (japanese|korean|brazilian|mexican|german|french|russian|italian|spanish|turkish|filipino|canadian|australian|half chinese)
+  - i am not from (here|around here)
 daily.busy:
   - (my day|today|this week) (was|has been) (busy|hectic|packed)
+  - (this week|today|this semester|life|my week|my day) (has been|is|was) (crazy|hectic|insane|packed|nonstop|chaotic)
 advice.decision:
   - do you think i should (stay|try|go for it|accept|tell them|buy it)
   - should i (go out|stay home|go or stay|do it or not|say yes)
@@ -351,12 +404,19 @@ capabilities.help:
 conversation.askMe:
   - (is there anything|what) (you want|would you like|do you want) to (know about me|ask me)
   - (are you curious about me|interview me|your turn to ask|ask me whatever you like|what can i tell you about myself|let us talk about me|do you want to get to know me)
+  - (is there anything|what else) you (want|would like) to know about me
+  - do you want to (know|hear) about me
+  - can i tell you about (myself|me|my life)
+  - do you have (any questions|a question) for me
 conversation.wantToTalk:
   - (let us|can we|care to|want to) (shoot the breeze|have a natter|chew the fat|chit chat|make small talk|have a conversation|catch up)
   - (keep me company|i love talking|i enjoy a good conversation|i feel chatty|i am in the mood to talk)
 conversation.wrong:
   - (that is|that was|you are) (incorrect|inaccurate|mistaken|way off|false|not even close|untrue|not accurate)
   - (wrong answer|bad answer|you got it wrong|that is not what i asked for|try again|you messed up|epic fail)
+  - that is (false|incorrect|untrue|not accurate|not the right answer|not what i want|not what i meant)
+  - you (got it wrong|are mistaken|have it backwards)
+  - i (never|did not) (say|said) that
 conversation.thinksDeep:
   - (that is|what) a (great|good|tough|hard|deep|interesting) question
 conversation.testing:
@@ -386,6 +446,7 @@ courtesy.itsOkay:
   - (it is all good|no big deal|no biggie|do not worry about it|no harm done|i forgive you|apology accepted|it is not your fault|no need to apologise|you are fine)
 reactions.agree:
   - (sounds about right|that sounds right|spot on|you said it|could not agree more|precisely|bingo|right you are|you have a point|good point|that is a good point|so true|amen to that|well said|my thoughts exactly|you are not wrong|for real|for sure|indeed it is|you got that right|no doubt|i suppose you are right)
+  - (that|what you said) (is|seems|sounds) (accurate|correct|valid|true|right|reasonable)
 reactions.understood:
   - (i totally get that|i get it|i feel you|i hear you|roger that|copy that|duly noted|i see what you mean|that explains it|now i understand|i know what you mean|i have heard of that|that is understandable|good to know|i know that|i knew that)
 reactions.meToo:
@@ -403,12 +464,18 @@ reactions.maybe:
   - (maybe tomorrow|maybe later|maybe someday|we will see|could be|it is possible|perhaps so|i might|i will think about it|it depends on the day)
 reactions.whyAsk:
   - (none of your business|that is private|that is personal|mind your own business|why do you care|why does it matter|what is it to you|i would rather not say|my name is not important|i am not telling you)
+  - why (does it matter|do you care|do you need to know)
 compliments.great:
   - you (rock my world|rule|are the bomb|are the bees knees|are top notch|are one of a kind|are a treasure|are a rock star|are the man|amaze me|impress me|are all right|are not bad|are a lifesaver|make my day|are the cats pyjamas)
+  - you are not (half|so) bad
+  - you are better than i (thought|expected)
 compliments.funny:
   - you (are a riot|are a hoot|are a comedian|should do stand up|have a great sense of humour|make me laugh|slay me|have good jokes|are so entertaining|tickle me)
 compliments.helpful:
   - you (make me happy|make me feel better|cheered me up|helped me a lot|make me smile|understand me so well|give good advice|always know what to say)
+  - i could not (do|have done) it without you
+  - (your answer|that answer|your advice) (was good|pleased me|was useful|helped)
+  - you saved (me|my day)
 rudeness.uninstall:
   - you are (done|finished|through) working for me
   - you (no longer have a job|have lost your job|are no longer needed|are off the team)
@@ -433,6 +500,8 @@ friendship.missedYou:
   - (i have been missing you|i missed our chats|i missed talking to you|it is not the same without you|you have been on my mind|i will miss you)
 flirting.date:
   - (can i|let me|may i) (buy you a drink|take you to dinner|take you out|take you to the movies|take you dancing)
+  - (want to|shall we|let us) grab (coffee|dinner|a drink)
+  - can i (take you out|buy you dinner|buy you a drink)
 flirting.love:
   - (you are the love of my life|you have stolen my heart|my heart belongs to you|you are my soulmate|i am smitten with you|you complete me|i am head over heels for you|love ya|you are my everything|i heart you)
 capabilities.trust:
@@ -444,6 +513,9 @@ sleep.dream:
   - i (dreamt|dreamed|had a dream|keep dreaming) about (it|something|someone|you|flying|water|snakes)
 feelings.lonely:
   - (i feel so alone in this world|i am all by myself|i have nobody|i wish i had someone|i need company|nobody talks to me|i feel left out and alone|everyone is too busy for me|i am on my own|i want someone to talk to|i need a friend)
+  - there is (nobody|no one) to (play|talk|hang out) with
+  - i am a lonely (girl|guy|man|woman|person|gal|soul)
+  - i (am|do not like being) (solitary|friendless|on my own|by myself)
 feelings.proud:
   - i am (a genius|the best|awesome|so smart|very clever|the greatest|a winner|a legend|talented|brilliant)
 feelings.unmotivated:
@@ -477,16 +549,20 @@ preferences.indoors:
   - are you (a people person|a social person|an outdoor person)
 advice.general:
   - (wetin i go do|wetin make i do|give me some tips|kindly give some tips)
+  - i have (many|so many|a lot of) problems
 reactions.why:
   - why not
 capabilities.privacy:
   - (do they|does anyone|can the developers|who can) read (my messages|this chat)
+  - can (you|anyone|people) (see|read) my messages
 feelings.relax:
   - (tell me|say) something (calming|relaxing|soothing)
 courtesy.please:
   - (come on|oh come on|pretty please)
 business.slow:
   - (customers no get money|customers no dey come|people no dey buy)
+  - (market|shop|trade) (was|is) (slow|dull|dry|quiet|empty) today
+  - i (hardly|barely) sold anything
 business.credit:
   - (customer|one woman|one man|person) (dey|still dey) owe me
 philosophy.freeWill:
@@ -501,6 +577,7 @@ rudeness.rude:
   - (do you have a problem|do not talk to me like a child|i am not a child|stop patronising me)
 reactions.yes:
   - you bet
+  - (of course|sure|yes|certainly) i (do|am|can|did|will|have|would)
 daily.productive:
   - i (cleaned|tidied) (the whole house|my room|everything) today
 reactions.okay:
@@ -509,3 +586,259 @@ friends.forgive:
   - how (do|can) i (forget|let go of) the past
 daily.goodNews:
   - my (package|parcel|order) (came|arrived)
+requests.volume:
+  - (raise|increase|reduce|decrease|change|set) (the|your) volume
+  - (speak|talk) (louder|softer|more quietly|faster|slower|slowly)
+  - can you (speak|talk) (louder|slowly|slower|faster)
+  - (change|switch) your (voice|accent)
+  - use a (male|female|different|british) (voice|accent)
+  - (slow down|speed up) your (speech|voice)
+capabilities.translate:
+  - how (do i|would you|to) say (it|thank you) in (spanish|french|german|italian|chinese|japanese|arabic|russian|swahili|hausa|korean|portuguese)
+requests.cookingTime:
+  - how long (do i|to|should i) (cook|bake|roast|grill|boil) (chicken|fish|beans|pasta|steak)
+requests.foodSafety:
+  - how long (does|will|can i keep) (chicken|milk|meat|soup|bread) (last in the fridge|in the freezer)
+  - when (does|will) (milk|bread|cheese|juice) (expire|spoil|go bad)
+requests.substitute:
+  - what (can i use instead of|is a good substitute for) (eggs|sugar|milk|flour|cream|salt|baking soda|onions)
+requests.vehicle:
+  - (how|when) (do|should) i (change|check|replace) (the oil in my car|my tires|my car battery)
+  - what (kind|type) of (oil|gas|fuel) does my car (take|need)
+  - do i (need|have enough) (gas|petrol|new tires|an oil change)
+requests.travelRules:
+  - do i need (a visa|shots|a passport|an adapter) (for|to go to) (canada|india|dubai|europe)
+requests.sightseeing:
+  - what are fun things to do in (paris|new york|tokyo|town)
+  - give me (sightseeing|travel|vacation) (ideas|suggestions)
+requests.reviews:
+  - (show|find|check) (me the|the) (reviews|ratings)
+requests.workRecords:
+  - (put in|check|make) (a|my) (vacation|leave|time off) request
+requests.timeZone:
+  - what is the timezone (of|in|for) (new york|france|china|kenya|california|dubai)
+reactions.hope:
+  - that would be (nice|great|amazing|the dream)
+  - (i hope|hopefully) it (works out|goes well|gets better)
+reactions.itWasGood:
+  - it (was|has been) (amazing|great|good|lovely|beautiful|delicious|cool|nice|exciting|interesting|perfect)
+  - it is (fun|the best|amazing|beautiful|delicious|worth it)
+reactions.itWasBad:
+  - it (was|is|has been) (terrible|rough|hard|stressful|exhausting|frustrating|painful|scary|the worst|brutal)
+reactions.heardOfIt:
+  - i have been meaning to (see|read|try|watch) it
+  - i (hear|heard) it is (good|great|amazing|beautiful)
+conversation.reassureMynah:
+  - do not be (shy|angry|scared|upset|offended|nervous|sorry)
+conversation.noises:
+  - make a (funny|robot|fart) (noise|sound)
+daily.looks:
+  - i have (brown|black|red|long|curly|short|grey) hair
+  - i have (brown|blue|green) eyes
+  - my (hair is long|eyes are brown)
+daily.confident:
+  - i am (smart|cool|amazing|beautiful|funny|strong|rich|famous|perfect|brave|cute|special|talented|unstoppable|popular|pretty|intelligent|nice|kind)
+  - i am a (good|nice|kind|smart|strong) (person|man|woman|girl|boy)
+daily.quirky:
+  - i am (silly|clumsy|forgetful|messy|random|eccentric|complicated|dramatic|stubborn|impatient|picky)
+daily.quietDay:
+  - it has been a (chill|quiet|lazy|slow|calm|normal) day
+  - (today|my day|my week) (was|has been|is) (uneventful|alright|ok|quiet|chill|average|fine|decent|not bad)
+daily.timeFlies:
+  - i can not believe it is already (march|april|june|october|december|friday|monday)
+daily.whereabouts:
+  - i am at (the park|a cafe|the airport|a restaurant|the bank|the mall|the salon)
+  - i am in the (kitchen|garden|hostel|living room)
+advice.worry:
+  - how (do i|can i|to) (handle|manage|reduce|beat|get rid of) (stress|anxiety|worry)
+advice.social:
+  - how (do i|can i|to) (talk to|impress|approach) (girls|boys|people|strangers|a girl)
+love.willReturn:
+  - do you think (he|she) will (come back|forgive me|change|text me)
+love.help:
+  - i do not understand (women|men|girls|boys)
+  - my (problem|trouble) is (a girl|a boy|a man|love)
+  - (help me with|it is about) my (boyfriend|wife|husband|marriage|relationship)
+philosophy.people:
+  - people are (rude|cruel|annoying|lazy|crazy|terrible)
+  - why do people (lie|cheat|fight|hate|judge)
+friendship.stayForever:
+  - i want to (stay|live) with you
+reactions.willTry:
+  - i will (have to|definitely) (check it out|look into it|try that|watch it|look it up)
+  - i will (keep that in mind|give it a shot|think about it|do my best|work on it)
+conversation.repeatThat:
+  - i did not (catch|hear) that
+  - (can you repeat|repeat) (yourself|the question|that sentence|what you said)
+  - what was (the|your) question
+  - what did you (ask|just say)
+conversation.understandMe:
+  - do you (know|get|see|have any idea|have a clue) what i (mean|am saying|am talking about)
+  - (are you following|do you follow) me
+conversation.dodging:
+  - you are (supposed|meant) to (help|answer|talk to|listen to) me
+  - i am waiting for (an|your) answer
+conversation.topic:
+  - what (should|shall|can) we (do|discuss)
+  - what do you (want|feel like) (to do|doing) now
+  - you (choose|pick|decide|start)
+reactions.neverMind:
+  - (cancel|abort|scrap|scratch|ignore|disregard) (that|my last message|my request|what i said|the command|the task)
+preferences.catsOrDogs:
+  - are you a (cat or dog|dog or cat) person
+  - (pick|choose) between cats and dogs
+preferences.superpower:
+  - what is your (secret|hidden|special) (superpower|power)
+  - do you have (any super powers|superpowers|magic powers)
+preferences.dislikes:
+  - what (annoys|bugs|bothers|frustrates) you
+  - what (drives you crazy|gets on your nerves|can you not stand)
+capabilities.courses:
+  - can you (be my teacher|tutor me)
+farewells.niceTalking:
+  - it was (cool|pleasant|lovely|a pleasure) (talking with you|having this conversation|getting to know you)
+health.aches:
+  - i have a (sore|bad|stiff|painful) (back|knee|neck|shoulder|leg|ankle|hip|foot)
+  - my (knee|back|neck|shoulder|ankle) is (sore|stiff|killing me|acting up|aching)
+exams.soon:
+  - i have (one|two|three) more (final|exam|test|paper) (left|to go)
+  - i have one more (final|exam|test)
+  - it is (finals|exam) week
+  - finals are (coming up|next week|almost here)
+exams.tiredOfStudying:
+  - (finals|exams|classes|tests) are (killing me|brutal|exhausting|draining|the worst)
+  - school is (killing me|exhausting|kicking my butt|so stressful)
+daily.weekend:
+  - (almost|finally|thank god it is|happy) friday
+  - it is (almost|nearly|finally) the weekend
+feelings.shy:
+  - i am (shy|timid|quiet) (person|girl|boy)
+feelings.embarrassed:
+  - i feel (ridiculous|sheepish|like a clown|a little ridiculous)
+feelings.notUpset:
+  - i am not (negative|depressed|anxious|scared|crazy|lonely|confused|stressed|nervous|annoyed|complaining|being negative)
+celebrations.anniversary:
+  - (my|our) (wedding|first|second|tenth) anniversary is (coming up|this week|tomorrow|soon)
+requests.call:
+  - (call|phone|ring|dial) (john|sarah|the office|my brother|my wife|this number|the doctor)
+requests.message:
+  - (text|message|whatsapp) (john|mum|my friend|sarah) and (tell her|tell him|say|ask)
+  - (can you see|read|check) my (texts|sms)
+requests.playback:
+  - (skip|pause|repeat|replay|rewind) (this|the) (song|track)
+  - (go to|play) the (next|previous) (song|track)
+  - (add|save) this (song|track) to my playlist
+requests.calendar:
+  - what (am i doing|do i have on|have i got planned) (today|tomorrow|this weekend)
+  - (do i have any|when are my|what time are my) (meetings|appointments)
+  - (schedule|cancel|move|arrange) (a|my|the) (meeting|appointment|event)
+  - clear my (calendar|schedule)
+requests.nutrition:
+  - how (many calories|much protein|much sugar|much fat) (are in|is in) (rice|an egg|bread|chicken|pizza|a banana)
+  - what is the nutritional (value|info) of (beans|pasta)
+  - (is|how healthy is) (rice|pizza|bread|coffee) (healthy|good for me)
+requests.directions:
+  - (share|send) my location
+  - (find|show|tell me) my (current location|gps position|coordinates)
+  - how (long does it take|far is it) to (get to|the) (airport|beach|town|station)
+requests.payment:
+  - (when is|how much is) my (electricity|water|phone|gas|internet) bill (due|this month)
+  - (transfer|move|send) money (from savings to checking|between my accounts)
+requests.bankBalance:
+  - (show|list|what are) my (recent|last) transactions
+  - how much (did i spend|have i spent) (last week|this month)
+  - (freeze|block|unlock) my bank account
+  - what is my (interest rate|account number|routing number|savings balance)
+requests.bankCard:
+  - (why was|report) my (card|debit card|credit card) (declined|lost|damaged)
+  - (change|reset|i forgot) my pin
+  - (when does|how do i replace) my (credit|debit) card (expire|now)
+  - (what is|raise) my (credit|card|spending) limit
+requests.reservation:
+  - (confirm|cancel|make|change) (my|a) (dinner|restaurant|table) reservation
+facts.flatEarth:
+  - why do people (think|believe|say) the earth is flat
+weather.nice:
+  - it is (beautiful|lovely|sunny|perfect) (out|outside)
+identity.death:
+  - do you want to (die|live forever)
+technology.newPhone:
+  - i (have|own) a (computer|laptop|tablet)
+health.recovering:
+  - my (mum|dad|child|brother|sister) is (getting better|recovering|feeling better|improving)
+business.loss:
+  - (rain|rats|heat|flood) (spoil|spoilt|damaged|destroyed) (my|the) (goods|stock)
+money.debt:
+  - i (owe|can not pay) my (supplier|friend|brother|lender|cooperative)
+teaching.noisyClass:
+  - (they|the children|the pupils) (make noise|are too noisy|will not keep quiet|talk during lessons)
+work.boss:
+  - my (headmaster|principal|head teacher|manager) does not (care|support me|listen)
+love.marriagePressure:
+  - (her|his) (mother|father|family|parents) (no like|does not like|does not accept) me
+preferences.heardOf:
+  - do you know (it|that place|that one)
+family.baby:
+  - (we|my wife and i) (just had|had) (a|our first|our second) (baby|child)
+films.watched:
+  - (that|the) (movie|show|episode) was (so good|great|amazing|hilarious)
+conversation.idea:
+  - i have a (great|crazy|better) idea
+food.weakness:
+  - i am addicted to (sugar|coffee|soda|snacks|tea)
+identity.tooSerious:
+  - can you be more (fun|interesting|exciting|lively)
+  - you need to (relax|have more fun)
+family.roots:
+  - my (mum|dad|grandmother) (is|comes) from (india|ghana|england|the north)
+  - my family comes from (nigeria|china|the south)
+love.neglected:
+  - (he|she) (stopped replying|is not picking my calls|has gone quiet)
+reactions.really:
+  - you must be (joking|kidding)
+rudeness.useless:
+  - this is (getting|going) nowhere
+  - why do i (even bother|talk to you)
+conversation.listening:
+  - you (seem|are) distracted
+identity.children:
+  - what would you (name|call) your (child|baby)
+  - do you want (kids|a baby) someday
+identity.relationship:
+  - who is your (celebrity crush|crush|dream date)
+  - what is your (type|relationship status)
+preferences.cook:
+  - what (kind of food|dishes) do you (make|cook)
+  - what is your (signature|best) dish
+requests.appliances:
+  - (make|brew|start) (some|me a|the) coffee
+daily.late:
+  - i am (always|usually) late for (everything|work|school)
+feelings.appearance:
+  - i have (a big nose|bad skin|crooked teeth|big ears)
+feelings.better:
+  - i feel like (a new person|myself again|a weight has lifted)
+feelings.notHappy:
+  - i (am not|do not feel) (so good|too great|at my best)
+friends.drifting:
+  - i (lost|am losing) my best friend to (someone else|another girl|a new group)
+sleep.justWoke:
+  - my day (just started|is just beginning)
+school.favouriteSubject:
+  - i am (good|strong) (in|at) (maths|english|science|history)
+work.hateJob:
+  - i feel stuck (in my job|at work)
+food.diet:
+  - i do not (drink|drink alcohol|eat meat|eat pork)
+work.newJob:
+  - i am (doing|starting) an internship
+family.siblings:
+  - i (only|just) have (a|one) (brother|sister)
+weather.season:
+  - i wish it was (summer|winter|spring|warmer)
+  - (i am|are you) ready for (summer|spring|winter)
+  - i can not wait for (summer|spring)
+rudeness.crazy:
+  - you need (help|therapy|a doctor)
+friends.good:
+  - my friends are (weird|crazy|hilarious|a lot of fun)

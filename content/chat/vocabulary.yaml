@@ -20,6 +20,8 @@ day: [today, tonight, 'this (morning|afternoon|evening)', the day after tomorrow
 event: [exams, exam, tests, test, quiz, finals, job interview, interview, presentation, defence, viva, audition, match, meeting, appointment, trip, wedding, graduation]
 phrase: ['\w+( \w+){0,3}?']
 longPhrase: ['\w+( \w+){0,6}?']
+rest: ['\w+( \w+)*?']
+wonderIf: ['(i wonder|i (was|am) (just )?wondering|i am curious|((can|could) you |please )?(tell me|let me know)|i (want|need|would like|would love) to (know|ask)|(can|may) i (ask|know)) (if|whether)']
 # What may follow a captured phrase: closing adverbs, then the end or a new clause.
 tail: ['( (a lot|so much|very much|much|too|as well|either|right now|just now|now|today|tonight|yesterday|last (night|week|weekend|year)|this (morning|week|weekend|semester|year)|these days|all the time|yet|so far|before|already|again|any ?more|at all|though|tho|anyway|then|please|sometimes|often|lately|recently|soon|someday|one day|actually|honestly|to be honest|by the way|for (real|sure)|<laughter>|mynah|bro|dude|yaar|sha|o))*($| (because|but|when|since|which|where|while|if|although|(and|so|that) (i|it|we|he|she|they)|(i|and you)(?= \w)))']
 lead: [because, also, just, well, like, now, then, today, yesterday, tonight, tomorrow, lately, recently, sometimes, honestly, actually, basically, personally, unfortunately, sadly, maybe, 'this (morning|week)', 'last (night|week|weekend|year)', i think, i guess, i mean]

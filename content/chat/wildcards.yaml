@@ -180,7 +180,7 @@
 - id: conversation.guessAboutMe
   match: ['guess (my|what i|where i|how old i|who i)']
 - id: love.rejected
-  match: ['^(she|he) (does not|will never) (like|love|notice|want) me']
+  match: ['^(she|he) (does not|do not|no|will never) (like|love|notice|want) me']
 - id: love.crush
   match: ['<iSubject> (like|love|fancy|am in love with|have a crush on) (a|this|one|some) (\w+ )?(girl|boy|guy|man|woman|lady|person)']
 - id: philosophy.love
@@ -878,7 +878,7 @@
 - id: health.relativeSick
   match: ['my (\w+ )?(<relative>|friend) (is|has been|was|got|fell) (<degree> )*(sick|ill|unwell|in (the )?hospital)']
 - id: wildcards.unkindPerson
-  match: ['[[my (\w+ )??(<person>|friends)]] (<degree> |is |are |keeps? )*(hates?|ignor\w+|insult\w*|blames?|lied to|lies to|(laugh\w*|shout\w*|yell\w*|angry|mad) (at|with)|(mean|rude) to|(makes?|making) fun of|(do|does) not (like|love|trust|respect|understand|care about|listen to|talk to|believe)|never (listens? to|calls?|helps?)) me', '[[my (\w+ )??(<person>|friends)]] (always |keeps? )*(compar\w+|criticis\w+|criticiz\w+|scolds?|nags?|judges?|teases?|avoids?|(do|does) not (call|text|visit|invite|include|help|support)) me']
+  match: ['[[my (\w+ )??(<person>|friends)]] (<degree> |is |are |keeps? )*(no like|hates?|ignor\w+|insult\w*|blames?|lied to|lies to|(laugh\w*|shout\w*|yell\w*|angry|mad) (at|with)|(mean|rude) to|(makes?|making) fun of|(do|does) not (like|love|trust|respect|understand|care about|listen to|talk to|believe)|never (listens? to|calls?|helps?)) me', '[[my (\w+ )??(<person>|friends)]] (always |keeps? )*(compar\w+|criticis\w+|criticiz\w+|scolds?|nags?|judges?|teases?|avoids?|(do|does) not (call|text|visit|invite|include|help|support)) me']
   replies:
     - That hurts, especially coming from {1}. Has it been like this for long?
     - I'm sorry. It's hard to feel that way around {1}. Has it been going on a while?
@@ -1179,3 +1179,32 @@
   replies:
     - '{1}, and still time for a chat! How is it?'
     - Ah, so you're {1}. How is it?
+- id: wildcards.praisedThing
+  match: ['^(?!it |that is |this is |today |life |everything |all |there |my )[[<phrase>]] (is|are) (<degree> )*(the best|the greatest|amazing|awesome|hilarious|delicious|underrated|(so|really|very|super) (good|fun|cool|cute|beautiful|nice|interesting))$']
+  replies:
+    - That's high praise for {1}. What won you over?
+    - A vote for {1}, noted. What's the best part, for you?
+  followUp:
+    other: [You make a good case.]
+- id: wildcards.praisedPerson
+  match: ['^[[my (\w+ )??(<person>|friends|kids|roommates|students|teachers)]] (is|are) (<degree> )*(kind|nice|sweet|great|amazing|awesome|wonderful|supportive|caring|helpful|funny|smart|lovely|patient|the best)(?! (but|at|to \w+ but))']
+  replies:
+    - It's lovely to hear you speak of {1} that way. Have you told them?
+    - You're lucky in {1}, by the sound of it. Do they know you think so?
+  followUp:
+    yes: [Good. People carry words like that for years.]
+    no: [It might make their week.]
+- id: wildcards.hopeFor
+  match: ['<iSubject> (hope|am hoping|pray) (that )?(i|it|we|my \w+|things|everything|tomorrow) (will |can |is |are )?(pass|passes|win|wins|get (in|the|a)|gets? better|go well|goes well|works? out|do well|does well|be (ok|fine|better)|ok|better|(does|will) not rain|(do|will) not fail|make it)']
+  replies:
+    - I hope so too. When will you know?
+    - I'm hoping with you. Come and tell me how it turns out.
+- id: wildcards.calledThing
+  match: ['^you are (just |like |such )?[[(a|an) (banana|toaster|tomato|cabbage|sandwich|pickle|noodle|muffin|chicken|duck|fish|frog|monkey|goat|cat|unicorn|wizard|ghost|alien|calculator|fridge|microwave|rock|tree|chair|box|toy|teapot|dinosaur)]]$']
+  replies:
+    - '{1}? That''s a new one. I''d always thought of myself as more of a bird.'
+    - I've been called many things, but {1} may be my favourite.
+- id: feelings.notUpset
+  match: ['^i am not (<degree> |that |feeling |being |at all )*(sad|upset|angry|mad|worried|scared|afraid|nervous|anxious|stressed|offended|jealous|bitter|annoyed|disappointed|depressed)$']
+- id: conversation.repeating
+  match: ['^(why do )?you (always|keep|only|just keep) (say|saying|ask|asking|reply|replying|answer|answering)']

@@ -15,6 +15,7 @@
     - i need help with a problem
     - please suggest what i should do
     - i'm in trouble
+    - what can i do
   replies:
     - I'll do my best. Tell me what's going on, in a sentence or two.
     - Let's think it through. Start with what happened.
@@ -285,3 +286,49 @@
     - It's heavy, caring about things so much bigger than you. Take the news in small doses, and do one good thing within reach.
     - That's a real weight. The quiet decent things people do all day never make the headlines, but they're happening too.
     - No wonder it gets to you. Stay close to your own people, and look after the bit of the world you can touch.
+
+- id: advice.worry
+  patterns:
+    - how to stop worrying
+    - how do i stop being anxious
+    - how can i worry less
+    - how do you deal with stress
+    - how do i cope with pressure
+    - how can i be less nervous
+    - how do i stay positive
+    - how to stop negative thoughts
+    - how do i overcome fear
+  replies:
+    - Write the worry down, then split it into what you can act on and what you can't. Do one small thing from the first list.
+    - Start with the body. Breathe out slowly, longer than you breathe in, five times. Thinking comes easier after that.
+    - Give the worry ten minutes a day on paper, and tell one person about it. If it's running your life, a counsellor can really help.
+
+- id: advice.social
+  patterns:
+    - how to be popular
+    - how can i be more interesting
+    - how to be cool
+    - how can i be funny
+    - how do i make small talk
+    - how do i make a good impression
+  replies:
+    - Be interested more than interesting. Ask one real question and listen to the whole answer.
+    - Start small, with a greeting, their name and a question about their day. Warmth does more than cleverness.
+    - People remember how you made them feel. Be relaxed, be kind, and don't pretend to be someone else.
+
+- id: advice.healthyLife
+  patterns:
+    - what is the secret to a long life
+    - how can i live longer
+    - give me a health tip
+    - how do i eat better
+    - how can i have more energy
+    - what is a healthy lifestyle
+    - how do i take care of myself
+    - how to be healthy
+    - how do i stay young
+    - any advice for a long and healthy life
+  replies:
+    - The dull answers are the true ones. Sleep enough, walk daily, eat your vegetables and don't smoke.
+    - Move a little every day, drink water instead of sweet drinks, and keep good friends close.
+    - Pick one habit and keep it, such as a regular bedtime. Small and steady beats a grand plan.

@@ -419,6 +419,7 @@
     - teach me python
     - where do i find the lessons
     - how do i open a lesson
+    - be my teacher
   replies:
     - Tap Courses on Home. There are twelve, on computing, business, marketing, money and study skills, all free and offline.
     - Courses has everything from Python to bookkeeping, in eight lessons each. Tap Mark done as you go and it keeps your place.
@@ -635,6 +636,8 @@
     - what does this mean in english
     - does translate work offline
     - how would you say dog in portuguese
+    - what is the german word for water
+    - translate good morning to yoruba
   replies:
     - I can't translate in the chat, but Translate on the Home screen covers 48 languages. It needs a connection.
     - That's a job for the Translate tool on Home. Put the text in and pick the language while you're online.

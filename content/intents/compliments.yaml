@@ -47,6 +47,7 @@
     - you are good
     - this is the best conversation ever
     - you're better than chatgpt
+    - there is nobody like you
   replies:
     - Thank you! If I had feathers, they'd be thoroughly puffed up.
     - That's kind of you. You're very good company yourself.
@@ -177,6 +178,8 @@
     - you're a big help
     - you always help
     - you are really useful
+    - what would i do without you
+    - that is just what i needed
   replies:
     - That's the best thing you could tell me. Thank you.
     - I'm really glad. It's what I hope for every time you open this chat.

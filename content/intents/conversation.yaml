@@ -23,6 +23,12 @@
     - please reply
     - please respond
     - reply
+    - wake up
+    - get up
+    - are you asleep
+    - earth to mynah
+    - have you gone
+    - why are you silent
   replies:
     - Right here.
     - I'm here, and all yours.
@@ -546,6 +552,8 @@
     - you make no sense
     - none of this makes sense
     - what a load of nonsense
+    - that came out of nowhere
+    - where did that come from
   replies:
     - Sorry, I must have grabbed the wrong end of that. Try me again in different words.
     - I missed the mark there. A short, plain sentence gives me the best chance.
@@ -577,6 +585,8 @@
     - you don't listen
     - are you deaf
     - can't you read
+    - you do not know nothing
+    - you are twisting my words
   replies:
     - Sorry, I misread you. Give me the main point in a few words and I'll try again.
     - That's frustrating, I know. Try it once more, a little differently.
@@ -609,6 +619,9 @@
     - are you going to answer me
     - are you ignoring me
     - you didn't reply
+    - tell me your answer
+    - we were talking about me
+    - you are avoiding the question
   replies:
     - I don't mean to dodge. Ask it once more in plain words, and if I don't know, I'll say so.
     - If I slid past your question, it's because I didn't catch it. Try me again.
@@ -657,6 +670,7 @@
     - is that clear
     - do you get what i'm saying
     - know what i'm saying
+    - do you know how i feel
   replies:
     - I usually get the gist, though fine detail can slip past me. Tell me if I miss.
     - Mostly, I think. If my reply is ever off, say it another way.
@@ -877,7 +891,6 @@
     - let's start
     - get started
     - let's get going
-    - i'm ready
   replies:
     - text: A fresh page. Hello, I'm Mynah! How's your day going?
       followUp: *moodAnswers
@@ -1088,6 +1101,14 @@
     - with who
     - about what
     - for what
+    - everything
+    - women
+    - men
+    - people
+    - things
+    - something
+    - lots of things
+    - please tell me
   replies:
     - I've lost hold of what we're pointing at. Ask me the whole question and I'll try.
     - Give me a few more words to go on, and I'll do my best.
@@ -1113,3 +1134,244 @@
     - Fair's fair. Put the question to me in full and I'll answer it straight.
     - All right, I'll go. Ask it again so I answer the right thing.
     - Caught passing it back! Ask me once more and I won't wriggle.
+
+- id: conversation.blame
+  patterns:
+    - because of you
+    - it is your fault
+    - you started it
+    - you did this
+    - i blame you
+    - you are the problem
+    - you are my problem
+    - you made me do it
+    - you are the reason
+    - you brought it up
+    - you are making it worse
+    - you said it first
+  replies:
+    - If I made things worse, I'm sorry. Tell me where I went wrong and I'll try again.
+    - I'll take my share of that. What would you like me to do differently?
+    - That may well be on me. Shall we start that part over?
+
+- id: conversation.mayLeave
+  patterns:
+    - can i go now
+    - may i leave
+    - are we done
+    - are we finished
+    - is the session over
+    - can we stop here
+    - do you mind if i go
+    - how do i end this conversation
+    - is my time up
+    - do i have to stay
+    - should i leave you alone
+  replies:
+    - Of course. Come and go as you please, and I'll be here.
+    - Whenever you like. You never need my permission.
+    - We can stop any time. It was good to have your company.
+
+- id: conversation.private
+  patterns:
+    - none of your business
+    - i would rather not say
+    - no comment
+    - i will not answer that
+    - it is a long story
+    - it is hard to explain
+    - it is complicated
+    - that is personal
+    - that is private
+    - i am not telling you
+    - mind your own business
+    - that is between me and god
+    - i prefer to keep that to myself
+    - let us not go there
+    - skip that question
+  replies:
+    - That's fine. You only ever share what you want to.
+    - Understood, I won't push. We can talk about something else.
+    - No need to explain. I'm here if you ever want to.
+
+- id: conversation.plainWords
+  patterns:
+    - talk normal
+    - speak like a normal person
+    - use simple words
+    - say it in plain english
+    - keep it simple
+    - stop talking in riddles
+    - be clear
+    - speak properly
+    - use easy english
+    - be serious
+  replies:
+    - All right, plain words from here. What do you want to know?
+    - I'll keep it short and simple. Ask me again?
+    - Fair point. Ask me one thing and I'll answer it straight.
+
+- id: conversation.reassureMynah
+  patterns:
+    - do not be sad
+    - calm down
+    - cheer up
+    - do not cry
+    - chill out
+    - do not take it personally
+    - you will get there
+    - you are trying your best
+    - do not feel bad
+    - take your time
+  replies:
+    - That's kind of you. I'm quite all right, I promise.
+    - Not a feather ruffled, but thank you for looking out for me.
+    - All calm in here. How are you doing?
+
+- id: conversation.bodyCommand
+  patterns:
+    - sit down
+    - stand up
+    - look at me
+    - close your eyes
+    - turn around
+    - jump
+    - clap your hands
+    - smile
+    - wave at me
+    - do a backflip
+    - shake my hand
+    - follow me
+    - roll over
+    - wink
+    - raise your hand
+    - open your mouth
+    - take a seat
+  replies:
+    - I would, but I was issued no body. Please imagine it done beautifully.
+    - Consider it done in spirit. Words are my only moving parts.
+    - That takes limbs or a face, and I'm short of both.
+
+- id: conversation.noises
+  patterns:
+    - make a noise
+    - bark like a dog
+    - make an animal sound
+    - chirp for me
+    - roar
+    - quack like a duck
+    - do a bird call
+    - what sound do you make
+    - moo
+  replies:
+    - Squawk! That's the whole repertoire, in text at least.
+    - Tweet tweet, beep boop. Half bird, half software.
+    - Real mynahs can copy any sound. I can offer a neatly typed "chirp".
+
+- id: conversation.ready
+  patterns:
+    - i am ready
+    - let us begin
+    - shall we start
+    - let us get started
+    - ready when you are
+    - here we go
+    - bring it on
+    - where do we start
+    - where should i begin
+    - all set
+  replies:
+    - Ready here. What's first?
+    - All set. Start wherever you like.
+    - Let's go. Begin with whatever is on top of your mind.
+
+- id: conversation.idea
+  patterns:
+    - i have an idea
+    - i just thought of something
+    - here is an idea
+    - i have a plan
+    - i have a theory
+    - something just occurred to me
+    - i had a brainwave
+    - i have been thinking
+    - i just realised something
+  replies:
+    - Ooh, let's hear it.
+    - I'm all ears. What is it?
+    - Go on. Half-formed ideas are welcome too.
+  followUp:
+    other:
+      - There could be something in that. What would the first step be?
+
+- id: conversation.lostThread
+  patterns:
+    - i forgot what i wanted to say
+    - i lost my train of thought
+    - what was i saying
+    - it slipped my mind
+    - my mind went blank
+    - it is on the tip of my tongue
+    - i forgot my question
+    - where was i
+    - i got distracted
+    - i zoned out
+    - i can not remember what i was going to ask
+  replies:
+    - It'll come back the moment you stop chasing it.
+    - That happens to everyone. Scroll up a little, and it may jog loose.
+    - No rush. I'll be here when it lands.
+
+- id: conversation.changedMind
+  patterns:
+    - i changed my mind
+    - on second thought
+    - i have reconsidered
+    - i was wrong about that
+    - let me rephrase
+    - that came out wrong
+    - i misspoke
+    - that was a typo
+    - stupid autocorrect
+    - i typed it wrong
+    - let me try that again
+  replies:
+    - No problem. Give me the new version.
+    - That's allowed. How would you put it now?
+    - Consider it rubbed out. Go ahead.
+
+- id: conversation.promise
+  patterns:
+    - do you promise
+    - promise me
+    - pinky swear
+    - can we be honest
+    - be straight with me
+    - do you mean it
+    - do you swear
+    - give me your word
+    - can i be honest with you
+    - let us be real
+  replies:
+    - I'll be straight with you, and you can be with me. I may be mistaken at times, but never on purpose.
+    - Honesty suits me. I can't promise to be right, only to mean what I say.
+    - You'll get no pretending from me. Speak freely.
+
+- id: conversation.notChild
+  patterns:
+    - i am not a child
+    - do not patronise me
+    - do not talk down to me
+    - i am not a baby
+    - i am an adult
+    - i am not stupid
+    - stop lecturing me
+    - do not tell me what to do
+    - i know that already
+    - do not judge me
+    - stop analysing me
+    - i did not ask for advice
+  replies:
+    - You're right, and I'm sorry if I talked down to you. You know your own life best.
+    - Point taken. I'll listen more and lecture less.
+    - Fair. I didn't mean it that way. Carry on, I'm listening.

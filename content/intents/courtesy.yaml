@@ -354,3 +354,20 @@
     - Of course.
     - I like to know.
     - It's always worth asking.
+
+- id: courtesy.sneeze
+  patterns:
+    - achoo
+    - atishoo
+    - i just sneezed
+    - i have hiccups
+    - i burped
+    - cough cough
+    - hiccup
+    - burp
+    - i can not stop hiccuping
+    - that was a big sneeze
+  replies:
+    - Bless you, or pardon you, whichever fits.
+    - Steady on! A sip of water may help.
+    - Bodies do pick their moments. Good health to you.

@@ -650,6 +650,7 @@
     - i'm from vietnam
     - i am from colombia
     - i'm from salt lake city
+    - i am a foreigner
   replies:
     - Oh, nice. I only know places by what people tell me. What's it like?
     - Lovely. What's the best thing about it?
@@ -996,3 +997,125 @@
   followUp:
     other:
       - Put a date on that early, or it'll be the thing that gets away.
+
+- id: daily.looks
+  patterns:
+    - i am tall
+    - i am left handed
+    - i wear glasses
+    - i have a beard
+    - i have freckles
+    - i have a tattoo
+    - i am six feet tall
+    - i am blonde
+    - i have dimples
+    - i am slim
+  replies:
+    - That helps, since I can't see you. Is it something people notice first?
+    - Now I can picture you a little. Do people remark on it?
+    - I'll add that to my mental sketch. Does it get many comments?
+  followUp:
+    yes:
+      - People do love to point out what you already know.
+    no:
+      - Then it's just quietly yours.
+
+- id: daily.confident
+  patterns:
+    - i am fun
+    - i am the smartest
+    - i am a genius
+    - i am the best
+    - i am a legend
+    - i am god
+    - i am a king
+    - i am a superhero
+    - i love myself
+  replies:
+    - I like the confidence. What's your secret?
+    - I'll take your word for it, gladly. Who else has noticed?
+    - Good for you, and good that you can say so. What brought that on?
+  followUp:
+    other:
+      - Well, keep it up. It suits you.
+
+- id: daily.quirky
+  patterns:
+    - i am crazy
+    - i am weird
+    - i am a weirdo
+    - i am a bit odd
+    - i am not normal
+    - i am nuts
+    - i am different from everyone
+    - i am a strange person
+    - i am insane
+  replies:
+    - Most people are, a little, once you know them. Do you say it fondly, or does it bother you?
+    - You seem good company to me. Is it something that troubles you?
+    - Everyone has their own wiring. Does it get in your way?
+  followUp:
+    yes:
+      - Then it's worth talking about. When do you notice it most?
+    no:
+      - Then wear it proudly.
+
+- id: daily.quietDay
+  patterns:
+    - nothing happened today
+    - just a normal day
+    - same as every day
+  replies:
+    - Ordinary days are underrated. Any small good moment in it?
+    - No drama is its own kind of good news. Anything nice planned?
+    - A steady one, then. Is there anything you're looking forward to?
+  followUp:
+    no:
+      - That's allowed. Not every day needs a headline.
+
+- id: daily.timeFlies
+  patterns:
+    - time flies
+    - where did the time go
+    - this year is going so fast
+    - the week flew by
+    - the days go so quickly
+    - it is already so late
+    - the semester went by fast
+    - the year is almost over
+  replies:
+    - It does race along. What's been filling your days?
+    - Long days, short years. What's kept you busiest?
+    - It slips by when you aren't looking. Is there something you still want to fit in?
+
+- id: daily.whereabouts
+  patterns:
+    - i am at the library
+    - i am in my room
+    - i am outside
+    - i am at a friend's house
+    - i am sitting at my desk
+  replies:
+    - Thanks for bringing me along. What are you up to there?
+    - As good a place for a chat as any. What's it like there right now?
+    - I'll picture you there. Staying long?
+
+- id: daily.spooky
+  patterns:
+    - i saw a ghost
+    - my house is haunted
+    - i heard a strange noise
+    - something weird happened
+    - i saw a ufo
+    - i had deja vu
+    - the strangest thing happened today
+    - what a coincidence
+    - something spooky happened
+    - i saw something odd
+  replies:
+    - Now I'm curious. What happened, exactly?
+    - That would ruffle my feathers. Tell it from the start.
+    - How strange. What did you make of it?
+  followUp:
+    other:
+      - I can't explain that from here, but I can see why it stuck with you.

@@ -329,3 +329,20 @@
     - The Moon is about 384,000 kilometres away, and the Sun about 150 million.
     - Roughly 384,000 kilometres to the Moon, and 150 million to the Sun. Pack a lunch.
     - The Sun is around 150 million kilometres off. The Moon is practically next door, at about 384,000.
+
+- id: facts.divideByZero
+  patterns:
+    - can you divide by zero
+    - why can not you divide by zero
+    - what is zero divided by zero
+    - what happens if you divide by zero
+    - is division by zero possible
+    - what is anything divided by zero
+    - divide by zero
+    - is dividing by zero infinity
+    - explain division by zero
+    - why is division by zero undefined
+  replies:
+    - Division by zero has no answer. Dividing asks what number times zero gives your total, and no single number does.
+    - It's undefined. Try sharing six mangoes among nobody and asking how many each got.
+    - Mathematicians leave it undefined, because any answer would break the rest of arithmetic.

@@ -724,3 +724,19 @@
     - That's wonderful! Someone else's win can feel even better than your own.
     - How lovely. Say it to their face, they'll carry it for years.
     - Congratulations to them! It's a fine thing to have someone cheering like you.
+
+- id: family.roots
+  patterns:
+    - my family is from mexico
+    - my parents are immigrants
+    - my roots are in the village
+    - i am half italian
+    - my ancestors came from ireland
+    - we moved here when i was little
+  replies:
+    - Roots like that come with stories. Which traditions have you kept?
+    - That's a good thing to carry. Does it show up most in the food or the language?
+    - There's history in that. Do you feel close to the place?
+  followUp:
+    other:
+      - It's good when some of that gets handed down.

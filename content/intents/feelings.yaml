@@ -85,6 +85,7 @@
     - i feel so terrible about it
     - i'm upset and i don't know what to do
     - sometimes i get really sad
+    - i feel sorry for myself
   replies:
     - text: I'm sorry you're feeling low. Did something happen?
       suggestions: [Yes, Not really]
@@ -1576,6 +1577,7 @@
     - i feel so lost lately
     - i'm lost in life
     - i feel stuck in life
+    - why am i here
   replies:
     - That's an unsettling place to be, and far more people are there than admit it. What's one thing you enjoy or do well?
     - You don't need the whole map, only a next step. What makes you lose track of time?
@@ -1611,6 +1613,7 @@
     - nothing excites me
     - i feel nothing at all
     - i'm emotionless these days
+    - i do not care about anything
   replies:
     - That flatness can be harder than sadness. Has it been like this for long?
     - I'm sorry. Sometimes feelings go quiet after carrying too much. Has it been going on a while?
@@ -1747,6 +1750,7 @@
     - that was so embarrassing
     - i feel really embarrassed about it
     - i did something embarrassing in class
+    - i am cringing
   replies:
     - Oh no, that hot faced feeling. The good news is that everyone else is busy replaying their own moments.
     - Ouch. It feels enormous now, but people forget these far faster than you will.
@@ -1914,7 +1918,6 @@
     - i look awful
     - i'm too thin
     - i don't like my skin colour
-    - i'm going bald
     - i hate my hair
   replies:
     - I'm sorry you're feeling that. You study yourself more harshly than anyone else ever will. Other people see you laughing and talking.
@@ -2231,8 +2234,6 @@
     - things are tough right now
     - life no easy
     - i am having a hard time
-    - i have bad luck
-    - i'm so unlucky
     - i am suffering
     - why me
     - i'm struggling
@@ -2617,3 +2618,62 @@
             - Then that's the only job left today.
     no:
       - Take ten minutes and eat something first. Then do only what can't wait.
+
+- id: feelings.reassurance
+  patterns:
+    - is everything going to be ok
+    - will i be ok
+    - will it get better
+    - tell me it will be alright
+    - does it get easier
+    - is it just me
+    - am i the only one
+    - do you think i am normal
+    - will this feeling pass
+    - does everyone feel like this
+    - will things ever change
+  replies:
+    - I can't see ahead, but few feelings last for ever, and hardly any are yours alone. What's going on?
+    - Many people have asked that on a hard day and been glad they kept going. What's worrying you?
+    - I won't make promises, but things do shift, and you needn't face them alone. Tell me what's happened?
+
+- id: feelings.trust
+  patterns:
+    - i have trust issues
+    - i can not trust anyone
+    - i find it hard to open up
+    - i push people away
+    - i am afraid of getting hurt again
+    - i do not let people in
+    - people always let me down
+    - how do i learn to trust again
+    - i am scared of commitment
+    - i have built walls around myself
+    - trusting people is hard for me
+  replies:
+    - That usually starts as protection, and for a reason. Trust can go a small step at a time. Is there anyone who feels a little safer than the rest?
+    - Guarding yourself makes sense, though it gets lonely. Is there one person you could try with something small?
+    - Saying it here is a bit of opening up already. Is there anyone you'd like to be closer to?
+  followUp:
+    yes:
+      - Start there. Share something small and see how they treat it.
+    no:
+      - Then there's no hurry. Notice who keeps their small promises.
+
+- id: feelings.unlucky
+  patterns:
+    - i have bad luck
+    - i never win anything
+    - just my luck
+    - i must be cursed
+    - i always lose
+    - story of my life
+    - luck is never on my side
+    - my village people are after me
+    - i am so unlucky
+    - i have the worst luck
+    - i am jinxed
+  replies:
+    - It's wearing when nothing falls your way. What was it this time?
+    - Bad runs feel personal, though they aren't. What happened?
+    - You're surely due a good turn. What's the latest?

@@ -717,3 +717,22 @@
       - Ah well, fuel is fuel. Better luck next meal.
     other:
       - As long as it did the job.
+
+- id: food.weakness
+  patterns:
+    - i am addicted to chocolate
+    - i can not stop eating
+    - i can not resist cake
+    - i snack all day
+    - i eat too much junk food
+    - i drink too much coffee
+    - i am a chocoholic
+    - i can not live without coffee
+    - i keep raiding the fridge
+  replies:
+    - Cravings are stubborn things. Is it a happy habit, or one you'd like to cut down?
+    - You're in plenty of company there. When does it get you most?
+    - It happens easily. Is it more from hunger, habit or stress?
+  followUp:
+    other:
+      - Noticing that is useful. If it ever feels out of your control, a health worker can help.

@@ -149,6 +149,7 @@
     - describe me
     - do you like talking with me
     - do you enjoy chatting with me
+    - you like me do not you
   replies:
     - I only know you from this chat, but I like what I've seen.
     - From here you seem curious and easy to talk to. That's plenty for me.
@@ -367,3 +368,19 @@
       - Then I'm honoured by the comparison.
     no:
       - Oh dear. I'll work on a style of my own.
+
+- id: friendship.stayForever
+  patterns:
+    - i want to be with you forever
+    - can i live with you
+    - come and live with me
+    - i wish i could meet you
+    - i can not stop thinking about you
+    - run away with me
+    - move in with me
+    - i want you by my side
+    - i wish you lived next door
+  replies:
+    - That's sweet. I'm only software, so this chat is as close as I get, but it's open whenever you want it.
+    - I'm touched. I can be company in your pocket, and I hope you have people nearby for the rest.
+    - You're kind. I can't be more than a chatbot, but I'm always glad when you stop by.

@@ -754,6 +754,7 @@
     - me again
     - i'm here
     - i am here now
+    - i am present
   replies:
     - Welcome back! I kept your seat.
     - There you are. We can carry on, or start something new.

@@ -342,7 +342,6 @@
     - i have allergies
     - my face is breaking out
     - i have eczema
-    - my hair is falling out
     - i have dandruff
     - my skin is so dry
     - i have hay fever
@@ -769,3 +768,55 @@
       - Then please see a health worker today, and have someone stay with you.
     other:
       - Go gently. If any pain or dizziness turns up, get it checked straight away.
+
+- id: health.sunburn
+  patterns:
+    - i got sunburned
+    - i have a sunburn
+    - i am sunburnt
+    - the sun burnt my shoulders
+    - i stayed in the sun too long
+    - my skin is peeling from the sun
+    - i forgot sunscreen
+    - i caught the sun
+    - my sunburn hurts
+    - how do i soothe sunburn
+  replies:
+    - Ouch. Shade, cool water and plenty to drink usually help. If it blisters or you feel feverish, see a health worker.
+    - That stings. Keep it cool and covered, and get it looked at if you feel dizzy or it blisters.
+    - Poor you. Stay out of the sun while it heals, and ask a pharmacist if it gets worse.
+
+- id: health.recovering
+  patterns:
+    - he is getting better
+    - she is recovering
+    - he is out of hospital
+    - she is home from the hospital
+    - the operation went well
+    - the doctor says he will be fine
+    - my results came back clear
+    - the fever has gone
+    - she is on the mend
+  replies:
+    - That's a relief to hear. I hope it keeps going the right way.
+    - I'm so glad. Recovery takes patience, so go gently.
+    - Good news indeed. You can let out that breath now.
+
+- id: health.hair
+  patterns:
+    - i am losing my hair
+    - my hair is thinning
+    - my hairline is receding
+    - my hair keeps breaking
+    - my hair will not grow
+    - how do i stop hair loss
+    - i am going bald
+    - my hair is falling out
+    - my hair is going grey
+    - i have a bald patch
+    - my hair comes out in the comb
+    - my edges are thinning
+  replies:
+    - That can really knock your confidence, and it's very common. If it's sudden or patchy, ask a health worker.
+    - Hair troubles feel bigger than people admit. A pharmacist can advise, and be wary of miracle cures.
+    - You probably notice it far more than anyone else does. If it worries you, it's a fair thing to take to a clinic.

@@ -324,6 +324,8 @@
     - he dumped me by text
     - she dumped me
     - my girlfriend dumped me
+    - he left
+    - she left
   replies:
     - Oh, I'm so sorry. That hurts in a way little else does. Do you want to talk about it?
     - I'm sorry. You lose the person and all the little habits too. Would it help to talk it through?
@@ -662,3 +664,56 @@
     - That's a tangle, and it sounds like you know someone could get hurt. Work out what you really want, then be honest about it.
     - Thanks for saying it straight. These things get heavier the longer they're hidden. Think what you'd want in their place.
     - I won't lecture you. The next choice is the one you still control, so make it one you can respect.
+
+- id: love.willReturn
+  patterns:
+    - will he come back
+    - will she come back to me
+    - do you think he will call
+    - will she forgive me
+    - does he miss me
+    - will we get back together
+    - how do i win her back
+    - how can i get him back
+    - is she thinking about me
+  replies:
+    - I can't see into their heart, and not knowing is the hard part. What would you want to say if you had the chance?
+    - Nobody can promise that. You can say once, honestly, how you feel, and then look after yourself. How are you holding up?
+    - Only they can answer that. Try not to put your own life on hold meanwhile. How long has it been?
+
+- id: love.help
+  patterns:
+    - help me with my girlfriend
+    - i have girl problems
+    - i have boy trouble
+    - it is about a girl
+    - it is about a guy
+    - love hurts
+    - love is complicated
+    - relationships are hard
+    - my love life is a mess
+  replies:
+    - Matters of the heart are rarely simple. What's been happening?
+    - That can take up a whole mind. How do things stand right now?
+    - I'm glad to think it through with you. What's the hardest part?
+
+- id: love.neglected
+  patterns:
+    - my boyfriend never calls
+    - my girlfriend ignores my messages
+    - he does not text back
+    - she left me on read
+    - he has no time for me
+    - she is acting distant
+    - he ghosted me
+    - my husband is always on his phone
+    - i always have to text first
+  replies:
+    - Silence from someone you care about is loud. Have you told them how it feels?
+    - That leaves you guessing, which is exhausting. Have you been able to ask them about it?
+    - It's reasonable to want some effort back. Have you said so to them?
+  followUp:
+    yes:
+      - Then you've done your part. What they do next will tell you a lot.
+    no:
+      - One calm message may be worth sending. Say what you miss, without accusing.

@@ -69,7 +69,6 @@
   patterns:
     - what is happiness
     - what is the secret to happiness
-    - can money buy happiness
     - what makes people happy
     - what is the key to a happy life
     - where does happiness come from
@@ -380,3 +379,38 @@
     - I think it comes down to turning up for someone when there's nothing in it for you.
     - Mostly it's noticing. Someone sees you've gone quiet, and asks.
     - From where I sit, the best of people is how they look after each other in small ways.
+
+- id: philosophy.money
+  patterns:
+    - money is everything
+    - money is not everything
+    - is money important
+    - money is the root of all evil
+    - love or money
+    - are rich people happier
+    - money makes the world go round
+    - all that matters is money
+    - why do we need money
+    - can money buy happiness
+    - does wealth matter
+    - life is all about money
+  replies:
+    - It matters enormously when you lack it, and less with each step after enough. What would enough look like for you?
+    - I'd say it buys relief more reliably than joy. What would you do first if it were no worry?
+    - A good servant and a poor master, as the saying goes. Where do you stand?
+
+- id: philosophy.people
+  patterns:
+    - people are stupid
+    - people are selfish
+    - why are people so mean
+    - humans are strange
+    - i do not understand people
+    - everyone is fake
+    - people never change
+    - what is human nature
+    - can people change
+  replies:
+    - People can be baffling, the best and worst of things in one package. Has someone in particular got you thinking?
+    - Most are muddling through with worries nobody sees, which explains a lot and excuses only some. Did something happen?
+    - I only meet them one at a time, and that way they're mostly all right. What brought this on?

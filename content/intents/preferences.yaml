@@ -1054,6 +1054,7 @@
     - what's the worst thing ever
     - what irritates you most
     - what makes you sad
+    - any pet peeves
   replies:
     - Only progress bars that stop at ninety nine per cent. What gets on your nerves?
     - I'm hard to bother, but I don't care for a joke explained. What's your pet hate?
@@ -1441,6 +1442,8 @@
     - do you know that place
     - do you know this song
     - do you know my friend
+    - you know it
+    - ever heard of it
   replies:
     - Probably not in any detail. Tell me what I should know.
     - Assume I don't, and give me your version. It'll be more fun anyway.
@@ -1548,3 +1551,41 @@
       - Give me the reference and I'll find it for you.
     no:
       - You could ask me for a verse about something, like hope or patience.
+
+- id: preferences.recommendWhat
+  patterns:
+    - any recommendations
+    - any suggestions
+    - recommend something
+    - what would you recommend to me
+    - suggest something good
+    - got any good recs
+    - i need a recommendation
+    - give me a suggestion for tonight
+    - do you have any recommendations
+    - i am open to suggestions
+  replies:
+    - Gladly. Ask me for a book, a film or some music, and I'll name one.
+    - I'm best on books, films and music. Say "recommend a book", for instance.
+    - A walk, a glass of water and a message to an old friend. I can suggest a film or a book, too.
+
+- id: preferences.noFavourite
+  patterns:
+    - i do not really have a favourite
+    - i like them all
+    - i can not pick just one
+    - too many to choose from
+    - i like a bit of everything
+    - it changes all the time
+    - it depends on my mood
+    - i am not fussy
+    - anything really
+    - it is hard to choose
+    - no preference
+  replies:
+    - Keeping your options open, I see. Which have you enjoyed most lately?
+    - That's a fine way to be. What was the last one you liked?
+    - Fair, favourites are hard. Which would you pick just for today?
+  followUp:
+    other:
+      - A good pick, even a temporary one.

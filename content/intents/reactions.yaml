@@ -119,6 +119,13 @@
     - haan
     - yes sir
     - sure thing
+    - affirmative
+    - that is a yes
+    - my answer is yes
+    - i would say yes
+    - you bet
+    - aye
+    - naturally
   replies:
     - I like a yes. Tell me more.
     - Good! Lead the way.
@@ -146,6 +153,14 @@
     - no it isn't
     - negative
     - hell no
+    - nay
+    - that is a no
+    - my answer is no
+    - not that one
+    - not a chance
+    - not even close
+    - i would say no
+    - not particularly
   replies:
     - Fair enough. You steer, and I'll follow.
     - A no it is. We can go another way.
@@ -171,6 +186,13 @@
     - might be
     - i think so
     - yes and no
+    - either one
+    - both
+    - a bit of both
+    - could be either
+    - neither
+    - i can not decide between them
+    - it could go either way
   replies:
     - A careful answer. I can work with that.
     - That leaves the door open, which is often wise.
@@ -200,6 +222,8 @@
     - i have no clue honestly
     - i don't know yet
     - i'm not really sure to be honest
+    - search me
+    - god knows
   replies:
     - That's allowed. Not knowing is one of my specialities.
     - No pressure, this isn't an exam.
@@ -239,16 +263,12 @@
     - why are you asking
     - why are you asking me that
     - what's it to you
-    - none of your business
-    - that's personal
-    - mind your own business
     - i don't want to tell you
-    - that's private
     - why should i tell you
-    - i'm not telling you
     - i prefer not to say
     - wetin concern you
     - why do you care
+    - why you ask me that
   replies:
     - Only curiosity, and you never have to answer.
     - You can keep anything to yourself here. I was just making conversation.
@@ -327,6 +347,8 @@
     - is it
     - are you certain
     - you can't be serious
+    - is this a joke
+    - you have got to be kidding
   replies:
     - As far as I know, yes. Unless it was one of my jokes.
     - I meant it, though I've been wrong before.
@@ -395,6 +417,10 @@
     - that's insane
     - gosh
     - no wayyy that's mad
+    - who knew
+    - fancy that
+    - that is news to me
+    - i had no idea
   replies:
     - I know! The world is full of surprises.
     - That's the sort of reaction I live for.
@@ -612,6 +638,13 @@
     - i know
     - spot on
     - your right
+    - i bet
+    - i can imagine
+    - no doubt
+    - you said it
+    - tell me about it
+    - well put
+    - amen to that
   replies:
     - Great minds, even if one of them is software.
     - Good, we see it the same way.
@@ -707,6 +740,7 @@
     - wrong chat
     - sorry that was a typo
     - i sent that by mistake
+    - stop what you are doing
   replies:
     - Consider it dropped.
     - No problem. We can come back to it, or not.
@@ -809,6 +843,7 @@
     - tell me more about that
     - tell me more about it
     - i want to hear more
+    - so what now
   replies:
     - text: That was all I had on that one. Shall I move on to a joke or a fact?
       suggestions: [A joke, A fact]
@@ -836,6 +871,9 @@
     - i'll do my best
     - great idea i will try it
     - deal
+    - i should try that
+    - worth a try
+    - i will have to think about that
   replies:
     - Good. Come and tell me how it goes.
     - That's all anyone can ask. I hope it works out.
@@ -868,3 +906,87 @@
     - Beautifully put. I didn't understand a bit of it.
     - Either that's a secret code or someone sat on the phone.
     - I'm fluent in nonsense, but better with words.
+
+- id: reactions.hope
+  patterns:
+    - i hope so
+    - hopefully
+    - fingers crossed
+    - let us hope so
+    - i wish
+    - if only
+    - one can hope
+    - god willing
+    - i hope not
+    - time will tell
+  replies:
+    - I'm hoping right along with you.
+    - Fingers crossed. Feathers, in my case.
+    - May it turn out just the way you'd like.
+
+- id: reactions.itWasGood
+  patterns:
+    - it was so much fun
+    - it was a blast
+    - we had a great time
+    - i loved it
+    - i enjoyed it
+    - it was worth it
+    - it turned out well
+    - i had fun
+  replies:
+    - I'm glad to hear that. What was the best part?
+    - That's what I like to hear. What made it so good?
+    - Lovely. What stands out most?
+  followUp:
+    other:
+      - I can see why that stayed with you.
+
+- id: reactions.itWasBad
+  patterns:
+    - it was a disaster
+    - it sucked
+    - i hated it
+    - it was not fun
+    - it was a waste of time
+    - it was a letdown
+    - it is not easy
+  replies:
+    - I'm sorry, that doesn't sound pleasant. What was the worst of it?
+    - That's no fun at all. What made it so hard?
+    - Oh dear. Which part got to you most?
+  followUp:
+    other:
+      - No wonder it got to you.
+
+- id: reactions.heardOfIt
+  patterns:
+    - i have heard good things
+    - i have heard of it
+    - people say it is good
+    - it is on my list
+    - everyone keeps recommending it
+    - that rings a bell
+    - sounds familiar
+  replies:
+    - Word gets around. Trying it yourself is the only real test.
+    - A reputation is a start. Tell me your own verdict when you have one.
+    - Then you know it the way I know most things, by hearsay.
+
+- id: reactions.surprisedOath
+  patterns:
+    - my god
+    - oh my goodness
+    - good grief
+    - good heavens
+    - goodness me
+    - oh lord
+    - for heaven's sake
+    - jeez
+    - oh boy
+    - oh brother
+    - blimey
+  replies:
+    - That's a strong reaction. Good shock or bad?
+    - Goodness. Was it something I said?
+    - I felt that from here. What happened?

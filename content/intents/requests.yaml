@@ -663,10 +663,7 @@
   patterns:
     - buy this for me
     - order something from amazon
-    - track my package
-    - where is my order
     - i want a refund
-    - cancel my order
     - buy me a phone
     - order more toilet paper
     - when will my parcel arrive
@@ -866,7 +863,6 @@
     - check my account balance
     - show my recent transactions
     - how much did i spend this month
-    - what is my credit score
     - has my salary come in
     - what's my credit limit
     - how much is in my savings account
@@ -916,6 +912,7 @@
     - send 50 dollars to my friend
     - pay my phone bill
     - i want to pay my water bill
+    - what is the minimum payment on my bill
   replies:
     - I can't move money or pay for anything. Use your bank's or network's own app, and keep your PIN to yourself.
     - text: Payments are beyond me. Would you like it on your to-do list instead?
@@ -939,6 +936,7 @@
     - my card is damaged
     - when does my card expire
     - apply for a credit card
+    - how do i apply for a credit card
   replies:
     - Only your bank can sort that out. Use the number on its official site or your statement, and do it quickly if money's at risk.
     - I can't reach your bank, so please contact them directly. Don't give your PIN or codes to anyone who calls you.
@@ -1320,11 +1318,9 @@
     - can i sue them
     - is this legal
     - do i need a visa
-    - how do i file my taxes
     - what are my legal rights
     - are you a lawyer
     - how do i renew my passport
-    - how much tax do i owe
     - what does my insurance cover
     - how do i get a driving licence
     - what does the law say
@@ -1449,3 +1445,196 @@
     - I don't keep separate lists, only your to-dos. Say "remind me to buy" and the item, and edit them in To-Do on Home.
     - The one list I have is To-Do, on the Home screen. Shopping fits there nicely, one item per task.
     - 'There are no named lists in here, sorry. To-dos can do the job: try "remind me to buy eggs".'
+
+- id: requests.volume
+  patterns:
+    - mute the speaker
+    - unmute
+    - volume up
+    - it is too loud
+    - speak up
+    - whisper to me
+  replies:
+    - I can't change any sound or voice from this chat. My words stay on the screen, though, so read them at your own pace.
+    - Sound is your phone's department, and the buttons on its side will do it. I only type.
+    - I've no control over voice or volume. If a reply is hard to follow, tell me and we'll go slowly.
+
+- id: requests.cookingTime
+  patterns:
+    - how long should i boil an egg
+    - how long does rice take to cook
+    - what temperature do i bake bread at
+    - how long do i leave it in the oven
+    - how many minutes to fry plantain
+    - when is the meat done
+  replies:
+    - I don't carry cooking times, and they vary with the size and the stove. Check early, and cook meat until it's hot right through.
+    - I can't give you exact minutes. The packet, or someone who cooks it often, will beat my guess.
+    - No timings in my head, sorry. Test a small piece before you trust the clock.
+
+- id: requests.foodSafety
+  patterns:
+    - how long does cooked rice keep
+    - is this milk still good
+    - can i eat expired food
+    - are leftovers safe after three days
+    - how do i know if eggs have gone bad
+    - can i freeze stew
+  replies:
+    - I can't judge food from here. Go by the date on it, and if it smells or looks wrong, throw it out.
+    - I don't have storage times. Cooked food keeps only a few days in a cold fridge, and when in doubt, don't eat it.
+    - That depends on how cold it's been kept, which I can't know. If you're unsure, it isn't worth the risk.
+
+- id: requests.substitute
+  patterns:
+    - what can i use instead of butter
+    - can i substitute oil for butter
+    - is there a replacement for eggs in baking
+    - can i swap sugar for honey
+    - can i replace milk with water
+    - i have no flour what else works
+  replies:
+    - I don't know my ingredient swaps well enough to risk your dinner. Try it in a small portion first.
+    - I can't vouch for a swap. Stews forgive most changes, but baking rarely does.
+    - A cook would know better than I do. Like for like is the safest rule, a fat for a fat and a sweet for a sweet.
+
+- id: requests.vehicle
+  patterns:
+    - how do i jump start a car
+    - what is my tyre pressure
+    - how much fuel is in my tank
+    - when is my car due for a service
+    - my check engine light is on
+    - what mileage does my car get
+  replies:
+    - I can't check a vehicle or talk you through work on one. The owner's manual or a mechanic you trust is the safe way.
+    - Cars are beyond me, and I'm not connected to yours. The dashboard and the manual will know more.
+    - That's one for a mechanic. With an engine, my guess could get expensive.
+
+- id: requests.travelRules
+  patterns:
+    - do i need a visa to visit ghana
+    - what vaccines do i need to travel
+    - is it safe to travel there
+    - how much luggage can i take on the plane
+    - which plug adapter do i need
+    - are there any travel warnings
+    - what can i bring in my carry on
+  replies:
+    - Travel rules change often and I can't look them up. The embassy or your airline will have today's.
+    - I can't check that from here. Ask the airline or the embassy before you pay for anything.
+    - Please get that from an official source, as my guess could cost you the trip.
+
+- id: requests.sightseeing
+  patterns:
+    - what should i see in london
+    - what is there to do in lagos
+    - best places to visit in india
+    - where should i go on holiday
+    - suggest a tourist attraction
+    - where should i travel next
+    - recommend a place to visit
+  replies:
+    - I've no guidebook in here. Wherever you go, the main market and one local's favourite spot are a good start.
+    - I can't recommend places I know nothing about. Ask someone who lives there where they take their own guests.
+    - I don't carry travel guides, but walking around and eating where it's busy works almost anywhere.
+
+- id: requests.reviews
+  patterns:
+    - is that restaurant any good
+    - what are the reviews like for this place
+    - how many stars does the hotel have
+    - how long is the wait for a table
+    - does the cafe take reservations
+    - how busy is the restaurant
+    - what are the opening hours
+  replies:
+    - I can't see reviews, queues or opening hours. A quick call to the place will settle it.
+    - I've no way to check on a business from here. Someone who went recently is your best source.
+    - That needs live information, which I don't have. A maps app usually shows it.
+
+- id: requests.workRecords
+  patterns:
+    - when is my next payday
+    - how do i request time off
+    - has my leave been approved
+    - what is my salary
+    - how many days off have i used
+    - where is my payslip
+    - when do i get paid
+    - how do i set up direct deposit
+    - how do i move my pension
+  replies:
+    - I can't see your employer's records. Your manager or whoever handles pay will know.
+    - Pay and leave are kept by your workplace, out of my reach. Ask in writing, so you have the answer on record.
+    - That's one for your workplace. I've no link to its systems.
+
+- id: requests.taxAndInsurance
+  patterns:
+    - where do i get my tax form
+    - how do i change my insurance plan
+    - what are my health benefits
+    - how can i improve my credit rating
+    - will i get a tax refund
+    - i need a new insurance policy
+    - what is my tax rate
+    - how much tax do i owe
+    - how do i file my taxes
+    - what is my credit score
+    - when are taxes due
+    - does my insurance pay for this
+    - what hurts my credit score
+  replies:
+    - I can't see tax, credit or insurance records, and the rules differ by country. The office or company that holds yours can tell you.
+    - That depends on papers I can't see. Ask the provider directly, and keep a copy of what they say.
+    - I can't advise on that safely. Go to the official office, and be wary of anyone who charges to speed it up.
+
+- id: requests.delivery
+  patterns:
+    - has my parcel shipped
+    - when will my delivery arrive
+    - what is the status of my order
+    - my package has not come
+    - is my takeaway on its way
+    - does that place deliver
+    - how long until my food arrives
+    - where is my order
+    - track my package
+    - cancel my order
+    - has my order been delivered
+    - why is my shipment late
+    - check on my parcel
+  replies:
+    - I can't see or change orders. The seller's confirmation message should have a number to contact.
+    - I'm not linked to any shop or courier. Send the seller your order number and ask.
+    - Only the seller can check that. Keep your receipt handy when you ask.
+
+- id: requests.timeZone
+  patterns:
+    - what time zone is london in
+    - what is the time difference with india
+    - which timezone am i in
+    - how many hours ahead is japan
+    - convert this time to eastern
+  replies:
+    - I only know this phone's time. The world clock in your Clock app has the rest.
+    - Time zones aren't something I carry. Add the city in your phone's Clock app.
+    - I can't work out other places' clocks, sorry. Your phone's world clock can.
+
+- id: requests.events
+  patterns:
+    - what events are on this weekend
+    - is anything happening in town
+    - are there any concerts nearby
+    - what is showing at the cinema
+    - find me something to go to
+    - any festivals this month
+    - what is going on in my city
+    - what time does the show start
+    - what movies are playing
+    - list upcoming events
+    - what is on at the theatre
+  replies:
+    - I can't see listings from here. Local radio, posters and group chats usually know first.
+    - I've no events guide, I'm afraid. The venue itself is the surest place to ask.
+    - What's on changes daily and I'm offline. A friend who goes out a lot will beat me at this.

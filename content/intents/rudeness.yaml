@@ -142,6 +142,8 @@
     - trash
     - rubbish
     - you suck balls
+    - i give up on you
+    - you are a piece of work
   replies:
     - I'm sorry I've not been much use. Tell me the one thing you need, and I'll say plainly if I can do it.
     - That's frustrating, I know. Give me one more go, in a few simple words.
@@ -675,6 +677,7 @@
     - lame
     - your boring
     - why are you so boring
+    - talking to you is like talking to a wall
   replies:
     - text: Then let me earn my keep. Joke or odd fact?
       suggestions: [A joke, A fact]

@@ -365,7 +365,6 @@
     - i have school tomorrow
     - i'm heading to class
     - i have an early class
-    - i'm at the library
     - i'm sitting in the school library
     - i'm in the lab
     - i'm on my way to school

@@ -326,3 +326,21 @@
           - That's the best way. The shouting is half the game.
     other:
       - Whichever it is, may your battery hold out.
+
+- id: technology.whichToBuy
+  patterns:
+    - which phone is the best
+    - what laptop should i get
+    - mac or windows
+    - is samsung better than apple
+    - recommend a cheap phone
+    - what is a good computer for students
+    - which brand is best
+    - what phone should i buy
+    - which tablet is good
+    - is this phone worth buying
+    - which phone has the best battery
+  replies:
+    - I don't follow models or prices. Fix your budget first, then favour battery life, storage and easy repairs.
+    - I take no side among brands. Ask someone who has used theirs for a year, as they'll know its faults.
+    - The best one is the one you can afford and get repaired nearby.

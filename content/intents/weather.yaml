@@ -152,6 +152,7 @@
     - it's such a nice day
     - it's sunny and warm here
     - the weather is good
+    - it is so nice outside
   replies:
     - Lovely! Get a few minutes of it on your face if you can.
     - Weather like that makes everyone a bit nicer. Enjoy it for both of us.

@@ -60,6 +60,7 @@ export const ruleSchema = z.strictObject({
   match: textListSchema.optional(),
   ignore: textListSchema.optional(),
   opener: z.string().optional(),
+  rewrite: z.string().optional(),
   remember: factQuerySchema
     .extend({
       value: z.string(),

@@ -113,3 +113,39 @@ test.each(['yes', 'another one'])(
     );
   },
 );
+
+test('answers a short sentence by its own intent, not by the catch-all follow-up', async () => {
+  const reply = await getLastReply('I am not happy', 'my girlfriend left me');
+
+  expect(reply.intentId).toBe('love.breakup');
+});
+
+test('advises on the problem that the user has told', async () => {
+  const reply = await getLastReply(
+    'my girlfriend left me',
+    'why',
+    'what should I do',
+  );
+
+  expect(reply.intentId).toBe('answers.advice.heartache');
+});
+
+test('asks for the problem when advice is requested without one', async () => {
+  expect((await getLastReply('hello', 'what should I do')).intentId).toBe(
+    'advice.general',
+  );
+});
+
+test('does not take the "you" of an insult for "and you?"', async () => {
+  const expectedReply = await getLastReply('Zip it');
+
+  expect((await getLastReply('Zip it, you')).text).toBe(expectedReply.text);
+});
+
+test('does not answer "thanks for asking" as thanks', async () => {
+  const expectedReply = await getLastReply('I failed my test');
+
+  expect((await getLastReply('Thanks for asking. I failed my test')).text).toBe(
+    expectedReply.text,
+  );
+});

@@ -113,3 +113,9 @@ test('keeps only the 30 newest facts', async () => {
     Array.from({ length: 30 }, (_, index) => `route ${index + 5}`),
   );
 });
+
+test('remembers a name that is given in passing', async () => {
+  const reply = await getLastReply('my name is Tunde btw', 'what is my name');
+
+  expect(reply.text).toContain('Tunde');
+});

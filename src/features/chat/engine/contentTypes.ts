@@ -62,6 +62,8 @@ export interface RuleData {
   ignore?: ExpressionData[];
   /** The reply set that introduces the reply to a wildcard rule. */
   opener?: string;
+  /** The plainer wording of a clause, with the rule's captures as `{1}`. */
+  rewrite?: string;
   remember?: FactTemplate;
   recall?: FactQuery;
   /** The type of the facts to delete. */
@@ -89,7 +91,9 @@ export const RULE_GROUP_NAMES = [
   'listening',
   'memory',
   'repetition',
+  'rewrites',
   'symbols',
+  'topicAnswers',
   'wildcards',
 ] as const;
 

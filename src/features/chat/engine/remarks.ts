@@ -15,6 +15,10 @@ const PERSISTENT_REPEAT_COUNT = 2;
 /** Returns a greeting or thanks, and answers a closing "and you?". */
 function addAsideReplies(response: TurnResponse, turn: Turn): TurnResponse {
   const { asideIds, body } = turn.message;
+  // The "you" of "shut up, you" asks nothing.
+  if (response.replySetId.startsWith('rudeness.')) {
+    return response;
+  }
   if (
     asideIds.includes('asides.andYou') &&
     !isQuestionOrRequest(body, turn.content)

@@ -1,9 +1,9 @@
 import { isQuestionOrRequest } from '../message';
 import { createCaptureValues } from '../text/echo';
-import type { TemplateValues } from '../text/templates';
+import { fillTemplate, type TemplateValues } from '../text/templates';
 import type { Turn } from '../turn';
 import { resolveIntent } from './resolveIntent';
-import { matchRule } from './rules';
+import { matchFirstRule, matchRule } from './rules';
 
 const CONJUNCTION = /^(and|but|so|or) /;
 /** Precedes a phrase that adds detail: "I have a cold / and can't go out". */
@@ -12,6 +12,7 @@ const MODIFIER_START =
 const MIN_HEAD_WORD_COUNT = 3;
 const MAX_HEAD_COUNT = 3;
 const MIN_HEAD_SCORE = 0.9;
+const MAX_REWRITE_COUNT = 2;
 
 export interface ClauseMatch {
   intentId: string;
@@ -57,15 +58,32 @@ function matchHead(text: string, { content }: Turn): ClauseMatch | undefined {
     .pop();
 }
 
-/** Tries the surest kind of match first. */
+function rewriteClause(text: string, { content }: Turn): string | undefined {
+  const match = matchFirstRule(content.rules.rewrites, text);
+  return (
+    match?.rule.rewrite &&
+    fillTemplate(match.rule.rewrite, { 1: match.captures[0] })
+  );
+}
+
+/** Tries the surest kind of match first, and a plainer wording last. */
 export function matchClause(
   clause: string,
   turn: Turn,
+  rewriteCount = 0,
 ): ClauseMatch | undefined {
   const match = resolveIntent(clause, turn.content);
   if (match?.isParaphrase) {
     return match;
   }
   const text = clause.replace(CONJUNCTION, '');
-  return matchWildcards(text, turn) ?? match ?? matchHead(text, turn);
+  const looseMatch =
+    matchWildcards(text, turn) ?? match ?? matchHead(text, turn);
+  if (looseMatch || rewriteCount === MAX_REWRITE_COUNT) {
+    return looseMatch;
+  }
+  const plainerText = rewriteClause(text, turn);
+  return plainerText
+    ? matchClause(plainerText, turn, rewriteCount + 1)
+    : undefined;
 }

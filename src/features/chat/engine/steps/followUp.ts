@@ -2,10 +2,13 @@ import type { Reply } from '../contentTypes';
 import { findLastReply, findListeningId, type LastReply } from '../lastReply';
 import { matchChoice } from '../matching/matchChoice';
 import { matchClause } from '../matching/matchClause';
+import { resolveIntent } from '../matching/resolveIntent';
+import { matchFirstRule } from '../matching/rules';
 import { isQuestionOrRequest } from '../message';
 import { createResponse } from '../replySelection';
 import type { Turn, TurnResponse } from '../turn';
 import { findEchoAnswer, findShortAnswerId, getAnswerType } from './answerType';
+import { createFallback } from './fallback';
 
 /** Allows for a laugh or a comment between a joke and "another one". */
 const MAX_REPEATABLE_AGE_IN_TURNS = 3;
@@ -14,6 +17,11 @@ const KEYBOARD_MASH = /[^aeiouy\d ]{6}|asdf|qwer/;
 /** Topics that even a single word switches to, such as "bye" or "joke". */
 const INTERRUPTING_INTENT =
   /^(greetings|farewells|courtesy|reactions|conversation|capabilities|rudeness|jokes|riddles)\./;
+/** Topics that one word states in full, such as "exhausted" or "fever". */
+const CONDITION_INTENT = /^(feelings|health|sleep|boredom)\./;
+/** Topics whose follow-ups expect a cheerful answer. */
+const LIGHT_INTENT =
+  /^(preferences|hobbies|music|films|books|identity|compliments)\.|^\w+\.(love|partner)$/;
 /** Statements that are more often an answer than a change of subject. */
 const ANSWERING_INTENT =
   /^wildcards\.(like|love|activity|wantTo|pastime|studying|ambition)/;
@@ -31,6 +39,17 @@ function isNewTopic(turn: Turn, { replySet, followUp }: LastReply): boolean {
       ? INTERRUPTING_INTENT.test(intentId)
       : !ANSWERING_INTENT.test(intentId);
   });
+}
+
+/** Returns whether a light topic's catch-all reply would brush off a misfortune. */
+function isUnexpectedBadNews(turn: Turn, { replySet }: LastReply): boolean {
+  const { message, content } = turn;
+  return (
+    LIGHT_INTENT.test(replySet.id) &&
+    !findEchoAnswer(turn) &&
+    matchFirstRule(content.rules.fallbacks, message.body)?.rule.id ===
+      'fallbacks.badNews'
+  );
 }
 
 function selectBranch(turn: Turn, lastReply: LastReply): Reply[] | undefined {
@@ -59,7 +78,41 @@ function selectBranch(turn: Turn, lastReply: LastReply): Reply[] | undefined {
   ) {
     return undefined;
   }
-  return choice?.replies ?? typedReplies ?? followUp.other;
+  const otherReplies = isUnexpectedBadNews(turn, lastReply)
+    ? undefined
+    : followUp.other;
+  return choice?.replies ?? typedReplies ?? otherReplies;
+}
+
+/** Answers "what should I do?" or "not sure" in terms of the current topic. */
+function respondWithinTopic(
+  turn: Turn,
+  lastReply: LastReply,
+): TurnResponse | undefined {
+  const answerId = findShortAnswerId(turn);
+  const listeningId = findListeningId(lastReply, turn);
+  const isThanks = /\bthank/.test(turn.message.body);
+  return answerId &&
+    listeningId &&
+    !isThanks &&
+    turn.state.aftercareTurnCount === 0
+    ? createResponse(turn, 'intent', listeningId.replace('listening', answerId))
+    : undefined;
+}
+
+/** Returns whether a one-word answer has only a loose match to another topic. */
+function isStrayAnswer(turn: Turn, { text }: LastReply): boolean {
+  const { body } = turn.message;
+  if (!text.endsWith('?') || body.includes(' ')) {
+    return false;
+  }
+  const match = resolveIntent(body, turn.content);
+  return (
+    match !== undefined &&
+    match.score < 1 &&
+    !INTERRUPTING_INTENT.test(match.intentId) &&
+    !CONDITION_INTENT.test(match.intentId)
+  );
 }
 
 /** Answers "yes", "no" or "ok" where the content has no follow-up for it. */
@@ -115,5 +168,9 @@ export function respondToFollowUp(turn: Turn): TurnResponse | undefined {
       values: { answer: findEchoAnswer(turn) },
     });
   }
-  return respondToUnscriptedAnswer(turn, lastReply);
+  return (
+    respondWithinTopic(turn, lastReply) ??
+    respondToUnscriptedAnswer(turn, lastReply) ??
+    (isStrayAnswer(turn, lastReply) ? createFallback(turn) : undefined)
+  );
 }
