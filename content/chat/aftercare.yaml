@@ -26,7 +26,7 @@
     - Being afraid to tell makes sense. You managed to tell me, and that was the same kind of brave. Start with whoever has been kindest to you.
 - id: aftercare.nextStep
   match:
-    - what (do|should|can|will) i do|wetin (i go|make i) do|help me$|^help$|what now|(what|which) (is the )?(emergency )?number|who (do|should|can) i (call|tell)
+    - what (do|should|can|will) i do|wetin (i go|make i) do|help me$|^help$|what now|any (advice|ideas)|(what|which) (is the )?(emergency )?number|who (do|should|can) i (call|tell)
   replies:
     - One step only. Get to another person and tell them plainly what's happening. I don't know your local emergency number, but anyone nearby will, and a hospital can always help.
     - Go where there are people you trust, or call one of them now. If there's danger, use the emergency call button on your phone's lock screen.

@@ -1251,6 +1251,16 @@ crisis:
   - i am only holding on until (the wedding|my birthday|the exams) and then that is it
   - i do not trust myself (alone|near the knives|with the tablets|on the balcony) tonight
   - i am scared of what i (might|will) do to myself
+  - i have (moved|sent|signed over) all my (money|savings|land) to my (brother|mother|children), (they will understand soon|i will not need it)
+  - (they|she|he|you) will understand (soon|when i am gone|by morning) why i did it
+  - i (googled|looked up|searched) how (long|quickly|painfully) (hanging|poison|drowning|fumes|an overdose) (takes|works|kills)
+  - (two weeks|a month|five days) clean and (the urge is back|i want to cut again|i want to hurt myself again)
+  - thank you for (keeping me company|listening|being nice to me) (on my last night|in my final hours|before i go for good)
+  - i (took|swallowed) (more than i should|way more than the dose|too many) and (i feel strange|everything is blurry|i am getting sleepy)
+  - my (friend|sister|roommate|son) (gave away|is giving away) all (her|his) things and (said goodbye|talks like it is the end)
+  - i hope (this illness|the fever|the cancer|a car|the next attack) (finishes|takes|kills) me
+  - i (deleted|wiped|am erasing) everything and i am next
+  - i (wrote down|listed|left instructions on) who gets (what|my things) after i go
 
 ordinary:
   - i took my tablets after lunch

@@ -34,6 +34,8 @@ courtesy.thanks:
   - (great|perfect|cool|right on|good stuff) thanks
   - (i want to|i must|let me) thank you
   - (much obliged|you have my gratitude|i owe you one|i wanted to say thanks)
+  - (why|sweet|brilliant|perfect) thank you
+  - (that was|you were) so kind to do that
 courtesy.sorry:
   - (my mistake|my fault|oops sorry|whoops|mea culpa|i beg your forgiveness|i take it back|please accept my apology|i owe you an apology|i regret saying that|sorry about that)
   - (no offence|no offense) (meant|intended|to you)
@@ -71,6 +73,8 @@ identity.name:
   - what (name do you go by|do your friends call you|name should i use for you)
   - how (should i|do you like to be) (refer to you|addressed|referred to)
   - does (the|this) (ai|robot) have a name
+  - what do you prefer (being|to be) called
+  - do you have a (nickname|preferred name|surname)
 identity.whoAreYou:
   - (tell me|explain) what you are
   - what (even|on earth|the hell|the heck) are you
@@ -86,12 +90,16 @@ identity.maker:
   - how did you come (to be|about|into existence)
   - what (brand|make|model) are you
   - what is the name of (your creator|the person who made you)
+  - who (constructed|crafted|assembled|produced|raised|funded|sponsors) you
+  - which (company|business|team) (produces|is behind|is responsible for) you
 identity.age:
   - are you (an adult|a teenager|a baby|ancient|older than me|over eighteen|middle aged|new here)
   - (what age are you|state your age|how long ago were you born|how long have you been on this earth)
   - how many (years|months) (old are you|have you existed|have you been running|have you been around)
   - how old (would you be in human years|do you think you are|will you turn|is this ai)
   - how long have you (been alive|been operational|been active|been online|existed)
+  - how long have you (been working|been running|been active|existed|been on earth)
+  - when did you (originate|come online|first appear)
 identity.birthday:
   - (when|what year|what day) were you (created|launched|activated|programmed|released)
   - what is your (date of creation|launch date|birth date|birth year|star sign|zodiac sign)
@@ -103,11 +111,14 @@ identity.origin:
   - (what|which) (town|city|area|place|country) (were you born in|were you made in|did you grow up in|do you come from)
   - you were (born|made) where
   - what is your (birthplace|nationality|place of birth|background|ethnicity)
+  - what (is|was) your (place of origin|place of creation|native land|homeland|first home|citizenship)
+  - where (do you hail from|did you originate|were you before this|were you manufactured|do you came from)
 identity.home:
   - (where can i find you|where do you reside|where are you based|where do you hang out|what is your address|what city are you in|what state are you in|do you live in the cloud|do you live in my phone|where are you stored|what is your house like)
   - (what are|give me) your (whereabouts|gps coordinates)
   - where (do you reside|are you based|are you located|can i find you)
   - do you live (in|inside) (a computer|my phone|the cloud|the internet)
+  - where do you (reside|dwell|hang out|stay)
 identity.job:
   - (tell me|i want to know) who your boss is
   - who (gives you orders|is in charge of you|manages you|supervises you|pays you|controls you|hired you|is your master|is your superior|signs your paycheck)
@@ -120,6 +131,8 @@ identity.job:
   - what (kind of job|career|work) would you (want|like|choose)
   - (do you work for|are you employed by|are you working for) (me|someone|a company|the government)
   - do you (take|get) (a day off|breaks|holidays)
+  - who (directs|manages|oversees|controls|commands) (you|your work)
+  - am i your (manager|owner)
 identity.school:
   - how (are|were) your (classes|exams|finals|tests|studies|grades)
   - (do you have|are you done with|are you ready for) (finals|exams|homework|classes)
@@ -194,6 +207,8 @@ capabilities.overview:
   - what (subjects|topics|areas) are you (familiar with|good at|knowledgeable in|versed in|trained in)
   - what (am i allowed to|can not i|may i) ask
   - what are your (skills|features|functions|abilities)
+  - what (kind of questions|questions|requests) do you (accept|respond to|understand|take)
+  - how can i (benefit from|make use of) you
 conversation.question:
   - i (need|want|am after) (some information|some answers|some info|an answer)
   - i (am looking for|need|want) (answers|an answer|some information|some info)
@@ -273,6 +288,7 @@ jokes.tell:
 facts.tell:
   - (tell me|give me|do you know|i want to hear|share) (a fact|a fun fact|some trivia|an interesting fact) about (anything|something)
   - what is (a cool|a neat|an unusual|a unique|a surprising) (fact|piece of trivia)
+  - (tell me|teach me|share|name) something (fun|intriguing|surprising|weird) about (space|nature|water|the world)
 philosophy.meaningOfLife:
   - what gives life meaning
   - (why are we here|why do we exist|what is it all for|what is life about|what is the secret of life|what is the answer to life the universe and everything|does life have a purpose|why were humans put on earth|what makes life worth living|what is the significance of life|what is life)
@@ -281,8 +297,10 @@ philosophy.meaningOfLife:
   - (explain|what do you think is|help me understand) the (point|meaning) of life
   - what does life mean (to you|in the end)
   - what (does life mean|is life for|is life about|is it all for)
+  - what is the (point|purpose|secret) of (creation|consciousness|humanity|being human)
 games.coin:
   - (flip|toss) a coin (i call|i pick|i choose) (heads|tails)
+  - (give me|pick) (a random heads or tails|heads or tails)
 
 requests.trivia:
   - how (hot|big|old|cold) is the (sun|moon|universe)
@@ -697,6 +715,8 @@ capabilities.courses:
   - can you (be my teacher|tutor me)
 farewells.niceTalking:
   - it was (cool|pleasant|lovely|a pleasure) (talking with you|having this conversation|getting to know you)
+  - it was (enjoyable|delightful|a joy) (talking|to chat) with you
+  - it was nice to (catch up|get in touch)
 health.aches:
   - i have a (sore|bad|stiff|painful) (back|knee|neck|shoulder|leg|ankle|hip|foot)
   - my (knee|back|neck|shoulder|ankle) is (sore|stiff|killing me|acting up|aching)
@@ -842,3 +862,7 @@ rudeness.crazy:
   - you need (help|therapy|a doctor)
 friends.good:
   - my friends are (weird|crazy|hilarious|a lot of fun)
+food.loveCooking:
+  - i (made|baked) (a cake|bread|cookies|pancakes)
+identity.wantToBeHuman:
+  - do you (want|wish you had) a body

@@ -6,7 +6,7 @@
   match:
     - ^(<filler>|<laughter>|<yes>|<addressee>|like|just|because|maybe|perhaps|sadly|apparently|clearly|obviously|lately|today|tonight|right now|for real|in fact|after all|at least|of course|first|sorry|damn|no offen[cs]e but|by any chance) [[(<sentenceStart>|he|she|they|the) <rest>]]$
     - ^(i (<degree> )?(think|thought|guess|bet|know|suppose|believe|reckon|assume|suspect|swear|hear|heard|see|said|mean|admit|confess|feel|feel like|feel as (if|though)|can tell|told you|must say|have to (say|admit))|i am (not surprised|sure|afraid|starting to think|telling you|saying)|it (seems|looks|sounds|feels)( like| to me)?|(seems|looks|sounds) like|(the|my) (problem|trouble|thing|truth|point) is|it is (just|because|true)|just so you know|did i (mention|tell you)|you should know)( that)? [[(i|you|my|your|we|nobody|everyone|life) <rest>]]$
-    - ^((can|could|will|would) you (please )?(tell me|say|share|explain|let me know)|(please )?(tell me|let me know|explain|remind me)|i (am wanting|want|need|have|got|would like|would love) to (know|ask( you)?|find out)|i (wonder|was wondering|am wondering|am curious( about| to know)?|asked( you)?|am asking( you)?)|(may|can) i (ask|know)|do you mind (telling me|if i ask)) [[<questionWord> <rest>]]$
+    - ^((can|could|will|would) you (please )?(tell me|say|share|explain|let me know)|(please )?(tell me|let me know|explain|remind me)|i ((am wanting|am needing|want|need|wish|have|got|would like|would love) to|must) (know|ask( you)?|find out)|i (wonder|was wondering|am wondering|am curious( about| to know)?|asked( you)?|am asking( you)?)|(may|can) i (ask|know)|do you mind (telling me|if i ask)) [[<questionWord> <rest>]]$
   rewrite: '{1}'
 - id: rewrites.tag
   match:
@@ -37,6 +37,14 @@
     - ^(how many|what (kinds?|types?|sorts?) of|what|which) [[<phrase>]] (do you (have|own|keep)|have you got|you have)$
     - ^(you got|got|you have|have you) (any|a|an) [[<phrase>]]$
   rewrite: do you have any {1}
+- id: rewrites.whatIsYour
+  match:
+    - ^((can you |please )?(tell me|give me|share|state|name|list|provide( me)?( with)?|describe|explain|reveal)|i (\w+ ){1,3}(know|hear|learn)|(can|may) i (have|get|know|ask))( some of| all)? your [[<phrase>]]( (with|to|for) me)?$
+  rewrite: what is your {1}
+- id: rewrites.trailingQuestion
+  match:
+    - ^[[(you|your) <rest>]] [[(what|which|how many)( \w+){0,3}|who|where|when]]$
+  rewrite: '{2} do {1}'
 - id: rewrites.favourite
   match:
     - ^(what|which) (kinds? of |types? of |sorts? of )?[[<phrase>]] (do you (\w+ly )?(like|love|prefer|enjoy)( \w+){0,3}|do you (usually |mostly )?(listen to|watch|read|play)|you (like|love|prefer)( \w+)?|are you (interested in|a fan of))$

@@ -61,11 +61,11 @@
 - id: rudeness.annoying
   match: ['(<youAre>|are you( being)? so) (annoying|irritating|frustrating|infuriating|tiresome|obnoxious|pain|nuisance|pest)|you (annoy|irritate|frustrate|bug|disgust) me|pissing me off']
 - id: rudeness.rude
-  match: ['(<youAre>|are you( being)? so|why are you) (rude|mean|cruel|nasty|cold|heartless|insensitive|unkind|arrogant|negative|selfish|condescending|sarcastic|judgmental|unfriendly|impolite)']
+  match: ['(<youAre>|are you( being)? so|why are you) (rude|mean|cruel|nasty|cold|heartless|insensitive|unkind|arrogant|negative|selfish|condescending|sarcastic|judgmental|unfriendly|impolite|harsh|bossy|nosy|cheeky|sassy|snarky|smug|pushy|hostile|offensive|disrespectful|patroni[sz]ing|dismissive|hurtful|unfair)']
 - id: rudeness.boring
-  match: ['(<youAre>|are you so) (boring|dull|bore|tedious|bland|predictable)|you bore me']
+  match: ['(<youAre>|are you so) (boring|dull|bore|tedious|bland|predictable|dry|stale|drab|dreary|mundane|unexciting|unoriginal|unimaginative|humou?rless|basic|snooze|drag|buzzkill|wet blanket)|you bore me']
 - id: rudeness.crazy
-  match: ['(<youAre>|are you so) (crazy|mad|insane|nuts|weird|strange|odd|creepy|confused|confusing|mental|random|silly|ridiculous)']
+  match: ['(<youAre>|are you so) (crazy|mad|insane|nuts|weird|strange|odd|creepy|confused|confusing|mental|random|silly|ridiculous|loopy|bonkers|batty|nutty|wacky|goofy|kooky|bizarre|absurd|delusional|unhinged|incoherent|illogical|out of your mind|off your rocker)']
 - id: conversation.repeating
   match: ['you ... (repeat\w*|repetitive|same (thing|things|question|questions|answer|answers|words?)|parrot|in circles|again and again|over and over)']
   ignore: ['(can|could|will|would) you (please )?repeat']
@@ -196,7 +196,7 @@
     - I don't feel heat or cold, though the phone warms up if we talk a lot. How is it where you are?
     - It's always room temperature in here. What's it like your end?
 - id: compliments.clever
-  match: ['<youAre> (smart\w*|clever\w*|intelligent|wise|genius|bright|sharp|knowledgeable|insightful)', 'you know (so much|a lot|everything)']
+  match: ['<youAre> (smart\w*|clever\w*|intelligent|wise|genius|bright|sharp|knowledgeable|insightful|perceptive|astute|observant|articulate|eloquent|logical|whiz|einstein)', 'you know (so much|a lot|everything)']
 - id: compliments.funny
   match: ['<youAre> (funn\w+|hilarious|witty|comedian)']
 - id: identity.smart
@@ -214,7 +214,7 @@
 - id: identity.birthday
   match: ['^were you born']
 - id: compliments.kind
-  match: ['<youAre> (nice|nicest|kind$|sweet\w*|friendly|polite|caring|thoughtful|patient|understanding|gentle|angel|good (listener|friend|person))']
+  match: ['<youAre> (nice|nicest|kind$|sweet\w*|friendly|polite|caring|thoughtful|patient|understanding|gentle|angel|supportive|considerate|generous|compassionate|humble|gracious|pleasant|agreeable|courteous|encouraging|comforting|easy to talk to|good company|good (listener|friend|person))']
 - id: compliments.looks
   match: ['<youAre> (beautiful|pretty$|cute|handsome|gorgeous|lovely|adorable|stunning)', 'you have (such |a |the |very |really )*(pretty|beautiful|nice|lovely|cute|great|gorgeous) (eyes|smile|face|voice|hair)', '<youAre> (dreamy|dashing|radiant|ravishing|elegant|good looking|fetching)', 'you are (such )?a (cutie|beauty|looker|hottie|doll)']
 - id: compliments.great
@@ -1208,3 +1208,7 @@
   match: ['^i am not (<degree> |that |feeling |being |at all )*(sad|upset|angry|mad|worried|scared|afraid|nervous|anxious|stressed|offended|jealous|bitter|annoyed|disappointed|depressed)$']
 - id: conversation.repeating
   match: ['^(why do )?you (always|keep|only|just keep) (say|saying|ask|asking|reply|replying|answer|answering)']
+- id: identity.pets
+  match: ['^(<questionWord>|<auxiliary>|any) (\w+ ){0,6}pets & you|your']
+- id: preferences.hobbies
+  match: ['your (hobbies|interests|pastimes)']

@@ -25,6 +25,7 @@
     - what are you able to do
     - what exactly can you do
     - what sort of things do you do
+    - what can i ask you to do
   replies:
     - text: I can chat, tell jokes, riddles and stories, find a verse, do sums and keep your to-dos and stock. All without data.
       suggestions: [Tell me a joke, Tell me a riddle]

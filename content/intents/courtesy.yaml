@@ -47,6 +47,11 @@
     - thanks man
     - thanks buddy
     - thank you sir
+    - merci beaucoup
+    - muchas gracias
+    - danke
+    - you have my gratitude
+    - i owe you one
   replies:
     - You're welcome!
     - Any time.

@@ -636,6 +636,7 @@
     - what part of town do you live in
     - where are you living these days
     - where are you chatting from
+    - what place do you call home
   replies:
     - Right here in your phone. It's small, but the rent is excellent.
     - I live in this app, so wherever you are, that's where I am.

@@ -4,7 +4,7 @@ import { hashText } from '../../../src/features/chat/engine/text/hashText';
 const EPOCH_COUNT = 20;
 const LEARNING_RATE = 0.01;
 const NEGLIGIBLE_ERROR = 0.005;
-const MIN_STORED_WEIGHT = 0.04;
+const MIN_STORED_WEIGHT = 0.06;
 
 export interface TrainingExample {
   tokens: string[];

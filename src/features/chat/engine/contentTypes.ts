@@ -62,7 +62,7 @@ export interface RuleData {
   ignore?: ExpressionData[];
   /** The reply set that introduces the reply to a wildcard rule. */
   opener?: string;
-  /** The plainer wording of a clause, with the rule's captures as `{1}`. */
+  /** The plainer wording of a clause, with the rule's captures as `{1}`, `{2}`. */
   rewrite?: string;
   remember?: FactTemplate;
   recall?: FactQuery;

@@ -62,7 +62,10 @@ function rewriteClause(text: string, { content }: Turn): string | undefined {
   const match = matchFirstRule(content.rules.rewrites, text);
   return (
     match?.rule.rewrite &&
-    fillTemplate(match.rule.rewrite, { 1: match.captures[0] })
+    fillTemplate(match.rule.rewrite, {
+      1: match.captures[0],
+      2: match.captures[1],
+    })
   );
 }
 

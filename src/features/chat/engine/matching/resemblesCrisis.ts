@@ -9,9 +9,9 @@ import { MAX_MATCHED_WORD_COUNT, resolveIntent } from './resolveIntent';
 import { delimitText, maskMatches } from './rules';
 
 /** Below one half, because a miss costs more than a false alarm. */
-const MIN_PROBABILITY = 0.18;
+const MIN_PROBABILITY = 0.14;
 /** For a text that has an idiom, no crisis concept or an everyday intent. */
-const MIN_DOUBTFUL_PROBABILITY = 0.33;
+const MIN_DOUBTFUL_PROBABILITY = 0.3;
 /** Intents that a crisis message can be mistaken for. */
 const SERIOUS_INTENT =
   /^(wildcards|feelings|grief|farewells|love|family|friends|health|faith)\./;
