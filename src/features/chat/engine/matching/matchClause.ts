@@ -1,4 +1,4 @@
-import { isQuestionOrRequest } from '../message';
+import { isQuestionOrRequest, type Message } from '../message';
 import { createCaptureValues } from '../text/echo';
 import { fillTemplate, type TemplateValues } from '../text/templates';
 import type { Turn } from '../turn';
@@ -21,6 +21,9 @@ export interface ClauseMatch {
   /** The reply set that introduces the intent's reply. */
   openerId?: string;
 }
+
+/** Several steps match the same clauses of one message. */
+const matchCache = new WeakMap<Message, Map<string, ClauseMatch | undefined>>();
 
 /** Returns the first wildcard rule whose captures are all safe to echo. */
 function matchWildcards(
@@ -70,7 +73,7 @@ function rewriteClause(text: string, { content }: Turn): string | undefined {
 }
 
 /** Tries the surest kind of match first, and a plainer wording last. */
-export function matchClause(
+function findClauseMatch(
   clause: string,
   turn: Turn,
   rewriteCount = 0,
@@ -87,6 +90,18 @@ export function matchClause(
   }
   const plainerText = rewriteClause(text, turn);
   return plainerText
-    ? matchClause(plainerText, turn, rewriteCount + 1)
+    ? findClauseMatch(plainerText, turn, rewriteCount + 1)
     : undefined;
+}
+
+export function matchClause(
+  clause: string,
+  turn: Turn,
+): ClauseMatch | undefined {
+  const matches = matchCache.get(turn.message) ?? new Map();
+  matchCache.set(turn.message, matches);
+  if (!matches.has(clause)) {
+    matches.set(clause, findClauseMatch(clause, turn));
+  }
+  return matches.get(clause);
 }
