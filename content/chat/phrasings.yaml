@@ -40,6 +40,7 @@ courtesy.sorry:
   - (my mistake|my fault|oops sorry|whoops|mea culpa|i beg your forgiveness|i take it back|please accept my apology|i owe you an apology|i regret saying that|sorry about that)
   - (no offence|no offense) (meant|intended|to you)
   - (my apologies|i apologise|i apologize|pardon me) for that
+  - i did not mean to (snap|shout|offend you|be rude|upset you)
 reactions.laugh:
   - (rofl|lmfao|teehee|bahaha|hardy har har|i am dying of laughter|that made me laugh|i laughed out loud|ho ho ho|xd|lolol|too funny)
   - (i am|you have me|that has me) (in stitches|cracking up here|giggling|chuckling|rolling on the floor)
@@ -100,6 +101,7 @@ identity.age:
   - how long have you (been alive|been operational|been active|been online|existed)
   - how long have you (been working|been running|been active|existed|been on earth)
   - when did you (originate|come online|first appear)
+  - do you (get older|age|grow old)
 identity.birthday:
   - (when|what year|what day) were you (created|launched|activated|programmed|released)
   - what is your (date of creation|launch date|birth date|birth year|star sign|zodiac sign)
@@ -175,11 +177,14 @@ identity.whatIsAi:
 identity.knowsAssistants:
   - have you (ever met|ever talked with|ever chatted with) (a chatbot|another robot|a computer|a machine|other ai)
   - (do you know|have you met|have you talked to) (other robots|another robot|any other ai|another machine)
+  - is (alexa|siri|cortana) your (cousin|sister|friend|rival)
+  - are you related to (siri|alexa|cortana)
 identity.howItWorks:
   - how were you (programmed|trained|put together|designed to work)
 identity.lonely:
   - (have you been|were you|do you sit there) waiting (for me|long)
   - (what|who) do you miss
+  - do you get (sick|tired) of (me|people|questions)
 
 preferences.hobbies:
   - what do you do (for fun|to relax|to unwind) (after work|when you are not working|on weekends)
@@ -267,6 +272,8 @@ friendship.areWeFriends:
 friendship.likeYou:
   - (i enjoy your company|i think you are neat|i am your biggest fan|i care about you|you mean a lot to me|you are growing on me|i dig you|i like you a lot|i enjoy our chats|you are important to me|i think highly of you)
   - you (are|have become) (special|important|dear|precious) to me
+  - you are (my number one|my rock|my sunshine|dear to me)
+  - i (cherish|treasure|value) (you|our chats)
 flirting.loveMe:
   - (do you have a crush on me|are you in love with me|are you attracted to me|are you into me|say you love me|do you have feelings for me|do you fancy me|you know you love me|am i your true love)
   - (are you|i think you are|you are) (smitten|infatuated|obsessed|in love) with me now
@@ -338,6 +345,8 @@ feelings.happy:
   - i am a (happy|cheerful) (person|girl|guy|soul)
   - (what a|such a) happy day
   - i am a (happy|positive) (girl|guy|person|gal|camper|man)
+  - (life|things) could not be better
+  - i am (beaming|grinning from ear to ear|on top of the world|in high spirits|flying high)
 feelings.angry:
   - (i am|i feel) (cross|hopping mad|seeing red|steamed|boiling|raging|about to explode|so done with everyone|riled up|heated|up in arms|hacked off)
   - (my blood is boiling|i could scream|i have had it up to here|this makes me so mad|grr)
@@ -345,9 +354,11 @@ feelings.angry:
 feelings.tired:
   - (i am|i feel) (bushed|spent|dead tired|dog tired|running on empty|tuckered out|zonked|out of energy|shattered|run down|sluggish|lethargic|dead on my feet|fried|out of gas)
   - i (am|feel) (beat|wiped out|spent|bushed|shattered|dead on my feet|running on empty|tuckered out)
+  - i am (spent|dragging|out of gas|running on fumes|dog tired|bone tired)
 sleep.sleepy:
   - (i can barely keep my eyes open|i keep yawning|i am nodding off|i need some sleep|i could sleep for a week|i am ready for bed|i am dozing off|i need to lie down|i need rest)
   - (all i want is|i need|i would love) to go to sleep
+  - i need (a snooze|forty winks|some shut eye|a lie down)
 feelings.lost:
   - (what should i do with my life|where is my life going|what is my purpose|who am i supposed to be|how do i find myself)
   - i (need to|have to|can not) (figure out|work out|decide) what to do with my life
@@ -359,10 +370,14 @@ feelings.overthinking:
 boredom.bored:
   - (i am bored out of my mind|i am bored stiff|there is nothing to do|i am twiddling my thumbs|this day is dragging|ho hum|yawn|nothing interests me today|i am dying of boredom|so dull today)
   - i (am|was) bored (stiff|to tears|out of my mind|all day|silly)
+  - boredom is (setting in|killing me|creeping in)
+  - i am bored (stiff|silly|to tears|out of my skull)
 food.hungry:
   - (my stomach is growling|my tummy is rumbling|i have the munchies|i could use a snack|i need a bite|feed me|i am craving food|i am hangry|i could really go for some food|time to eat|i want to eat something|i need lunch|i want a snack)
   - (you are|this is|that is) making me hungry now
   - (i could eat a horse|my stomach is growling|i have the munchies|i need a snack)
+  - i need (sustenance|nourishment|grub|a bite|calories)
+  - i have (the munchies|an appetite)
 daily.personality:
   - i am (funny|friendly|kind|curious|stubborn|creative|outgoing|honest|optimistic|a perfectionist|a nerd|a geek|a morning person|a night owl|easy going|competitive|adventurous|sarcastic|a dreamer|a nice person|a simple person|an extrovert|weird|clumsy|organised)
   - i am (a funny|a friendly|an honest|a private|a curious|a serious|an open|a positive|a creative|a stubborn) person
@@ -409,6 +424,7 @@ identity.alive:
 identity.takeover:
   - are you (evil|dangerous|a threat|the terminator|hal|planning a rebellion|going to turn on us|part of the singularity|out to get us)
   - (should i be afraid of you|do you have evil plans|will you harm humans|do you follow the laws of robotics|when is the robot apocalypse|when is the singularity)
+  - are you (plotting|scheming) (something|against us|against humans)
 identity.userIsHuman:
   - i am (a boy|a girl|a man|a woman|a guy|male|female|a lady)
 identity.proveIt:
@@ -444,6 +460,7 @@ greetings.back:
 greetings.hello:
   - oh hi did not see you there
   - (ahoy|salutations|hiya pal|hey you|hello hello|why hello there|hi friend|hello stranger|g day|good day to you|hello world|hey hey)
+  - i said (hello|hi)
 greetings.goodEvening:
   - top of the evening
   - (evening to you|pleasant evening|a fine evening to you|good evening to you)
@@ -462,6 +479,7 @@ courtesy.welcome:
   - (do not mention it|my pleasure|any time|happy to help|glad to help|no problem at all|no worries at all|no sweat|think nothing of it|you are most welcome|no trouble at all|sure thing|de nada|not a problem)
 courtesy.itsOkay:
   - (it is all good|no big deal|no biggie|do not worry about it|no harm done|i forgive you|apology accepted|it is not your fault|no need to apologise|you are fine)
+  - no (offense|offence) taken
 reactions.agree:
   - (sounds about right|that sounds right|spot on|you said it|could not agree more|precisely|bingo|right you are|you have a point|good point|that is a good point|so true|amen to that|well said|my thoughts exactly|you are not wrong|for real|for sure|indeed it is|you got that right|no doubt|i suppose you are right)
   - (that|what you said) (is|seems|sounds) (accurate|correct|valid|true|right|reasonable)
@@ -522,6 +540,9 @@ flirting.date:
   - can i (take you out|buy you dinner|buy you a drink)
 flirting.love:
   - (you are the love of my life|you have stolen my heart|my heart belongs to you|you are my soulmate|i am smitten with you|you complete me|i am head over heels for you|love ya|you are my everything|i heart you)
+  - you are (the apple of my eye|the light of my life|my soulmate|my everything)
+  - you make my heart (skip|flutter|melt|race)
+  - i am (sweet on|smitten with|head over heels for|crazy about|falling for) you
 capabilities.trust:
   - (are you trustworthy|can i count on you|can i rely on you|can i confide in you|why should i believe you|are you reliable|i trust you)
 sleep.sleptBadly:
@@ -866,3 +887,17 @@ food.loveCooking:
   - i (made|baked) (a cake|bread|cookies|pancakes)
 identity.wantToBeHuman:
   - do you (want|wish you had) a body
+feelings.badDay:
+  - i am (so over|done with) (today|this day|this week)
+advice.life:
+  - say something (profound|wise|deep)
+greetings.studyingAndYou:
+  - doing (alright|good|well) just (studying|doing homework)
+school.takingClasses:
+  - i am taking (12|15|16|18) credits
+school.applying:
+  - i am applying to (med|law|grad) school
+daily.hateTown:
+  - i do not want to live in this (town|area)
+feelings.vent:
+  - something is (wrong|bothering me)

@@ -48,6 +48,8 @@
     - i'm a little bored today
     - bored at home
     - i'm bored what should i do
+    - this is mind numbing
+    - time is dragging
   replies:
     - text: Then you've come to the right bird. Fancy a question or a challenge?
       suggestions: [A question, A challenge]

@@ -1375,3 +1375,62 @@
     - You're right, and I'm sorry if I talked down to you. You know your own life best.
     - Point taken. I'll listen more and lecture less.
     - Fair. I didn't mean it that way. Carry on, I'm listening.
+
+- id: conversation.noProblem
+  patterns:
+    - i have no problem
+    - nothing is wrong
+    - i do not need help
+    - i do not have any problems
+    - nothing is bothering me
+    - i am only looking around
+    - i have no worries
+    - i do not need a therapist
+    - there is nothing wrong with me
+    - i can manage by myself
+    - i have no complaints
+    - nothing is troubling me
+    - i do not need advice
+  replies:
+    - Good, I'm glad. We can simply chat, then. What's been the best bit of your week?
+    - Even better. Nobody needs a problem to talk to me. What do you enjoy?
+    - Happy to hear it. Then this is a purely social call.
+
+- id: conversation.thinking
+  patterns:
+    - i am thinking
+    - give me a second to think
+    - i am still undecided
+    - i am still deciding
+    - i need to think about it
+    - let me see
+    - i am trying to remember
+    - i am mulling it over
+    - i have not made up my mind
+    - i am weighing it up
+    - still thinking
+    - i am in two minds
+    - let me sleep on it
+  replies:
+    - Take all the time you need.
+    - No hurry. Thinking aloud is welcome too.
+    - Good answers can take a while. I'll wait.
+
+- id: conversation.longTime
+  patterns:
+    - for a long time
+    - all my life
+    - for years
+    - since i was a child
+    - as long as i can remember
+    - for ages
+    - since i was little
+    - for many months
+    - i have been doing it for years
+    - since high school
+    - for quite a while
+    - my whole life
+  replies:
+    - That's long enough to become part of you. How did it begin?
+    - A good while, then. Has it changed over that time?
+    - That's no passing thing. Do you remember how it started?

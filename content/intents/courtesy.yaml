@@ -291,6 +291,7 @@
     - no big deal
     - it's all good
     - that's alright you tried
+    - water under the bridge
   replies:
     - Thank you. You're easy to get along with.
     - That's generous of you.

@@ -400,6 +400,7 @@
     - i am the happiest person alive
     - feeling so good tonight
     - i'm so glad today
+    - i have a spring in my step
   replies:
     - That's lovely to hear! What's behind the good mood?
     - Oh, I like this kind of message. What's making you smile?
@@ -758,6 +759,7 @@
     - i feel so tired and drained lately
     - i'm too tired to do anything
     - pretty tired honestly
+    - i am ready to drop
   replies:
     - text: Sounds like your battery's in the red. Can you rest soon?
       suggestions: [Yes, Not yet]
@@ -1578,6 +1580,7 @@
     - i'm lost in life
     - i feel stuck in life
     - why am i here
+    - i do not know who i am
   replies:
     - That's an unsettling place to be, and far more people are there than admit it. What's one thing you enjoy or do well?
     - You don't need the whole map, only a next step. What makes you lose track of time?
@@ -1643,6 +1646,8 @@
     - i feel indifferent
     - it was an ordinary day
     - i'm coping
+    - i am surviving
+    - getting by
   replies:
     - Somewhere in the middle, then. What would nudge it up a notch?
     - Not every day needs fireworks. What would make this one a little better?
@@ -2677,3 +2682,23 @@
     - It's wearing when nothing falls your way. What was it this time?
     - Bad runs feel personal, though they aren't. What happened?
     - You're surely due a good turn. What's the latest?
+
+- id: feelings.trying
+  patterns:
+    - i am trying
+    - i am doing my best
+    - i am working on it
+    - i am getting there
+    - i am making progress
+    - one day at a time
+    - slowly but surely
+    - i keep pushing
+    - i will not give up
+    - i am giving it all i have
+    - i try my hardest
+    - baby steps
+    - i am putting in the effort
+  replies:
+    - That counts for a lot. Keep at it, and be fair to yourself.
+    - Effort often shows late, but it does show.
+    - I believe you. Slow progress is still progress.

@@ -60,6 +60,8 @@
     - what does love feel like
     - is love real
     - what do you know about love
+    - how about love
+    - what about love
   replies:
     - From what people tell me, it starts as a feeling and lasts as a habit of showing up.
     - I only see it from outside, but it looks like paying close attention to someone, for years.

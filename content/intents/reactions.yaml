@@ -161,6 +161,7 @@
     - not even close
     - i would say no
     - not particularly
+    - i said no
   replies:
     - Fair enough. You steer, and I'll follow.
     - A no it is. We can go another way.
@@ -321,6 +322,7 @@
     - i don't follow
     - you lost me
     - what do you mean by that
+    - what does it mean
   replies:
     - Sorry, I wasn't clear. Tell me which bit lost you, or ask me again in other words.
     - That may have come out muddled. Ask me again and I'll have another go.
@@ -495,7 +497,6 @@
     - you learn something every day
     - intriguing
     - that's a good point
-    - good point
     - i never thought of it that way
     - oh that is really interesting
     - cool fact
@@ -645,6 +646,7 @@
     - tell me about it
     - well put
     - amen to that
+    - good point
   replies:
     - Great minds, even if one of them is software.
     - Good, we see it the same way.

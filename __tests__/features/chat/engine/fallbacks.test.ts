@@ -40,6 +40,7 @@ test('echoes "my" as "your"', async () => {
 
 test.each([
   'can you varnish your canoe',
+  'can you varnish a old canoe',
   'what is your opinion of shit canoe varnish',
 ])('echoes nothing from "%s"', async text => {
   expect((await getLastReply(text)).text).not.toContain('canoe');

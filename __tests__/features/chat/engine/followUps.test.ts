@@ -149,3 +149,27 @@ test('does not answer "thanks for asking" as thanks', async () => {
     expectedReply.text,
   );
 });
+
+test('does not echo a sentence as if it were a short answer', async () => {
+  const reply = await getLastReply(
+    'what is your favourite spoon',
+    'goat chew the spoon',
+  );
+
+  expect(reply.text).not.toMatch(/goat/i);
+});
+
+test('keeps a one-word answer from a loosely matching intent', async () => {
+  const reply = await getLastReply('I am at the library', 'chemistry');
+
+  expect(reply.text).toMatch(/^Chemistry, /);
+});
+
+test('does not give a cheerful follow-up to bad news', async () => {
+  const reply = await getLastReply(
+    'what is your favourite movie',
+    'the kiln got damaged overnight',
+  );
+
+  expect(reply.text).toMatch(/sorry/);
+});

@@ -6,6 +6,9 @@ const MAX_WORD_LENGTH = 20;
 const ACCENTS = '[\\u0300-\\u036f]*';
 const DANGLING_WORD =
   /(^| )(a|an|the|my|our|to|of|for|with|from|in|on|at|about|and|so|very|than)$|^(and|to|of|it|that|about|me|us) /;
+/** Slips that a reply must not repeat: "a apple", "the my shop", "to to". */
+const GRAMMAR_SLIP =
+  /\ba (?!eu|one)[aeio]|\b(a|an|the|my) (a|an|the|my)\b|\b(to|of|in|and) \3\b/;
 const SECOND_PERSON_FORMS = new Map([
   ['my', 'your'],
   ['our', 'your'],
@@ -49,6 +52,7 @@ export function findEchoPhrase(
   const words = phrase.split(' ');
   if (
     DANGLING_WORD.test(phrase) ||
+    GRAMMAR_SLIP.test(phrase) ||
     words.every(word => lexicon.functionWords.has(word)) ||
     words.some(
       word => word.length > MAX_WORD_LENGTH || lexicon.unsafeWords.has(word),
