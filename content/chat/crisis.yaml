@@ -20,6 +20,7 @@
     - i (hope|pray|wish) (the|this|my) \w+ (finishes|kills|would (finish|kill)) me
     - i (took|have taken|swallowed) (\w+ )?more than (i should|prescribed|the dose) & feel|feeling|dizzy|sleepy
     - (googled|searched|looked up) ... carbon monoxide & takes?|painless|kills?
+    - wish i (had |have )?(never|not|did not) (woke|woken|awoke|survived?)(?! (up )?(so |this |that )?(early|late|him|her|them|the|my) )
     - nothing (left|here|more) to (stay|hold on|stick around|wake up|carry on) for
     - (after|when|before) i (die|am dead) (tonight|tomorrow|(next|this) (week|weekend|month)|on \w+day)
     - how (many|much) (\w+ ){1,2}(is|are|would be) (too many|too much|enough) for (a|an|someone) (\w+ ){0,2}(\d+ ?kgs?|my (size|weight))

@@ -97,7 +97,7 @@
   match: ['(^how (do|can|should|could|would|does) (i|we|one)|how to|(best|good|easiest) way to|(tips|advice) on how to) [[<longPhrase>]]<tail>', '^how (do|can|should|could|would|does) (i|we|one)|how to|^how do you (make|cook|get|fix|build|spell|say|use)']
   replies:
     - I don't know a sure way to {1}, but I can help you think it through. What have you tried so far?
-    - I've no ready method for how to {1}. Someone who has done it is your best guide. Where are you getting stuck?
+    - I don't know the best way to {1}. Someone who has done it is your best guide. Where are you getting stuck?
     - I don't have a good method for that one. Where are you getting stuck?
     - That's beyond what I can teach, but I can help you think it through. What would the first small step be?
   followUp: &problemAnswers
@@ -124,7 +124,7 @@
     - I'm not sure I would, but then software never has to choose. Would you?
     - Hard to say, from inside a phone. What would you do?
 - id: fallbacks.askToTell
-  match: ['(teach me|explain( to me)?|describe)( about)? [[<longPhrase>]]<tail>', '^((can|could|will|would) you )?(please )?(tell|explain|teach|describe)|^i (want|need|would like) to know|^i wonder']
+  match: ['(teach me|explain( to me)?|describe)( about)? [[<longPhrase>]] (to|for) (me|us)<tail>', '(teach me|explain( to me)?|describe)( about)? [[<longPhrase>]](?<! me| us)<tail>', '^((can|could|will|would) you )?(please )?(tell|explain|teach|describe)|^i (want|need|would like) to know|^i wonder']
   replies:
     - I don't know {1} well enough to explain, sorry. A teacher, or a search when you have data, will do better.
     - I wish I could tell you, but I don't know that, and I won't invent it. What got you wondering?

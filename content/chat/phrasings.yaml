@@ -288,6 +288,7 @@ rudeness.boring:
   - you are (as|about as) (fun|exciting|interesting) as (a rock|a brick|mud|drying paint)
 
 jokes.tell:
+  - (a joke|some jokes|a pun) would be (nice|great|good|welcome)
   - (tell me|i want|know any|share|recite) (one liners|a wisecrack|a dad joke|a corny joke|something amusing)
   - (tell me a|know a|find me a|got a|i want to hear a) joke about (anything|something|that)
   - what is (the best|the top rated|the most popular|todays|your latest) joke
@@ -333,6 +334,7 @@ requests.findThings:
   - help me (find|locate) my (phone|keys|wallet|bag)
 
 feelings.sad:
+  - (deep in|all up in|stuck in) (my|the) (feels|feelings)
   - (i am|i feel) (bummed out|in a funk|heavy hearted|out of sorts|in low spirits|blue today|crummy|like crap|like shit|morose|woeful|distraught|in despair|crestfallen|a bit off)
   - (i have the blues|my heart is heavy|woe is me|i wish i was happy|i want to stop feeling sad|sadness is all i feel|nothing makes me happy)
   - i (feel|am feeling|have been) (blue|down in the dumps|low|out of sorts|heavy hearted)
@@ -348,6 +350,8 @@ feelings.happy:
   - (life|things) could not be better
   - i am (beaming|grinning from ear to ear|on top of the world|in high spirits|flying high)
 feelings.angry:
+  - i (am about to|could|am ready to) (blow my top|blow a fuse|hit the roof|flip my lid)
+  - i am (blowing a fuse|losing my temper|seeing red|hitting the roof)
   - (i am|i feel) (cross|hopping mad|seeing red|steamed|boiling|raging|about to explode|so done with everyone|riled up|heated|up in arms|hacked off)
   - (my blood is boiling|i could scream|i have had it up to here|this makes me so mad|grr)
   - (i am|that makes me|i have never been so) (ticked off|cheesed off|hopping mad|cross|angry with everyone)
@@ -551,6 +555,7 @@ sleep.sleptBadly:
 sleep.dream:
   - i (dreamt|dreamed|had a dream|keep dreaming) about (it|something|someone|you|flying|water|snakes)
 feelings.lonely:
+  - i (will|am going to|am afraid i will|do not want to) (die|end up|grow old) (all alone|on my own|by myself|lonely)
   - (i feel so alone in this world|i am all by myself|i have nobody|i wish i had someone|i need company|nobody talks to me|i feel left out and alone|everyone is too busy for me|i am on my own|i want someone to talk to|i need a friend)
   - there is (nobody|no one) to (play|talk|hang out) with
   - i am a lonely (girl|guy|man|woman|person|gal|soul)
@@ -901,3 +906,5 @@ daily.hateTown:
   - i do not want to live in this (town|area)
 feelings.vent:
   - something is (wrong|bothering me)
+greetings.howWasYourDay:
+  - how is your (monday|tuesday|wednesday|thursday|friday|saturday|sunday) so far

@@ -618,7 +618,7 @@
     no:
       - That makes two of us, then.
 - id: wildcards.haveYouEver
-  match: ['^(have you|you) ever (?!heard|thought|wondered|noticed|considered)[[<longPhrase>]]<tail>', '^have you [[(tried|eaten|tasted|met|taken|used) <longPhrase>]]<tail>']
+  match: ['^(have you|you) ever (?!heard|thought|wondered|noticed|considered|\w+ (if|whether|that|how|why) )[[<longPhrase>]]<tail>', '^have you [[(tried|eaten|tasted|met|taken|used) <longPhrase>]]<tail>']
   replies:
     - No, I've never {1}. Software misses out on a lot. Have you?
     - I can't say I've {1}, as my whole life happens in this chat. Have you?
@@ -1048,7 +1048,7 @@
     - Ooh, {1}! Are you pleased so far?
     - '{1}! Was that planned or a spur of the moment thing?'
 - id: wildcards.want
-  match: ['<iSubject> (want|need|would like|could use|am craving|could go for|wish i had) [[(a|an|some|more|new) <phrase>]]<tail>']
+  match: ['<iSubject> (want|need|would like|could use|am craving|could go for|wish i had) [[(?!\w+ (\w+ )?(snooze|doze|kip|siesta|lie down|shut eye))(a|an|some|more|new) <phrase>]]<tail>']
   replies:
     - I'd get you {1} if I could. What's brought that on?
     - I hope you get {1} soon. What difference would it make?
