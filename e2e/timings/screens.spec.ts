@@ -27,13 +27,25 @@ const EXPECTED_TEXT_BY_TOOL = {
   Connect: 'Nickname',
 };
 const LAUNCH_COUNT = 3;
+const START_UP_RUN_COUNT = 9;
 
 test.beforeEach(({ page }) => installTextObserver(page));
 
-test('start-up', async ({ page }) => {
-  const emptyMs = await measureMedian(() => measureStartUp(page));
+test('start-up', async ({ page, browser }) => {
   const recordCount = await openAppWithData(page, 7200);
-  const fullMs = await measureMedian(() => measureStartUp(page));
+  const emptyPage = await (await browser.newContext()).newPage();
+  await installTextObserver(emptyPage);
+  await openApp(emptyPage);
+  const emptySamples = [];
+  const fullSamples = [];
+  // Alternating exposes both to the same machine load.
+  for (let runIndex = 0; runIndex < START_UP_RUN_COUNT; runIndex++) {
+    emptySamples.push(await measureStartUp(emptyPage));
+    fullSamples.push(await measureStartUp(page));
+  }
+  await emptyPage.context().close();
+  const emptyMs = getPercentile(emptySamples, 0.5);
+  const fullMs = getPercentile(fullSamples, 0.5);
   printFigure('Start-up, no records', emptyMs, 'ms');
   printFigure(`Start-up, ${recordCount} records`, fullMs, 'ms');
   printFigure('Start-up, ratio', fullMs / emptyMs, 'x');
