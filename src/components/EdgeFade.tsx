@@ -14,7 +14,7 @@ export function EdgeFade({ edge }: { edge: 'top' | 'bottom' }): ReactNode {
         <Defs>
           <LinearGradient id={gradientId} x2={0} y1={opaqueY} y2={1 - opaqueY}>
             <Stop offset={0} stopColor={background} />
-            <Stop offset={0.78} stopColor={background} stopOpacity={0.97} />
+            <Stop offset={0.85} stopColor={background} stopOpacity={0.97} />
             <Stop offset={1} stopColor={background} stopOpacity={0} />
           </LinearGradient>
         </Defs>
