@@ -39,3 +39,9 @@ export function readSharedZip(services) {
     Object.entries(entries).map(([path, bytes]) => [path, strFromU8(bytes)]),
   );
 }
+
+export async function addImageBlock(services) {
+  await addBlock('Image');
+  services.imagePicker.queueImage();
+  await pressButton('Choose picture');
+}

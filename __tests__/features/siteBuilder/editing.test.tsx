@@ -10,7 +10,6 @@ import {
 import {
   addBlock,
   chooseMenuOption,
-  readSharedZip,
   readSite,
   renderSiteEditor,
 } from '../../../test/siteBuilder';
@@ -33,12 +32,6 @@ async function readBlockTexts(services) {
 
 async function readPageTitles(services) {
   return (await readSite(services)).pages.map(page => page.title);
-}
-
-async function addImageBlock(services) {
-  await addBlock('Image');
-  services.imagePicker.queueImage();
-  await pressButton('Choose picture');
 }
 
 describe('blocks', () => {
@@ -120,56 +113,6 @@ describe('blocks', () => {
     expect(
       screen.getByText('Enter a web address such as example.com'),
     ).toBeOnTheScreen();
-  });
-});
-
-describe('images', () => {
-  test('leaves the block empty with a hint when photo access is denied', async () => {
-    const services = await renderSiteEditor();
-    await addBlock('Image');
-    services.imagePicker.queueDenial();
-
-    await pressButton('Choose picture');
-
-    expect(screen.getByText(/Allow photo access/)).toBeOnTheScreen();
-    expect((await readSite(services)).pages[0].blocks[1].imageUri).toBeNull();
-  });
-
-  test('deletes the image files with their site', async () => {
-    const services = await renderSiteEditor();
-    await addImageBlock(services);
-    await pressButton('Done');
-    expect(services.files.listPaths()).toHaveLength(1);
-
-    await chooseMenuOption('Delete site');
-    await pressButton('Delete site');
-
-    expect(services.files.listPaths()).toEqual([]);
-  });
-
-  test('deletes the file of a replaced image', async () => {
-    const services = await renderSiteEditor();
-    await addImageBlock(services);
-    const [replacedPath] = services.files.listPaths();
-    services.imagePicker.queueImage();
-
-    await pressButton('Change picture');
-
-    expect(services.files.listPaths()).toEqual([
-      expect.not.stringContaining(replacedPath),
-    ]);
-  });
-
-  test('keeps only the previous image when saving its replacement fails', async () => {
-    const services = await renderSiteEditor();
-    await addImageBlock(services);
-    const expectedPaths = services.files.listPaths();
-    services.imagePicker.queueImage();
-    services.storage.failNextWrite();
-
-    await pressButton('Change picture');
-
-    expect(services.files.listPaths()).toEqual(expectedPaths);
   });
 });
 
@@ -266,41 +209,4 @@ describe('chatbot', () => {
       screen.getByText('The chatbot already has this question'),
     ).toBeOnTheScreen();
   });
-});
-
-describe('export', () => {
-  test('shares a zip of the pages and their images', async () => {
-    const services = await renderSiteEditor(
-      buildSite({ pages: [buildPage('Home'), buildPage('Menu')] }),
-    );
-    await addImageBlock(services);
-    await pressButton('Done');
-    await pressButton('Publish or export');
-
-    await pressButton('Export zip');
-
-    expect(Object.keys(readSharedZip(services))).toEqual([
-      expect.stringMatching(/^images\/.*\.png$/),
-      'index.html',
-      'menu.html',
-    ]);
-  });
-
-  test.each([
-    [[], /“Menu” has no blocks/],
-    [[buildBlock('image')], /“Menu” has no finished blocks/],
-  ])(
-    'names an empty page and shares nothing (%#)',
-    async (blocks, expectedMessage) => {
-      const services = await renderSiteEditor(
-        buildSite({ pages: [buildPage('Home'), buildPage('Menu', blocks)] }),
-      );
-      await pressButton('Publish or export');
-
-      await pressButton('Export zip');
-
-      expect(screen.getAllByText(expectedMessage)[0]).toBeOnTheScreen();
-      expect(services.sharing.sharedFiles).toEqual([]);
-    },
-  );
 });
